@@ -1,42 +1,26 @@
-# EXAMPLE USAGE:
-#
-#   Refer for explanation to following link:
-#   https://lefthook.dev/configuration/
-#
-# pre-push:
-#   jobs:
-#     - name: packages audit
-#       tags:
-#         - frontend
-#         - security
-#       run: yarn audit
-#
-#     - name: gems audit
-#       tags:
-#         - backend
-#         - security
-#       run: bundle audit
-#
-# pre-commit:
-#   parallel: true
-#   jobs:
-#     - run: yarn eslint {staged_files}
-#       glob: "*.{js,ts,jsx,tsx}"
-#
-#     - name: rubocop
-#       glob: "*.rb"
-#       exclude:
-#         - config/application.rb
-#         - config/routes.rb
-#       run: bundle exec rubocop --force-exclusion -- {all_files}
-#
-#     - name: govet
-#       files: git ls-files -m
-#       glob: "*.go"
-#       run: go vet -- {files}
-#
-#     - script: "hello.js"
-#       runner: node
-#
-#     - script: "hello.go"
-#       runner: go run
+# Hooks change only when `lefthook install` runs, not as a side effect of another hook.
+no_auto_install: true
+
+pre-commit:
+  parallel: true
+  jobs:
+    - name: eslint
+      glob: "*.{js,mjs,ts,tsx}"
+      run: npx eslint --max-warnings 0 --no-warn-ignored {staged_files}
+
+    - name: prettier
+      run: npx prettier --check --ignore-unknown {staged_files}
+
+    - name: ruff check
+      root: server/
+      glob: "*.py"
+      run: poetry run ruff check --force-exclude {staged_files}
+
+    - name: ruff format
+      root: server/
+      glob: "*.py"
+      run: poetry run ruff format --check --force-exclude {staged_files}
+
+pre-push:
+  jobs:
+    - run: npm run check
