@@ -1,0 +1,45 @@
+import type { DeviceAdapters } from "@/lib/device/adapters";
+import type { KeyValueStorage } from "@/lib/device/key-value-storage";
+
+import { createFakeAppState } from "./fake-app-state";
+import { createFakeClock } from "./fake-clock";
+import { createFakeNetwork } from "./fake-network";
+import { fakeRandom } from "./fake-random";
+import { createFakeOrientation, createFakeScreenCapture } from "./fake-screen";
+import {
+  createFakeSecureStorage,
+  createFakeStorage,
+  createMemoryStorage,
+} from "./fake-storage";
+
+interface FakeAdapterOptions {
+  apiBaseUrl: string;
+  /** Where the fakes keep what outlives the app; in memory by default. */
+  backingStorage?: KeyValueStorage;
+  locale?: string;
+  onError?(error: unknown): void;
+}
+
+/** A simulated device, with controls for tests. It imports no native module. */
+export function createFakeAdapters({
+  apiBaseUrl,
+  backingStorage = createMemoryStorage(),
+  locale = "en-US",
+  onError = console.error,
+}: FakeAdapterOptions) {
+  return {
+    apiBaseUrl,
+    appState: createFakeAppState(),
+    clock: createFakeClock(backingStorage),
+    deviceInfo: { getName: () => "Preview", getLocale: () => locale },
+    errorReporter: { report: onError },
+    network: createFakeNetwork(backingStorage),
+    orientation: createFakeOrientation(),
+    random: fakeRandom,
+    screenCapture: createFakeScreenCapture(),
+    secureStorage: createFakeSecureStorage(backingStorage),
+    storage: createFakeStorage(backingStorage),
+  } satisfies DeviceAdapters;
+}
+
+export type FakeAdapters = ReturnType<typeof createFakeAdapters>;

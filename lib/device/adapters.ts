@@ -1,0 +1,25 @@
+import type { AppState } from "./app-state";
+import type { Clock } from "./clock";
+import type { DeviceInfo } from "./device-info";
+import type { ErrorReporter } from "./error-reporter";
+import type { StorageProvider } from "./key-value-storage";
+import type { Network } from "./network";
+import type { Orientation } from "./orientation";
+import type { Random } from "./random";
+import type { ScreenCapture } from "./screen-capture";
+import type { SecureStorage } from "./secure-storage";
+
+/** Everything that touches the device. The entry point chooses the implementations. */
+export interface DeviceAdapters {
+  apiBaseUrl: string;
+  appState: AppState;
+  clock: Clock;
+  deviceInfo: DeviceInfo;
+  errorReporter: ErrorReporter;
+  network: Network;
+  orientation: Orientation;
+  random: Random;
+  screenCapture: ScreenCapture;
+  secureStorage: SecureStorage;
+  storage: StorageProvider;
+}

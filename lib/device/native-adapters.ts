@@ -1,0 +1,28 @@
+import type { DeviceAdapters } from "./adapters";
+import { nativeAppState } from "./native/app-state";
+import { nativeClock } from "./native/clock";
+import { nativeDeviceInfo } from "./native/device-info";
+import { nativeErrorReporter } from "./native/error-reporter";
+import { createNativeStorage } from "./native/key-value-storage";
+import { createNativeNetwork } from "./native/network";
+import { nativeOrientation } from "./native/orientation";
+import { nativeRandom } from "./native/random";
+import { nativeScreenCapture } from "./native/screen-capture";
+import { createNativeSecureStorage } from "./native/secure-storage";
+
+export function createNativeAdapters(apiBaseUrl: string): DeviceAdapters {
+  const storage = createNativeStorage();
+  return {
+    apiBaseUrl,
+    appState: nativeAppState,
+    clock: nativeClock,
+    deviceInfo: nativeDeviceInfo,
+    errorReporter: nativeErrorReporter,
+    network: createNativeNetwork(apiBaseUrl),
+    orientation: nativeOrientation,
+    random: nativeRandom,
+    screenCapture: nativeScreenCapture,
+    secureStorage: createNativeSecureStorage(storage.device),
+    storage,
+  };
+}

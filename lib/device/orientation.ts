@@ -1,0 +1,5 @@
+export type OrientationLock = "portrait" | "landscape" | "any";
+
+export interface Orientation {
+  lock(orientationLock: OrientationLock): Promise<void>;
+}

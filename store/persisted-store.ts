@@ -1,0 +1,26 @@
+import { createJSONStorage, persist } from "zustand/middleware";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { KeyValueStorage } from "@/lib/device/key-value-storage";
+
+interface PersistedStoreOptions<State> {
+  /** The storage key: unique within `storage`. */
+  name: string;
+  /** Raise it, and supply `migrate`, when the shape of `State` changes. */
+  version: number;
+  initialState: State;
+  migrate?(storedState: unknown, storedVersion: number): State;
+}
+
+/** A store of plain data that is read at creation and written on every change. */
+export function createPersistedStore<State extends object>(
+  storage: KeyValueStorage,
+  { initialState, ...options }: PersistedStoreOptions<State>,
+): StoreApi<State> {
+  return createStore<State>()(
+    persist(() => initialState, {
+      ...options,
+      storage: createJSONStorage<State>(() => storage),
+    }),
+  );
+}
