@@ -1,0 +1,48 @@
+import type { LectureProgress } from "./lecture-progress";
+
+const CONTINUE_WATCHING_COUNT = 3;
+
+export interface CourseProgress {
+  completedCount: number;
+  /** A whole number that reaches 100 only when every lecture is completed. */
+  percentage: number;
+  watchedSec: number;
+}
+
+/** The lectures in progress, most recently watched first. */
+export function selectContinueWatching(
+  rows: LectureProgress[],
+): LectureProgress[] {
+  return rows
+    .filter((row) => !row.completed && row.positionSec > 0)
+    .sort(
+      (first, second) =>
+        Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
+    )
+    .slice(0, CONTINUE_WATCHING_COUNT);
+}
+
+export function selectViewingTimeSec(rows: LectureProgress[]): number {
+  return rows.reduce((totalSec, row) => totalSec + row.watchedSec, 0);
+}
+
+export function selectCourseProgress(
+  rows: LectureProgress[],
+  courseId: string,
+  lectureCount: number,
+): CourseProgress {
+  const courseRows = rows.filter((row) => row.courseId === courseId);
+  // A row outlives a lecture that was removed from its course.
+  const completedCount = Math.min(
+    courseRows.filter((row) => row.completed).length,
+    lectureCount,
+  );
+  return {
+    completedCount,
+    percentage:
+      lectureCount === 0
+        ? 0
+        : Math.floor((completedCount * 100) / lectureCount),
+    watchedSec: selectViewingTimeSec(courseRows),
+  };
+}

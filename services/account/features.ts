@@ -1,0 +1,20 @@
+import type { User } from "@/lib/api/types";
+import { createProfileService } from "@/services/profile/profile-service";
+import { createProgressService } from "@/services/progress/progress-service";
+
+import type { AccountContext, AccountService } from "./context";
+
+/**
+ * The signed-in features; each becomes a property of the account. A service
+ * that a later one depends on is a constant above the return statement.
+ */
+export function createFeatures(context: AccountContext, user: User) {
+  const profile = createProfileService(context, user);
+  const progress = createProgressService(context);
+  return {
+    profile,
+    progress,
+  } satisfies Record<string, AccountService>;
+}
+
+export type Features = ReturnType<typeof createFeatures>;

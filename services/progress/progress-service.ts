@@ -1,0 +1,82 @@
+import { readData } from "@/lib/api/client";
+import { fetchAllPages } from "@/lib/api/pagination";
+import {
+  applyPlaybackReport,
+  type LectureProgress,
+  mergeProgress,
+  type PlaybackReport,
+} from "@/lib/progress/lecture-progress";
+import type {
+  AccountContext,
+  AccountService,
+} from "@/services/account/context";
+import { coalesceCalls } from "@/services/sync/coalesce-calls";
+import { createProgressStore, type ProgressStore } from "@/store/progress";
+
+export interface ProgressService extends AccountService {
+  store: ProgressStore;
+  get(lectureId: string): LectureProgress | undefined;
+  /** Stores the report at once and sends it when the server can be reached. */
+  record(report: PlaybackReport): void;
+  /** Pulls what other devices have reported. */
+  sync(): Promise<void>;
+}
+
+export function createProgressService({
+  api,
+  clock,
+  outbox,
+  storage,
+}: AccountContext): ProgressService {
+  const store = createProgressStore(storage);
+
+  function getProgress(lectureId: string): LectureProgress | undefined {
+    return store.getState().byLectureId[lectureId];
+  }
+
+  function storeRows(rows: LectureProgress[]): void {
+    const byLectureId = { ...store.getState().byLectureId };
+    for (const row of rows) byLectureId[row.lectureId] = row;
+    store.setState({ byLectureId });
+  }
+
+  function mergeWithStored(row: LectureProgress): LectureProgress {
+    return mergeProgress(getProgress(row.lectureId) ?? row, row);
+  }
+
+  const queue = outbox.register<LectureProgress>("progress", {
+    async send(rows) {
+      const items = rows.map(({ courseId, ...item }) => item);
+      const merged = await readData(api.PUT("/progress", { body: { items } }));
+      const sentTimes = new Map(
+        rows.map((row) => [row.lectureId, row.updatedAt]),
+      );
+      storeRows(
+        merged.items.map((row) =>
+          // The server's row replaces the one sent, whose future time it may have clamped.
+          getProgress(row.lectureId)?.updatedAt === sentTimes.get(row.lectureId)
+            ? row
+            : mergeWithStored(row),
+        ),
+      );
+    },
+  });
+
+  return {
+    store,
+    get: getProgress,
+    record(report) {
+      const previous = getProgress(report.lectureId);
+      const updatedAt = clock.createTimestamp(previous?.updatedAt);
+      const row = applyPlaybackReport(previous, report, updatedAt);
+      queue.enqueue(row.lectureId, row);
+      storeRows([row]);
+    },
+    sync: coalesceCalls(async () => {
+      const rows = await fetchAllPages((cursor) =>
+        readData(api.GET("/progress", { params: { query: { cursor } } })),
+      );
+      storeRows(rows.map(mergeWithStored));
+    }),
+  };
+}

@@ -1,0 +1,71 @@
+import type { StoreApi } from "zustand/vanilla";
+
+import type { KeyValueStorage } from "@/lib/device/key-value-storage";
+
+import { createPersistedStore } from "./persisted-store";
+
+export interface OutboxEntry {
+  /** Tells an entry from one that replaced it during a send. */
+  revision: number;
+  payload: unknown;
+}
+
+export interface OutboxState {
+  /** Entries by type, then by key. */
+  entries: Record<string, Record<string, OutboxEntry> | undefined>;
+  lastRevision: number;
+}
+
+export type OutboxStore = StoreApi<OutboxState>;
+
+export function createOutboxStore(storage: KeyValueStorage): OutboxStore {
+  return createPersistedStore<OutboxState>(storage, {
+    name: "outbox",
+    version: 1,
+    initialState: { entries: {}, lastRevision: 0 },
+  });
+}
+
+export function putEntry(
+  state: OutboxState,
+  type: string,
+  key: string,
+  payload: unknown,
+): OutboxState {
+  const revision = state.lastRevision + 1;
+  const entries = { ...state.entries[type], [key]: { revision, payload } };
+  return {
+    entries: { ...state.entries, [type]: entries },
+    lastRevision: revision,
+  };
+}
+
+/** Matches by revision, so an entry that was replaced since stays queued. */
+export function removeEntries(
+  state: OutboxState,
+  type: string,
+  sentEntries: OutboxEntry[],
+): OutboxState {
+  const sentRevisions = new Set(sentEntries.map((entry) => entry.revision));
+  const remaining = Object.entries(state.entries[type] ?? {}).filter(
+    ([, entry]) => !sentRevisions.has(entry.revision),
+  );
+  return {
+    ...state,
+    entries: { ...state.entries, [type]: Object.fromEntries(remaining) },
+  };
+}
+
+/** Oldest change first. */
+export function selectEntries(state: OutboxState, type: string): OutboxEntry[] {
+  return Object.values(state.entries[type] ?? {}).sort(
+    (first, second) => first.revision - second.revision,
+  );
+}
+
+export function selectPendingCount(state: OutboxState): number {
+  return Object.values(state.entries).reduce(
+    (count, entries) => count + Object.keys(entries ?? {}).length,
+    0,
+  );
+}
