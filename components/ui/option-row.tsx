@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { joinClasses } from "./class-names";
+import { Icon, type IconName } from "./icon";
+import { Pressable } from "./pressable";
+import { Text } from "./text";
+
+export interface OptionDetails {
+  description?: string;
+  icon?: IconName;
+  disabled?: boolean;
+}
+
+interface OptionRowProps extends OptionDetails {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+}
+
+export function OptionRow({
+  label,
+  description,
+  icon,
+  selected,
+  onPress,
+  disabled = false,
+}: Readonly<OptionRowProps>): ReactNode {
+  return (
+    <Pressable
+      haptic
+      role="radio"
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={joinClasses(
+        "min-h-14 flex-row items-center gap-3 rounded-2xl border-[1.5px] px-4 py-2.5",
+        selected
+          ? "border-accent bg-accent-soft"
+          : "border-transparent bg-fill",
+      )}
+    >
+      {icon && <Icon name={icon} tone={selected ? "accent" : "muted"} />}
+      <View className="flex-1">
+        <Text
+          variant="label"
+          weight={selected ? "semibold" : "medium"}
+          tone={disabled ? "muted" : "foreground"}
+        >
+          {label}
+        </Text>
+        {description ? (
+          <Text variant="caption" tone="muted">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      <Icon
+        name={selected ? "checkmark-circle" : "ellipse-outline"}
+        size={24}
+        tone={selected ? "accent" : "muted"}
+      />
+    </Pressable>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { BottomSheet, type SheetProps } from "./bottom-sheet";
+import { OptionRow, type OptionDetails } from "./option-row";
+import type { SelectionProps } from "./selection";
+
+type OptionSheetProps<Value> = SheetProps &
+  SelectionProps<Value, OptionDetails>;
+
+/** Closes as soon as an option is chosen. */
+export function OptionSheet<Value>({
+  options,
+  value,
+  onChange,
+  ...sheetProps
+}: Readonly<OptionSheetProps<Value>>): ReactNode {
+  return (
+    <BottomSheet {...sheetProps}>
+      <View role="radiogroup" aria-label={sheetProps.title} className="gap-2">
+        {options.map(({ value: optionValue, ...option }) => (
+          <OptionRow
+            key={String(optionValue)}
+            {...option}
+            selected={optionValue === value}
+            onPress={() => {
+              sheetProps.onClose();
+              onChange(optionValue);
+            }}
+          />
+        ))}
+      </View>
+    </BottomSheet>
+  );
+}
