@@ -1,0 +1,7 @@
+from sqlalchemy.orm import Session
+
+from mudarraj.core.context import Context
+
+
+def load_questions(session: Session, context: Context) -> None:
+    pass

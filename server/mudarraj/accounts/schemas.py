@@ -1,0 +1,19 @@
+from datetime import datetime
+from typing import Annotated
+
+from mudarraj.accounts.models import Role
+from mudarraj.core.schemas import Locale, Schema, limit_text
+
+DisplayName = Annotated[str, limit_text(80)]
+
+
+class UserProfile(Schema):
+    id: str
+    email: str
+    role: Role
+    display_name: str | None
+    locale: Locale
+    university_id: str | None
+    major_id: str | None
+    deletion_requested_at: datetime | None
+    created_at: datetime

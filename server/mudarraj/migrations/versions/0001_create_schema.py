@@ -1,0 +1,237 @@
+"""Create schema"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("purpose", sa.String(), nullable=False),
+        sa.Column("client_address", sa.String(), nullable=False),
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("used_at", sa.DateTime(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+    )
+    with op.batch_alter_table("sign_in_codes", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_sign_in_codes_client_address_created_at"),
+            ["client_address", "created_at"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_sign_in_codes_email_created_at"), ["email", "created_at"], unique=False
+        )
+
+    op.create_table(
+        "universities",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("code", sa.String(), nullable=False),
+        sa.Column("name_ar", sa.String(), nullable=False),
+        sa.Column("name_en", sa.String(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_universities")),
+        sa.UniqueConstraint("code", name=op.f("uq_universities_code")),
+    )
+    op.create_table(
+        "colleges",
+        sa.Column("university_id", sa.String(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("code", sa.String(), nullable=False),
+        sa.Column("name_ar", sa.String(), nullable=False),
+        sa.Column("name_en", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["university_id"], ["universities.id"], name=op.f("fk_colleges_university_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_colleges")),
+        sa.UniqueConstraint("code", name=op.f("uq_colleges_code")),
+    )
+    with op.batch_alter_table("colleges", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_colleges_university_id"), ["university_id"], unique=False
+        )
+
+    op.create_table(
+        "majors",
+        sa.Column("college_id", sa.String(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("code", sa.String(), nullable=False),
+        sa.Column("name_ar", sa.String(), nullable=False),
+        sa.Column("name_en", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(["college_id"], ["colleges.id"], name=op.f("fk_majors_college_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_majors")),
+        sa.UniqueConstraint("code", name=op.f("uq_majors_code")),
+    )
+    with op.batch_alter_table("majors", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_majors_college_id"), ["college_id"], unique=False)
+
+    op.create_table(
+        "users",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("role", sa.String(), nullable=False),
+        sa.Column("display_name", sa.String(), nullable=True),
+        sa.Column("locale", sa.String(), nullable=False),
+        sa.Column("university_id", sa.String(), nullable=True),
+        sa.Column("major_id", sa.String(), nullable=True),
+        sa.Column("deletion_requested_at", sa.DateTime(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["major_id"], ["majors.id"], name=op.f("fk_users_major_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["university_id"],
+            ["universities.id"],
+            name=op.f("fk_users_university_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    with op.batch_alter_table("users", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_users_deletion_requested_at"), ["deletion_requested_at"], unique=False
+        )
+
+    op.create_table(
+        "courses",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("code", sa.String(), nullable=False),
+        sa.Column("major_id", sa.String(), nullable=False),
+        sa.Column("title_ar", sa.String(), nullable=False),
+        sa.Column("title_en", sa.String(), nullable=False),
+        sa.Column("description_ar", sa.String(), nullable=False),
+        sa.Column("description_en", sa.String(), nullable=False),
+        sa.Column("lecturer_id", sa.String(), nullable=True),
+        sa.Column("lecturer_name_ar", sa.String(), nullable=False),
+        sa.Column("lecturer_name_en", sa.String(), nullable=False),
+        sa.Column("language", sa.String(), nullable=False),
+        sa.Column("subject", sa.String(), nullable=False),
+        sa.Column("cover_id", sa.String(), nullable=True),
+        sa.Column("price_minor", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.String(), nullable=False),
+        sa.Column("published", sa.Boolean(), nullable=False),
+        sa.Column("search_text", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lecturer_id"], ["users.id"], name=op.f("fk_courses_lecturer_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["major_id"], ["majors.id"], name=op.f("fk_courses_major_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_courses")),
+        sa.UniqueConstraint("code", name=op.f("uq_courses_code")),
+    )
+    with op.batch_alter_table("courses", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_courses_lecturer_id"), ["lecturer_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_courses_major_id_code"), ["major_id", "code"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_courses_published_code_search_text"),
+            ["published", "code", "search_text"],
+            unique=False,
+        )
+
+    op.create_table(
+        "devices",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("refresh_generation", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_devices_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
+    )
+    with op.batch_alter_table("devices", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_devices_user_id"), ["user_id"], unique=False)
+
+    op.create_table(
+        "course_staff",
+        sa.Column("course_id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("role", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"],
+            ["courses.id"],
+            name=op.f("fk_course_staff_course_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_course_staff_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("course_id", "user_id", name=op.f("pk_course_staff")),
+    )
+    with op.batch_alter_table("course_staff", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_course_staff_user_id"), ["user_id"], unique=False)
+
+    op.create_table(
+        "enrolments",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("course_id", sa.String(), nullable=False),
+        sa.Column("source", sa.String(), nullable=False),
+        sa.Column("payment_id", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_enrolments_course_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_enrolments_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_enrolments")),
+        sa.UniqueConstraint("user_id", "course_id", name=op.f("uq_enrolments_user_id_course_id")),
+    )
+    with op.batch_alter_table("enrolments", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_enrolments_course_id"), ["course_id"], unique=False)
+
+    op.create_table(
+        "lectures",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("code", sa.String(), nullable=False),
+        sa.Column("course_id", sa.String(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("title_ar", sa.String(), nullable=False),
+        sa.Column("title_en", sa.String(), nullable=False),
+        sa.Column("media_id", sa.String(), nullable=True),
+        sa.Column("duration_sec", sa.Integer(), nullable=False),
+        sa.Column("size_sd_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("size_hd_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("size_audio_bytes", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_lectures_course_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lectures")),
+        sa.UniqueConstraint("code", name=op.f("uq_lectures_code")),
+    )
+    with op.batch_alter_table("lectures", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_lectures_course_id_media_id"), ["course_id", "media_id"], unique=False
+        )
+
+    op.create_table(
+        "lecture_progress",
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("lecture_id", sa.String(), nullable=False),
+        sa.Column("position_sec", sa.Integer(), nullable=False),
+        sa.Column("watched_sec", sa.Integer(), nullable=False),
+        sa.Column("completed", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lecture_id"],
+            ["lectures.id"],
+            name=op.f("fk_lecture_progress_lecture_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_lecture_progress_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "lecture_id", name=op.f("pk_lecture_progress")),
+        sqlite_with_rowid=False,
+    )

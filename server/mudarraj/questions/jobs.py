@@ -1,0 +1,3 @@
+from mudarraj.core.context import Job
+
+JOBS: list[Job] = []

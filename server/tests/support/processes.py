@@ -1,0 +1,70 @@
+"""Runs the production entry point in child processes, on loopback."""
+
+import os
+import socket
+import subprocess
+import sys
+import time
+from contextlib import contextmanager
+from dataclasses import dataclass
+from pathlib import Path
+
+import httpx2
+
+SERVER_DIRECTORY = Path(__file__).parents[2]
+CLI_COMMAND = [sys.executable, "-m", "mudarraj.cli"]
+
+
+@dataclass
+class ServerProcess:
+    url: str
+    process: subprocess.Popen
+
+
+def find_free_port():
+    with socket.socket() as listener:
+        listener.bind(("127.0.0.1", 0))
+        return listener.getsockname()[1]
+
+
+def wait_until(condition, timeout_sec=90):
+    deadline = time.monotonic() + timeout_sec
+    while not (result := condition()):
+        if time.monotonic() > deadline:
+            raise TimeoutError(f"{condition} stayed false for {timeout_sec} s")
+        time.sleep(0.05)
+    return result
+
+
+def build_environment(settings, **overrides):
+    values = settings.model_dump(exclude_defaults=True) | overrides
+    values["secret_key"] = settings.secret_key.get_secret_value()
+    return os.environ | {f"MUDARRAJ_{name.upper()}": str(value) for name, value in values.items()}
+
+
+@contextmanager
+def run_server(settings, stderr=subprocess.DEVNULL, **overrides):
+    """Serve the database of `settings`. The child process uses the system clock."""
+    overrides = {"port": find_free_port(), **overrides}
+    url = f"http://127.0.0.1:{overrides['port']}"
+    process = subprocess.Popen(
+        [*CLI_COMMAND, "serve"],
+        cwd=SERVER_DIRECTORY,
+        env=build_environment(settings, **overrides),
+        stdout=subprocess.DEVNULL,
+        stderr=stderr,
+    )
+
+    def is_serving():
+        assert process.poll() is None, f"the server exited with status {process.returncode}"
+        try:
+            return httpx2.get(f"{url}/health").is_success
+        except httpx2.TransportError:
+            return False
+
+    try:
+        wait_until(is_serving)
+        yield ServerProcess(url, process)
+    finally:
+        process.terminate()
+        process.wait()
