@@ -1,0 +1,32 @@
+import { FAILURE_BODY, type RequestRules } from "../request-rules";
+
+const directFetch = globalThis.fetch;
+
+async function fetchWhole(request: Request): Promise<Response> {
+  const response = await directFetch(request);
+  await response.clone().arrayBuffer();
+  return response;
+}
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_, reject) =>
+    signal.addEventListener("abort", () => reject(signal.reason)),
+  );
+}
+
+/** Sends the app's requests through `rules`. */
+export function interceptFetch(rules: RequestRules): void {
+  globalThis.fetch = async (input, init) => {
+    const request = new Request(input, init);
+    const outcome = await Promise.race([
+      rules.getOutcome(request.method, request.url),
+      rejectOnAbort(request.signal),
+    ]);
+    if (outcome === "send") return rules.trackTransfer(fetchWhole(request));
+    if (outcome === "abort") throw new TypeError("Network request failed");
+    return new Response(FAILURE_BODY, {
+      status: outcome,
+      headers: { "Content-Type": "application/json" },
+    });
+  };
+}
