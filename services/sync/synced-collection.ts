@@ -24,7 +24,7 @@ export interface CollectionState<Item> {
 }
 
 export interface ChangePage<Item> extends Page<Item> {
-  syncCursor?: string | null;
+  syncCursor: string;
 }
 
 interface SyncedCollectionOptions<Item> {
@@ -54,7 +54,12 @@ export function selectRecords<Item extends SyncedRecord>(
 
 /** Last-write-wins records that are edited offline and shared between devices. */
 export function createSyncedCollection<Item extends SyncedRecord>(
-  { adapters, clock, outbox, storage }: AccountContext,
+  {
+    adapters,
+    clock,
+    outbox,
+    storage,
+  }: Pick<AccountContext, "adapters" | "clock" | "outbox" | "storage">,
   { push, pull, ...storeOptions }: SyncedCollectionOptions<Item>,
 ): SyncedCollection<Item> {
   const store = createPersistedStore<CollectionState<Item>>(storage, {
@@ -102,8 +107,8 @@ export function createSyncedCollection<Item extends SyncedRecord>(
         local && Date.parse(local.updatedAt) > Date.parse(remote.updatedAt);
       if (!(isUnseenByServer && isLocalNewer)) recordsById[remote.id] = remote;
     }
-    const syncCursor = page.nextCursor ?? page.syncCursor ?? before.syncCursor;
-    if (page.items.length > 0) store.setState({ recordsById, syncCursor });
+    if (page.items.length > 0)
+      store.setState({ recordsById, syncCursor: page.syncCursor });
     return Boolean(page.nextCursor);
   }
 

@@ -1,0 +1,8 @@
+import { useTranslation } from "react-i18next";
+
+import { TabScreen } from "@/components/ui/screen";
+
+export default function ScheduleTab() {
+  const { t } = useTranslation("common");
+  return <TabScreen title={t("tabs.schedule")} />;
+}

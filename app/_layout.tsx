@@ -1,0 +1,20 @@
+import "@/global.css";
+
+import { preventAutoHideAsync } from "expo-splash-screen";
+
+import { AppProviders } from "@/components/layout/app-providers";
+import { RootStack } from "@/components/layout/root-stack";
+import { useLaunch } from "@/hooks/use-launch";
+
+void preventAutoHideAsync();
+
+export default function RootLayout() {
+  const isReady = useLaunch();
+  if (!isReady) return null;
+
+  return (
+    <AppProviders>
+      <RootStack />
+    </AppProviders>
+  );
+}

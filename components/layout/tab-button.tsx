@@ -1,0 +1,84 @@
+import { View } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import { Pressable } from "@/components/ui/pressable";
+import { Text } from "@/components/ui/text";
+import type { Tone } from "@/constants/theme";
+
+export interface TabStyle {
+  icon:
+    | "home"
+    | "compass"
+    | "library"
+    | "timer"
+    | "chatbubbles"
+    | "calendar"
+    | "person";
+  tone: Tone;
+}
+
+interface TabButtonProps extends TabStyle {
+  label: string;
+  /** Already formatted in the user's digits. */
+  badge?: string | number;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+const LABEL_STYLE = { fontSize: 11, lineHeight: 17 };
+
+export function TabButton({
+  icon,
+  tone,
+  label,
+  badge,
+  isSelected,
+  onPress,
+}: Readonly<TabButtonProps>) {
+  const currentTone = isSelected ? tone : "muted";
+
+  // As in the system's tab bars, text keeps its size and a long press on iOS enlarges it.
+  return (
+    <Pressable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      accessibilityHint={badge?.toString()}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      haptic
+      onPress={onPress}
+      className="min-w-11 grow items-center gap-0.5 pt-2 pb-1"
+    >
+      <View>
+        <Icon
+          name={isSelected ? icon : `${icon}-outline`}
+          size={24}
+          tone={currentTone}
+        />
+        {badge !== undefined && (
+          <View className="absolute start-3.5 -top-1 min-w-4.5 items-center rounded-full bg-danger-solid px-1">
+            <Text
+              weight="semibold"
+              tone="on-color"
+              allowFontScaling={false}
+              numberOfLines={1}
+              style={LABEL_STYLE}
+            >
+              {badge}
+            </Text>
+          </View>
+        )}
+      </View>
+      <Text
+        weight="medium"
+        tone={currentTone}
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={LABEL_STYLE}
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
