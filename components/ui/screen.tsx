@@ -17,6 +17,8 @@ import { OfflineBanner } from "./offline-banner";
 import { Text } from "./text";
 
 interface ScreenProps extends PropsWithChildren {
+  /** Fixed at the top across the full width, under the status bar. */
+  hero?: ReactNode;
   /** Fixed above the content. */
   header?: ReactNode;
   /** Fixed below the content and above the keyboard. */
@@ -46,6 +48,7 @@ interface PageScreenProps extends ScreenProps {
 export const CONTENT_COLUMN = "w-full max-w-content self-center";
 
 export function Screen({
+  hero,
   header,
   footer,
   scroll = true,
@@ -66,13 +69,14 @@ export function Screen({
         grouped ? "bg-grouped-background" : "bg-background",
       )}
       style={{
-        paddingTop: edgeToEdge ? 0 : insets.top,
+        paddingTop: edgeToEdge || hero ? 0 : insets.top,
         paddingBottom: hasTabBar ? 0 : insets.bottom,
         paddingHorizontal: Math.max(insets.left, insets.right),
       }}
     >
       {/* Android is edge-to-edge, so its window does not resize for the keyboard either. */}
       <KeyboardAvoidingView behavior="padding" className="flex-1">
+        {hero && <View className="mb-2">{hero}</View>}
         <View className={CONTENT_COLUMN}>
           {!edgeToEdge && <OfflineBanner />}
           {header}

@@ -1,0 +1,44 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/ui/button";
+import { PageScreen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { showToast } from "@/components/ui/toast";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { useProfileForm } from "@/hooks/use-profile-form";
+
+import { ProfileFields } from "./profile-fields";
+
+export function EditProfileScreen(): ReactNode {
+  const { t } = useTranslation(["profile", "common"]);
+  const router = useRouter();
+  const isOffline = useIsOffline();
+  const form = useProfileForm(() => {
+    showToast(t("edit.saved"));
+    router.dismissTo("/profile");
+  });
+
+  return (
+    <PageScreen
+      title={t("edit.title")}
+      footer={
+        <>
+          {isOffline && (
+            <Text variant="caption" tone="muted" align="center">
+              {t("common:offline.actionDisabled")}
+            </Text>
+          )}
+          <Button
+            label={t("common:actions.save")}
+            disabled={isOffline}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <ProfileFields control={form.control} />
+    </PageScreen>
+  );
+}
