@@ -1,0 +1,156 @@
+import { setImmediate } from "node:timers/promises";
+
+import { createFakeAdapters } from "@/dev/fakes/fake-adapters";
+import { ApiError } from "@/lib/api/errors";
+import {
+  createOutbox,
+  FIRST_RETRY_DELAY_MS,
+  type OutboxHandler,
+} from "@/services/outbox/outbox";
+import { createOutboxStore, selectPendingCount } from "@/store/outbox";
+import { registerCleanup } from "@/test/support/jest/cleanup";
+
+const NETWORK_ERROR = new ApiError("network_error", 0, "unreachable");
+const REFUSAL = new ApiError("validation_error", 422, "invalid item");
+
+function createTestOutbox(handler: Partial<OutboxHandler<string>> = {}) {
+  const adapters = createFakeAdapters({ apiBaseUrl: "", onError: jest.fn() });
+  const outbox = createOutbox(
+    createOutboxStore(adapters.storage.device),
+    adapters,
+  );
+  registerCleanup(outbox.stop);
+  const send = jest.fn<Promise<void>, [string[]]>();
+  const queue = outbox.register<string>("note", { send, ...handler });
+  return {
+    adapters,
+    outbox,
+    queue,
+    send,
+    getPendingCount: () => selectPendingCount(outbox.store.getState()),
+    async advanceClock(durationMs: number) {
+      await setImmediate();
+      adapters.clock.advance(durationMs);
+      await setImmediate();
+    },
+  };
+}
+
+it("sends only the latest payload of a key", async () => {
+  const { outbox, queue, send } = createTestOutbox();
+  queue.enqueue("a", "first");
+  queue.enqueue("a", "second");
+
+  await outbox.flush();
+
+  expect(send.mock.calls).toEqual([[["second"]]]);
+});
+
+it("splits entries into batches of batchSize", async () => {
+  const { outbox, queue, send } = createTestOutbox({ batchSize: 2 });
+  for (const key of ["a", "b", "c"]) queue.enqueue(key, key);
+
+  await outbox.flush();
+
+  expect(send.mock.calls).toEqual([[["a", "b"]], [["c"]]]);
+});
+
+it("sends a payload that replaced one during its send", async () => {
+  const { outbox, queue, send } = createTestOutbox();
+  send.mockImplementationOnce(async () => queue.enqueue("a", "second"));
+  queue.enqueue("a", "first");
+
+  await outbox.flush();
+  await setImmediate();
+
+  expect(send.mock.calls).toEqual([[["first"]], [["second"]]]);
+});
+
+it("sends nothing while offline", async () => {
+  const { adapters, outbox, queue, send } = createTestOutbox();
+  adapters.network.setStatus({ isOnline: false });
+  queue.enqueue("a", "first");
+
+  await outbox.flush();
+
+  expect(send).not.toHaveBeenCalled();
+});
+
+it("doubles the delay before each retry", async () => {
+  const { advanceClock, queue, send } = createTestOutbox();
+  send.mockRejectedValue(NETWORK_ERROR);
+  queue.enqueue("a", "first");
+
+  const attemptCounts = [];
+  for (let step = 0; step < 3; step++) {
+    await advanceClock(FIRST_RETRY_DELAY_MS);
+    attemptCounts.push(send.mock.calls.length);
+  }
+
+  expect(attemptCounts).toEqual([2, 2, 3]);
+});
+
+it("does not retry after stop", async () => {
+  const { advanceClock, outbox, queue, send } = createTestOutbox();
+  send.mockRejectedValue(NETWORK_ERROR);
+  queue.enqueue("a", "first");
+  await setImmediate();
+
+  outbox.stop();
+  await advanceClock(FIRST_RETRY_DELAY_MS);
+
+  expect(send).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  ["no response", NETWORK_ERROR],
+  ["an expired session", new ApiError("unauthorized", 401, "")],
+  ["a rate limit", new ApiError("rate_limited", 429, "")],
+  ["a server error", new ApiError("internal_error", 500, "")],
+  ["a proxy's refusal", new ApiError("unexpected_response", 403, "")],
+])("keeps an entry after %s", async (_, error) => {
+  const { getPendingCount, outbox, queue, send } = createTestOutbox();
+  send.mockRejectedValue(error);
+  queue.enqueue("a", "first");
+
+  await outbox.flush();
+
+  expect(getPendingCount()).toBe(1);
+});
+
+it("drops only the refused entry of a batch", async () => {
+  const delivered: string[] = [];
+  const onRefused = jest.fn();
+  const { getPendingCount, outbox, queue } = createTestOutbox({
+    onRefused,
+    async send(payloads) {
+      if (payloads.includes("c")) throw REFUSAL;
+      delivered.push(...payloads);
+    },
+  });
+  for (const key of ["a", "b", "c", "d", "e"]) queue.enqueue(key, key);
+
+  await outbox.flush();
+
+  expect(delivered).toEqual(["a", "b", "d", "e"]);
+  expect(onRefused.mock.calls).toEqual([["c", REFUSAL]]);
+  expect(getPendingCount()).toBe(0);
+});
+
+it("sends other types while one type fails", async () => {
+  const { outbox, queue, send } = createTestOutbox();
+  send.mockRejectedValue(new ApiError("internal_error", 500, ""));
+  const sendPlans = jest.fn();
+  queue.enqueue("a", "note");
+  outbox.register("plan", { send: sendPlans }).enqueue("a", "plan");
+
+  await outbox.flush();
+
+  expect(sendPlans).toHaveBeenCalledWith(["plan"]);
+});
+
+it("refuses a second handler for one type", () => {
+  const { outbox, send } = createTestOutbox();
+
+  expect(() => outbox.register("note", { send })).toThrow("already registered");
+});
