@@ -1,4 +1,5 @@
 import type { User } from "@/lib/api/types";
+import { createCatalogueService } from "@/services/catalogue/catalogue-service";
 import { createProfileService } from "@/services/profile/profile-service";
 import { createProgressService } from "@/services/progress/progress-service";
 
@@ -11,7 +12,9 @@ import type { AccountContext, AccountService } from "./context";
 export function createFeatures(context: AccountContext, user: User) {
   const profile = createProfileService(context, user);
   const progress = createProgressService(context);
+  const catalogue = createCatalogueService(context, profile);
   return {
+    catalogue,
     profile,
     progress,
   } satisfies Record<string, AccountService>;
