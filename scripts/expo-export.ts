@@ -6,6 +6,7 @@ export function runExpoExport(
   outputDirectory: string,
   flags: readonly string[],
 ): void {
+  console.log(`Exporting to ${outputDirectory}`);
   execFileSync(
     process.execPath,
     [
@@ -18,7 +19,8 @@ export function runExpoExport(
     {
       cwd: projectDirectory,
       env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-      stdio: "inherit",
+      // Standard output lists every asset; warnings and errors go to standard error.
+      stdio: ["ignore", "ignore", "inherit"],
     },
   );
 }

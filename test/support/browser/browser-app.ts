@@ -30,6 +30,10 @@ export class BrowserApp {
   ) {
     page.on("requestfinished", (request) => this.transferEnds.get(request)?.());
     page.on("requestfailed", (request) => this.transferEnds.get(request)?.());
+    // Chromium reports no end for the requests of a document that it discards.
+    page.on("domcontentloaded", () =>
+      this.transferEnds.forEach((end) => end()),
+    );
     page.on("pageerror", (error) => this.recordError(error.message));
     page.on("console", (message) => {
       if (message.type() === "error") this.recordError(message.text());
@@ -79,9 +83,7 @@ export class BrowserApp {
         true,
       ),
     );
-    await this.page.goto(path, { waitUntil: "commit" });
-    // Chromium reports no end for the requests of a document that it discards.
-    for (const endTransfer of this.transferEnds.values()) endTransfer();
+    await this.page.goto(path);
     await this.page.waitForFunction(() => "appServices" in window);
   }
 
@@ -141,7 +143,7 @@ export class BrowserApp {
       });
     }
     // A media request stays open for as long as the video plays.
-    if (request.resourceType() === "fetch") {
+    if (request.resourceType() === "fetch" && !request.failure()) {
       void this.requests.trackTransfer(
         new Promise<void>((resolve) => this.transferEnds.set(request, resolve)),
       );

@@ -16,6 +16,6 @@ for (const level of ["error", "warn"] as const) {
 afterEach(async () => {
   await runCleanups();
   await globalThis.workerServer.resetIfClockIsFarAhead();
-  const messages = consoleMessages.splice(0);
+  const messages = [...new Set(consoleMessages.splice(0))];
   if (messages.length > 0) throw new Error(messages.join("\n\n"));
 });

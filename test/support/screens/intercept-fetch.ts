@@ -1,9 +1,8 @@
 import { FAILURE_BODY, type RequestRules } from "../request-rules";
-
-const directFetch = globalThis.fetch;
+import { sendRequest } from "../server/send-request";
 
 async function fetchWhole(request: Request): Promise<Response> {
-  const response = await directFetch(request);
+  const response = await sendRequest(request);
   await response.clone().arrayBuffer();
   return response;
 }

@@ -5,6 +5,7 @@ import type { Language } from "@/constants/preferences";
 import type { paths } from "@/lib/api/schema";
 import type { Credentials } from "@/lib/api/types";
 
+import { sendRequest } from "./send-request";
 import type { WorkerServer } from "./worker-server";
 
 export type DemoRole = "student" | "staff" | "therapist";
@@ -21,9 +22,6 @@ export interface AccountOptions {
 }
 
 const DISPLAY_NAMES = { en: "Sara Haddad", ar: "سارة حداد" };
-
-// Taken before a screen test replaces it: the test's own calls work while the app is offline.
-const directFetch = globalThis.fetch;
 
 export function createEmail(): string {
   return `student.${randomUUID().slice(0, 8)}@mudarraj.example`;
@@ -46,17 +44,17 @@ export async function openAccount(
   const unusedSessions = [firstSession];
   let { accessToken } = firstSession;
 
-  function sendRequest(request: Request): Promise<Response> {
+  function sendWithToken(request: Request): Promise<Response> {
     request.headers.set("Authorization", `Bearer ${accessToken}`);
-    return directFetch(request);
+    return sendRequest(request);
   }
 
   // A test may advance the clock past the token's expiry, or sign its device out.
   async function sendWithValidToken(request: Request): Promise<Response> {
-    const response = await sendRequest(request.clone());
+    const response = await sendWithToken(request.clone());
     if (response.status !== 401) return response;
     ({ accessToken } = await requestSession());
-    return sendRequest(request);
+    return sendWithToken(request);
   }
 
   return {

@@ -5,6 +5,7 @@ import { type AddressInfo, createServer } from "node:net";
 import { setTimeout as delay } from "node:timers/promises";
 
 import { PYTHON_PATH, SERVER_DIRECTORY } from "../../../scripts/paths";
+import { sendRequest } from "./send-request";
 
 const HOST = "127.0.0.1";
 const POLL_INTERVAL_MS = 100;
@@ -24,7 +25,7 @@ async function findFreePort(): Promise<number> {
 }
 
 function isHealthy(url: string): Promise<boolean> {
-  return fetch(`${url}/health`).then(
+  return sendRequest(new Request(`${url}/health`)).then(
     (response) => response.ok,
     () => false,
   );

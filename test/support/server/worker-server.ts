@@ -3,6 +3,7 @@ import path from "node:path";
 
 import { OUTPUT_DIRECTORY } from "../../../scripts/paths";
 import { prepareDataTemplate } from "./data-template";
+import { sendRequest } from "./send-request";
 import { type ServerProcess, startServerProcess } from "./server-process";
 
 // The clock cannot go back, and demo data such as open slots ages with it.
@@ -30,11 +31,12 @@ export class WorkerServer {
 
   /** Calls a route that exists only in the dev entry. */
   async callDevRoute<Result>(route: string, body?: object): Promise<Result> {
-    const response = await fetch(`${await this.getUrl()}${route}`, {
+    const request = new Request(`${await this.getUrl()}${route}`, {
       method: body ? "POST" : "GET",
       headers: { "Content-Type": "application/json" },
       body: JSON.stringify(body),
     });
+    const response = await sendRequest(request);
     const text = await response.text();
     if (!response.ok) {
       throw new Error(`${route} returned ${response.status}: ${text}`);
