@@ -1,0 +1,52 @@
+"""HLS playlists for single-file fMP4 renditions."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+# H.264 Main profile at level 3.1, and AAC-LC.
+CODECS = "avc1.4d401f,mp4a.40.2"
+SEGMENT_PATTERN = re.compile(r"#EXTINF:([\d.]+),\n#EXT-X-BYTERANGE:(\d+)(?:@\d+)?\n")
+
+
+@dataclass(frozen=True)
+class Variant:
+    uri: str
+    width: int
+    height: int
+    playlist: str
+
+
+def compact_media_playlist(playlist: str) -> str:
+    """Drop trailing zeros and the byte offsets that RFC 8216 lets a player derive.
+
+    A player reads the whole playlist before the first frame, and not every player accepts gzip.
+    """
+    first_segment = SEGMENT_PATTERN.search(playlist)
+    start = first_segment.end() if first_segment else 0
+    return playlist[:start] + SEGMENT_PATTERN.sub(_format_segment, playlist[start:])
+
+
+def build_master_playlist(variants: Sequence[Variant]) -> str:
+    lines = ["#EXTM3U", "#EXT-X-VERSION:7", "#EXT-X-INDEPENDENT-SEGMENTS"]
+    for variant in variants:
+        peak_bps, average_bps = _measure_bandwidth(variant.playlist)
+        lines.append(
+            f"#EXT-X-STREAM-INF:BANDWIDTH={peak_bps},AVERAGE-BANDWIDTH={average_bps},"
+            f'RESOLUTION={variant.width}x{variant.height},CODECS="{CODECS}"'
+        )
+        lines.append(variant.uri)
+    return "\n".join(lines) + "\n"
+
+
+def _format_segment(segment: re.Match[str]) -> str:
+    return f"#EXTINF:{float(segment[1]):g},\n#EXT-X-BYTERANGE:{segment[2]}\n"
+
+
+def _measure_bandwidth(playlist: str) -> tuple[int, int]:
+    segments = [(float(sec), int(size) * 8) for sec, size in SEGMENT_PATTERN.findall(playlist)]
+    # The last segment can be one keyframe, whose bit rate says nothing about the stream.
+    segments = segments[:-1] or segments
+    peak_bps = max(bits / sec for sec, bits in segments)
+    average_bps = sum(bits for _, bits in segments) / sum(sec for sec, _ in segments)
+    return round(peak_bps), round(average_bps)
