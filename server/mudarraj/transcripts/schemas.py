@@ -1,0 +1,28 @@
+from typing import Annotated
+
+from pydantic import StringConstraints
+
+from mudarraj.core.schemas import Locale, Schema, limit_text
+
+
+class Cue(Schema):
+    start_ms: int
+    end_ms: int
+    text: str
+
+
+class Transcript(Schema):
+    language: Locale
+    cues: list[Cue]
+
+
+class TranscriptQuery(Schema):
+    query: Annotated[str, limit_text(100, min_length=2)]
+    cursor: Annotated[str, StringConstraints(pattern=r"^[0-9]{1,6}$")] | None = None
+
+
+class TranscriptMatch(Schema):
+    lecture_id: str
+    language: Locale
+    start_ms: int
+    text: str

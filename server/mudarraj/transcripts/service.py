@@ -1,0 +1,102 @@
+from collections.abc import Sequence
+from itertools import groupby
+
+from sqlalchemy import delete, insert, select
+from sqlalchemy.orm import Session
+
+from mudarraj.accounts.actor import Actor
+from mudarraj.catalogue.models import Lecture
+from mudarraj.catalogue.service import get_ready_lecture
+from mudarraj.core.database import lock_key
+from mudarraj.core.schemas import Locale, Page, build_page
+from mudarraj.core.text import normalize_search_text, split_search_terms
+from mudarraj.enrolments.access import require_course_access
+from mudarraj.transcripts.models import TranscriptCue
+from mudarraj.transcripts.schemas import Cue, Transcript, TranscriptMatch, TranscriptQuery
+
+PAGE_SIZE = 50
+
+
+def save_transcript(
+    session: Session, lecture_id: str, language: Locale, cues: Sequence[Cue]
+) -> None:
+    """Replace the lecture's transcript in `language` with the result of `parse_subtitles`."""
+    delete_transcript(session, lecture_id, language)
+    key = {"lecture_id": lecture_id, "language": language}
+    session.execute(insert(TranscriptCue), [row | key for row in build_cue_rows(cues)])
+
+
+def build_cue_rows(cues: Sequence[Cue]) -> list[dict[str, object]]:
+    return [
+        {**cue.model_dump(), "cue_index": index, "search_text": normalize_search_text(cue.text)}
+        for index, cue in enumerate(cues)
+    ]
+
+
+def delete_transcript(session: Session, lecture_id: str, language: Locale) -> None:
+    lock_key(session, f"transcript:{lecture_id}")
+    session.execute(
+        delete(TranscriptCue).where(
+            TranscriptCue.lecture_id == lecture_id, TranscriptCue.language == language
+        )
+    )
+
+
+def list_transcript_languages(session: Session, lecture_id: str) -> Sequence[Locale]:
+    return session.scalars(
+        select(TranscriptCue.language)
+        .where(TranscriptCue.lecture_id == lecture_id, TranscriptCue.cue_index == 0)
+        .order_by(TranscriptCue.language)
+    ).all()
+
+
+def list_transcripts(session: Session, actor: Actor, lecture_id: str) -> list[Transcript]:
+    require_course_access(session, actor.user_id, get_ready_lecture(session, lecture_id).course_id)
+    rows = session.connection().execute(
+        select(
+            TranscriptCue.language, TranscriptCue.start_ms, TranscriptCue.end_ms, TranscriptCue.text
+        )
+        .where(TranscriptCue.lecture_id == lecture_id)
+        .order_by(TranscriptCue.language, TranscriptCue.cue_index)
+    )
+    return [
+        Transcript(
+            language=language,
+            cues=[Cue(start_ms=start, end_ms=end, text=text) for _, start, end, text in cue_rows],
+        )
+        for language, cue_rows in groupby(rows, key=lambda row: row[0])
+    ]
+
+
+def search_transcripts(
+    session: Session, actor: Actor, course_id: str, request: TranscriptQuery
+) -> Page[TranscriptMatch]:
+    """Return the cues that contain every term, in lecture order and then by time."""
+    require_course_access(session, actor.user_id, course_id)
+    terms = split_search_terms(request.query)
+    if not terms:
+        return Page(items=[])
+    # The cursor is an offset: every page sorts the course's matches, so a key would save nothing.
+    offset = int(request.cursor or 0)
+    rows = session.connection().execute(
+        select(
+            TranscriptCue.lecture_id,
+            TranscriptCue.language,
+            TranscriptCue.start_ms,
+            TranscriptCue.text,
+        )
+        .join_from(Lecture, TranscriptCue)
+        .where(Lecture.course_id == course_id, Lecture.media_id.is_not(None))
+        .where(*(TranscriptCue.search_text.contains(term, autoescape=True) for term in terms))
+        .order_by(
+            Lecture.order,
+            Lecture.id,
+            TranscriptCue.start_ms,
+            TranscriptCue.language,
+            TranscriptCue.cue_index,
+        )
+        .offset(offset)
+        .limit(PAGE_SIZE + 1)
+    )
+    matches = [TranscriptMatch.model_validate(row._asdict()) for row in rows]
+    return build_page(matches, PAGE_SIZE, lambda _match: str(offset + PAGE_SIZE))
