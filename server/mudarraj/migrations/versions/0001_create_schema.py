@@ -9,6 +9,17 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "media_assets",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("retired_at", sa.DateTime(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media_assets")),
+    )
+    with op.batch_alter_table("media_assets", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_media_assets_retired_at"), ["retired_at"], unique=False
+        )
+
+    op.create_table(
         "notification_batch_counter",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column("value", sa.BigInteger(), nullable=False),
@@ -63,6 +74,21 @@ def upgrade() -> None:
             batch_op.f("ix_colleges_university_id"), ["university_id"], unique=False
         )
 
+    op.create_table(
+        "download_files",
+        sa.Column("media_id", sa.String(), nullable=False),
+        sa.Column("quality", sa.String(), nullable=False),
+        sa.Column("key", sa.LargeBinary(), nullable=False),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("sha256", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_id"],
+            ["media_assets.id"],
+            name=op.f("fk_download_files_media_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("media_id", "quality", name=op.f("pk_download_files")),
+    )
     op.create_table(
         "majors",
         sa.Column("college_id", sa.String(), nullable=False),
@@ -279,6 +305,52 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "download_licences",
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("lecture_id", sa.String(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lecture_id"],
+            ["lectures.id"],
+            name=op.f("fk_download_licences_lecture_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_download_licences_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "lecture_id", name=op.f("pk_download_licences")),
+    )
+    with op.batch_alter_table("download_licences", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_download_licences_expires_at"), ["expires_at"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_download_licences_lecture_id"), ["lecture_id"], unique=False
+        )
+
+    op.create_table(
+        "encoding_jobs",
+        sa.Column("lecture_id", sa.String(), nullable=False),
+        sa.Column("upload_id", sa.String(), nullable=False),
+        sa.Column("file_name", sa.String(), nullable=False),
+        sa.Column("status", sa.String(), nullable=False),
+        sa.Column("error", sa.String(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("claim_id", sa.String(), nullable=True),
+        sa.Column("lease_expires_at", sa.DateTime(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lecture_id"],
+            ["lectures.id"],
+            name=op.f("fk_encoding_jobs_lecture_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("lecture_id", name=op.f("pk_encoding_jobs")),
+    )
+    with op.batch_alter_table("encoding_jobs", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_encoding_jobs_status"), ["status"], unique=False)
+
+    op.create_table(
         "lecture_progress",
         sa.Column("user_id", sa.String(), nullable=False),
         sa.Column("lecture_id", sa.String(), nullable=False),
@@ -296,5 +368,25 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_lecture_progress_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "lecture_id", name=op.f("pk_lecture_progress")),
+        sqlite_with_rowid=False,
+    )
+    op.create_table(
+        "transcript_cues",
+        sa.Column("lecture_id", sa.String(), nullable=False),
+        sa.Column("language", sa.String(), nullable=False),
+        sa.Column("cue_index", sa.Integer(), nullable=False),
+        sa.Column("search_text", sa.String(), nullable=False),
+        sa.Column("start_ms", sa.Integer(), nullable=False),
+        sa.Column("end_ms", sa.Integer(), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lecture_id"],
+            ["lectures.id"],
+            name=op.f("fk_transcript_cues_lecture_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "lecture_id", "language", "cue_index", name=op.f("pk_transcript_cues")
+        ),
         sqlite_with_rowid=False,
     )
