@@ -1,3 +1,4 @@
+import json
 import os
 import secrets
 from pathlib import Path
@@ -13,6 +14,7 @@ from mudarraj.core.database import Database
 from mudarraj.core.settings import Settings
 
 DEFAULT_DATA_DIRECTORY = Path(__file__).parent / "data"
+PREVIEW_ORIGIN = "http://localhost:8081"
 
 
 def load_dev_settings() -> Settings:
@@ -31,6 +33,9 @@ def load_dev_settings() -> Settings:
         meeting_base_url="https://meet.mudarraj.example",
         emergency_number="911",
         passkey_rp_id=os.environ.get("MUDARRAJ_PASSKEY_RP_ID", "localhost"),
+        passkey_extra_origins=json.loads(
+            os.environ.get("MUDARRAJ_PASSKEY_EXTRA_ORIGINS", json.dumps([PREVIEW_ORIGIN]))
+        ),
     )
 
 

@@ -6,6 +6,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 ENVIRONMENT_PREFIX = "MUDARRAJ_"
 
+CertificateFingerprint = Annotated[str, Field(pattern=r"^([0-9A-F]{2}:){31}[0-9A-F]{2}$")]
+
 
 class ConfigurationError(Exception):
     """The process cannot start with the given settings."""
@@ -61,7 +63,7 @@ class Settings(StorageSettings):
     passkey_extra_origins: list[str] = []
     apple_app_id: str | None = None
     android_package_name: str | None = None
-    android_certificate_fingerprints: list[str] = []
+    android_certificate_fingerprints: list[CertificateFingerprint] = []
 
     @model_validator(mode="after")
     def require_tls_for_credentials(self) -> Self:

@@ -1,3 +1,11 @@
-from mudarraj.core.context import Job
+from datetime import timedelta
 
-JOBS: list[Job] = []
+from mudarraj.core.context import Context, Job
+from mudarraj.passkeys.challenges import delete_expired_challenges
+
+
+async def clean_up_challenges(context: Context) -> None:
+    await context.database.run_write(delete_expired_challenges, context.clock.now())
+
+
+JOBS = [Job(clean_up_challenges, timedelta(hours=1))]
