@@ -9,13 +9,13 @@ interface LogoProps {
   tone?: ColorToken;
 }
 
-// Three tiers of a lecture hall around a stage that is a play symbol. assets/logo.svg has the same paths.
+// A lecture hall from above: three tiers of seats around a play symbol, as in assets/logo.svg.
 const TIERS = [
-  "M34.4 55A22 22 0 0 1 65.6 55",
-  "M23.1 43.6A38 38 0 0 1 76.9 43.6",
-  "M11.8 32.3A54 54 0 0 1 88.2 32.3",
+  "M70 34A20 20 0 0 1 61.7 50.2M58.2 52.2A20 20 0 0 1 41.8 52.2M38.3 50.2A20 20 0 0 1 30 34",
+  "M82 34A32 32 0 0 1 67.7 60.7M64.2 62.7A32 32 0 0 1 35.8 62.7M32.3 60.7A32 32 0 0 1 18 34",
+  "M94 34A44 44 0 0 1 73.7 71.1M70.2 73.1A44 44 0 0 1 29.8 73.1M26.3 71.1A44 44 0 0 1 6 34",
 ];
-const STAGE = "M45 64.5V80.5L58.5 72.5Z";
+const STAGE = "M45.5 24.5V37.5L56.5 31Z";
 
 export function Logo({
   size = 48,
@@ -25,18 +25,12 @@ export function Logo({
 
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
-      <Path
-        d={TIERS.join("")}
-        fill="none"
-        stroke={color}
-        strokeWidth={9}
-        strokeLinecap="round"
-      />
+      <Path d={TIERS.join("")} fill="none" stroke={color} strokeWidth={9} />
       <Path
         d={STAGE}
         fill={color}
         stroke={color}
-        strokeWidth={5}
+        strokeWidth={4}
         strokeLinejoin="round"
       />
     </Svg>

@@ -1,0 +1,27 @@
+import { expect, test } from "@/test/support/browser/screenshot-fixtures";
+
+test("profile and its sheets", async ({ app, page, t, capture }) => {
+  await app.launch({ as: "student", path: "/profile" });
+  const signOutRow = page.getByRole("button", { name: t("profile:signOut.label") });
+  await expect(signOutRow).toBeVisible();
+  await capture("profile");
+
+  await page.getByRole("button", { name: t("profile:appearance.label") }).click();
+  await expect(page.getByRole("radio")).toHaveCount(3);
+  await capture("appearance");
+
+  await page.getByRole("button", { name: t("actions.close"), exact: true }).click();
+  await signOutRow.click();
+  await expect(page.getByText(t("profile:signOut.title"))).toBeVisible();
+  await capture("sign-out");
+});
+
+test("profile editing", async ({ app, page, t, capture }) => {
+  await app.launch({ as: "student", path: "/edit-profile" });
+  await expect(page.getByRole("button", { name: t("profile:study.major") })).toBeVisible();
+  await capture("edit");
+
+  await app.goOffline();
+  await expect(page.getByText(t("offline.actionDisabled"))).toBeVisible();
+  await capture("edit-offline");
+});
