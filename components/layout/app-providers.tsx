@@ -1,6 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { type PropsWithChildren, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { UiProvider } from "@/components/ui/ui-provider";
 import { AccountContext } from "@/hooks/use-account";
@@ -21,20 +22,22 @@ export function AppProviders({ children }: Readonly<PropsWithChildren>) {
   // Sheets and toasts render inside UiProvider, so it comes last to give them every context.
   return (
     <GestureHandlerRootView>
-      <AccountContext value={account}>
-        <QueryClientProvider
-          client={account?.queryClient ?? signedOutQueryClient}
-        >
-          <UiProvider
-            language={selectLanguage(preferences, deviceInfo)}
-            digits={preferences.digits}
-            appearance={preferences.appearance}
-            isOffline={!isOnline}
+      <SafeAreaProvider>
+        <AccountContext value={account}>
+          <QueryClientProvider
+            client={account?.queryClient ?? signedOutQueryClient}
           >
-            {children}
-          </UiProvider>
-        </QueryClientProvider>
-      </AccountContext>
+            <UiProvider
+              language={selectLanguage(preferences, deviceInfo)}
+              digits={preferences.digits}
+              appearance={preferences.appearance}
+              isOffline={!isOnline}
+            >
+              {children}
+            </UiProvider>
+          </QueryClientProvider>
+        </AccountContext>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

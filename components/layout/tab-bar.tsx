@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { TabButton, type TabStyle } from "./tab-button";
 
@@ -13,6 +13,9 @@ const TAB_STYLES: Record<string, TabStyle> = {
   profile: { icon: "person", tone: "warning" },
 };
 
+// Below this width per tab, the longest label needs more than an equal share.
+const MIN_EQUAL_TAB_WIDTH = 68;
+
 /** The stock bar gives every tab one width, which truncates six labels at 320 points. */
 export function TabBar({
   state,
@@ -21,6 +24,8 @@ export function TabBar({
   navigateToTab,
   insets,
 }: Readonly<BottomTabBarProps>) {
+  const { width } = useWindowDimensions();
+  const hasEqualWidth = width / state.routes.length >= MIN_EQUAL_TAB_WIDTH;
   const selectedKey = state.routes[state.index].key;
 
   function selectTab(routeKey: string): void {
@@ -47,6 +52,7 @@ export function TabBar({
             {...TAB_STYLES[name]}
             label={descriptors[key].options.title ?? name}
             badge={descriptors[key].options.tabBarBadge}
+            hasEqualWidth={hasEqualWidth}
             isSelected={key === selectedKey}
             onPress={() => selectTab(key)}
           />

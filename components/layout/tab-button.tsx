@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { joinClasses } from "@/components/ui/class-names";
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
@@ -21,6 +22,7 @@ interface TabButtonProps extends TabStyle {
   label: string;
   /** Already formatted in the user's digits. */
   badge?: string | number;
+  hasEqualWidth: boolean;
   isSelected: boolean;
   onPress(): void;
 }
@@ -32,6 +34,7 @@ export function TabButton({
   tone,
   label,
   badge,
+  hasEqualWidth,
   isSelected,
   onPress,
 }: Readonly<TabButtonProps>) {
@@ -48,7 +51,10 @@ export function TabButton({
       accessibilityLargeContentTitle={label}
       haptic
       onPress={onPress}
-      className="min-w-11 grow items-center gap-0.5 pt-2 pb-1"
+      className={joinClasses(
+        "min-w-11 items-center gap-0.5 pt-2 pb-1",
+        hasEqualWidth ? "flex-1" : "grow",
+      )}
     >
       <View>
         <Icon
