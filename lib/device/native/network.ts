@@ -13,8 +13,9 @@ function toNetworkStatus(state: NetInfoState): NetworkStatus {
 }
 
 export function createNativeNetwork(apiBaseUrl: string): Network {
-  // The default probe on iOS is a Google host. Configuring drops earlier listeners.
+  // Both platforms probe a Google host by default, which a campus network may block.
   NetInfo.configure({
+    useNativeReachability: false,
     reachabilityUrl: `${apiBaseUrl}/health`,
     reachabilityMethod: "GET",
     reachabilityTest: async (response) => response.status === 200,
