@@ -1,6 +1,24 @@
+import logging
+from dataclasses import dataclass
+
+logger = logging.getLogger(__name__)
+
+
+@dataclass(frozen=True)
+class PushMessage:
+    user_id: str
+    title: str
+    body: str
+
+
 class FakePushGateway:
+    def __init__(self) -> None:
+        self.tokens: list[str] = []
+        self.messages: list[PushMessage] = []
+
     async def register(self, token: str) -> None:
-        pass
+        self.tokens.append(token)
 
     async def send(self, user_id: str, title: str, body: str) -> None:
-        pass
+        self.messages.append(PushMessage(user_id, title, body))
+        logger.info("push to user %s: %s", user_id, title)

@@ -2,6 +2,10 @@ from typing import Protocol
 
 
 class PushGateway(Protocol):
-    async def register(self, token: str) -> None: ...
+    """A channel that wakes a closed app. Sockets and polling deliver without one."""
 
-    async def send(self, user_id: str, title: str, body: str) -> None: ...
+    async def register(self, token: str) -> None:
+        """Called after a device's `token` is stored in the push_registrations table."""
+
+    async def send(self, user_id: str, title: str, body: str) -> None:
+        """Called at most once for each alert, after its transaction commits."""

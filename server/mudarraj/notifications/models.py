@@ -38,7 +38,7 @@ class Notification(Base):
     is_silent: Mapped[bool]
     """A silent notification is listed and updates open screens, but raises no alert."""
     batch_number: Mapped[int | None] = mapped_column(BigInteger, index=True)
-    """Null until `outbox.publish_notifications` finds the committed row."""
+    """Null until `outbox.publish_batch` finds the committed row."""
     created_at: Mapped[datetime] = mapped_column(index=True)
     read_at: Mapped[datetime | None]
 
@@ -59,3 +59,14 @@ class MutedNotificationKind(Base):
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
     )
     kind: Mapped[NotificationKind] = mapped_column(String, primary_key=True)
+
+
+class PushRegistration(Base):
+    """Where a push gateway finds a user's tokens. Revoking the device deletes the row."""
+
+    __tablename__ = "push_registrations"
+
+    device_id: Mapped[str] = mapped_column(
+        ForeignKey("devices.id", ondelete="CASCADE"), primary_key=True
+    )
+    token: Mapped[str] = mapped_column(unique=True)
