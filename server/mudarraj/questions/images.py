@@ -1,0 +1,69 @@
+from dataclasses import dataclass
+from io import BytesIO
+from pathlib import Path
+from typing import BinaryIO
+
+from PIL import Image, ImageOps
+
+from mudarraj.core.errors import InvalidInputError
+from mudarraj.core.settings import StorageSettings
+
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+MAX_SIDE_PX = 8192
+MAX_PIXEL_COUNT = 25_000_000
+STORED_SIDE_PX = 2048
+JPEG_QUALITY = 85
+
+
+@dataclass(frozen=True)
+class EncodedImage:
+    content: bytes
+    width: int
+    height: int
+
+
+class ImageDimensionsError(InvalidInputError):
+    def __init__(self) -> None:
+        super().__init__(
+            "image_dimensions_exceeded",
+            f"the image exceeds {MAX_SIDE_PX} px a side or {MAX_PIXEL_COUNT} pixels",
+        )
+
+
+def get_image_directory(settings: StorageSettings) -> Path:
+    return settings.upload_directory / "questions"
+
+
+def get_image_path(settings: StorageSettings, upload_id: str) -> Path:
+    return get_image_directory(settings) / f"{upload_id}.jpg"
+
+
+def decode_image(source: BinaryIO) -> Image.Image:
+    try:
+        with Image.open(source, formats=ACCEPTED_FORMATS) as image:
+            # Only the header has been read so far.
+            if max(image.size) > MAX_SIDE_PX or image.width * image.height > MAX_PIXEL_COUNT:
+                raise ImageDimensionsError
+            return ImageOps.exif_transpose(image).convert("RGBA")
+    except Image.DecompressionBombError:
+        raise ImageDimensionsError from None
+    except (OSError, SyntaxError, ValueError):
+        raise InvalidInputError(
+            "image_invalid", f"the file is not a valid image in {', '.join(ACCEPTED_FORMATS)}"
+        ) from None
+
+
+def reencode_image(source: BinaryIO) -> EncodedImage:
+    """Return an upright JPEG of the pixels in `source`, without any of its metadata."""
+    image = decode_image(source)
+    image.thumbnail((STORED_SIDE_PX, STORED_SIDE_PX))
+    canvas = Image.new("RGB", image.size, "white")
+    canvas.paste(image, mask=image)
+    output = BytesIO()
+    canvas.save(output, "JPEG", quality=JPEG_QUALITY)
+    return EncodedImage(output.getvalue(), canvas.width, canvas.height)
+
+
+def write_image(settings: StorageSettings, upload_id: str, content: bytes) -> None:
+    get_image_directory(settings).mkdir(parents=True, exist_ok=True)
+    get_image_path(settings, upload_id).write_bytes(content)

@@ -1,0 +1,166 @@
+from sqlalchemy import ColumnElement, func, select, tuple_
+from sqlalchemy.orm import Session
+
+from mudarraj.accounts.actor import Actor
+from mudarraj.accounts.models import User
+from mudarraj.catalogue.models import Course, CourseStaff, Lecture, StaffRole
+from mudarraj.core.errors import NotFoundError
+from mudarraj.core.schemas import Page, build_page
+from mudarraj.enrolments.access import build_access_condition, require_course_access
+from mudarraj.notifications.cursors import format_cursor, parse_cursor
+from mudarraj.questions.image_urls import ImageUrlSigner
+from mudarraj.questions.models import Question, Reply, Upload
+from mudarraj.questions.schemas import (
+    InboxCourse,
+    InboxFilter,
+    InboxSummary,
+    QuestionCourse,
+    QuestionFilter,
+    QuestionLecture,
+    QuestionPage,
+    QuestionSummary,
+    QuestionThread,
+    ReplyItem,
+    UploadSummary,
+)
+
+PAGE_SIZE = 20
+
+SELECT_SUMMARIES = (
+    select(Question, User.display_name, Lecture, Upload)
+    .join(User, User.id == Question.author_id)
+    .outerjoin(Lecture, Lecture.id == Question.lecture_id)
+    .outerjoin(Upload, Upload.id == Question.upload_id)
+)
+
+
+def build_summary(
+    question: Question,
+    author_name: str | None,
+    lecture: Lecture | None,
+    upload: Upload | None,
+    signer: ImageUrlSigner,
+) -> QuestionSummary:
+    return QuestionSummary(
+        id=question.id,
+        course_id=question.course_id,
+        lecture_id=question.lecture_id,
+        lecture=QuestionLecture.model_validate(lecture) if lecture else None,
+        position_sec=question.position_sec if lecture else None,
+        author_id=question.author_id,
+        author_name=author_name or "",
+        body=question.body,
+        image=UploadSummary.model_validate(upload) if upload else None,
+        image_url=signer.sign_url(upload.id) if upload else None,
+        status=question.status,
+        reply_count=question.reply_count,
+        created_at=question.created_at,
+    )
+
+
+def load_page(
+    session: Session,
+    conditions: list[ColumnElement[bool]],
+    cursor: str | None,
+    signer: ImageUrlSigner,
+    *,
+    is_oldest_first: bool = False,
+) -> Page[QuestionSummary]:
+    columns = [Question.created_at, Question.id]
+    ordering = [column.asc() if is_oldest_first else column.desc() for column in columns]
+    # Selecting the ids first keeps the joins to one page when the order spans several courses.
+    page_ids = select(Question.id).where(*conditions).order_by(*ordering).limit(PAGE_SIZE + 1)
+    if cursor:
+        key, boundary = tuple_(*columns), parse_cursor(cursor)
+        page_ids = page_ids.where(key > boundary if is_oldest_first else key < boundary)
+    rows = session.execute(SELECT_SUMMARIES.where(Question.id.in_(page_ids)).order_by(*ordering))
+    return build_page([build_summary(*row, signer) for row in rows], PAGE_SIZE, format_cursor)
+
+
+def list_questions(
+    session: Session, actor: Actor, filters: QuestionFilter, signer: ImageUrlSigner
+) -> QuestionPage:
+    require_course_access(session, actor.user_id, filters.course_id)
+    conditions = [Question.course_id == filters.course_id]
+    if filters.lecture_id:
+        conditions.append(Question.lecture_id == filters.lecture_id)
+    if filters.mine:
+        conditions.append(Question.author_id == actor.user_id)
+    page = load_page(session, conditions, filters.cursor, signer)
+    total_count = session.scalars(select(func.count()).where(*conditions)).one()
+    return QuestionPage(items=page.items, next_cursor=page.next_cursor, total_count=total_count)
+
+
+def list_inbox(
+    session: Session, actor: Actor, filters: InboxFilter, signer: ImageUrlSigner
+) -> Page[QuestionSummary]:
+    actor.require_role("staff")
+    course_ids = select(CourseStaff.course_id).where(CourseStaff.user_id == actor.user_id)
+    conditions = [Question.course_id.in_(course_ids), Question.status == filters.status]
+    if filters.course_id:
+        conditions.append(Question.course_id == filters.course_id)
+    is_open = filters.status == "open"
+    return load_page(session, conditions, filters.cursor, signer, is_oldest_first=is_open)
+
+
+def get_inbox_summary(session: Session, actor: Actor) -> InboxSummary:
+    actor.require_role("staff")
+    open_count = (
+        select(func.count())
+        .where(Question.course_id == Course.id, Question.status == "open")
+        .scalar_subquery()
+    )
+    rows = session.execute(
+        select(Course.id, Course.title_ar, Course.title_en, open_count.label("open_count"))
+        .join(CourseStaff)
+        .where(CourseStaff.user_id == actor.user_id)
+        .order_by(Course.code)
+    )
+    courses = [InboxCourse.model_validate(row) for row in rows]
+    return InboxSummary(open_count=sum(course.open_count for course in courses), courses=courses)
+
+
+def get_visible_question(
+    session: Session, actor: Actor, question_id: str, *, for_update: bool = False
+) -> Question:
+    query = select(Question).where(
+        Question.id == question_id, build_access_condition(actor.user_id, Question.course_id)
+    )
+    question = session.scalar(query.with_for_update(of=Question) if for_update else query)
+    if question is None:
+        raise NotFoundError("question_not_found", f"question {question_id!r} does not exist")
+    return question
+
+
+def get_staff_role(session: Session, actor: Actor, course_id: str) -> StaffRole | None:
+    return session.scalar(
+        select(CourseStaff.role).filter_by(course_id=course_id, user_id=actor.user_id)
+    )
+
+
+def list_replies(session: Session, question_id: str) -> list[ReplyItem]:
+    rows = session.execute(
+        select(Reply.__table__, User.display_name.label("author_name"))
+        .outerjoin(User, User.id == Reply.author_id)
+        .where(Reply.question_id == question_id)
+        .order_by(Reply.order)
+    )
+    return [ReplyItem.model_validate(row) for row in rows]
+
+
+def get_thread(
+    session: Session, actor: Actor, question_id: str, signer: ImageUrlSigner
+) -> QuestionThread:
+    question = get_visible_question(session, actor, question_id)
+    row = session.execute(SELECT_SUMMARIES.where(Question.id == question_id)).one()
+    is_staff = get_staff_role(session, actor, question.course_id) is not None
+    is_author = question.author_id == actor.user_id
+    is_closed = question.status == "closed"
+    return QuestionThread(
+        **build_summary(*row, signer).model_dump(),
+        course=QuestionCourse.model_validate(session.get_one(Course, question.course_id)),
+        replies=list_replies(session, question_id),
+        can_reply=(is_staff or is_author) and not is_closed,
+        can_close=is_author and not is_closed,
+        can_remove=is_staff,
+    )
