@@ -3,15 +3,18 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, exists, select, update
 from sqlalchemy.orm import Session
 
-from mudarraj.catalogue.models import Lecture
+from mudarraj.catalogue.models import Course, Lecture
 from mudarraj.catalogue.service import attach_media
+from mudarraj.enrolments.models import Enrolment
 from mudarraj.media.models import DownloadFile, MediaAsset
 from mudarraj.media.packaging import MediaPackage
 from mudarraj.media.renditions import DownloadQuality
 from mudarraj.media.tokens import URL_LIFETIME
+from mudarraj.notifications.messages import Text, build_new_lecture_message
+from mudarraj.notifications.sending import create_notifications
 
 
 def create_asset(session: Session, media_id: str, package: MediaPackage) -> None:
@@ -40,6 +43,33 @@ def attach_package(lecture: Lecture, media_id: str, package: MediaPackage) -> No
     )
 
 
+def publish_media(
+    session: Session, lecture_id: str, media_id: str, package: MediaPackage, now: datetime
+) -> None:
+    """Give a lecture its first video and notify its students, or replace its video."""
+    lecture = session.get_one(Lecture, lecture_id, with_for_update=True)
+    previous_media_id = lecture.media_id
+    create_asset(session, media_id, package)
+    attach_package(lecture, media_id, package)
+    if previous_media_id is None:
+        _notify_students(session, lecture, now)
+    else:
+        session.flush()
+        retire_asset(session, previous_media_id, now)
+
+
+def _notify_students(session: Session, lecture: Lecture, now: datetime) -> None:
+    course = session.get_one(Course, lecture.course_id)
+    student_ids = session.scalars(select(Enrolment.user_id).where(Enrolment.course_id == course.id))
+    message = build_new_lecture_message(
+        course.id,
+        Text(course.title_ar, course.title_en),
+        lecture.id,
+        Text(lecture.title_ar, lecture.title_en),
+    )
+    create_notifications(session, student_ids.all(), message, now)
+
+
 def list_unused_asset_ids(session: Session) -> Sequence[str]:
     """Return the assets that no lecture uses and that are not retired yet."""
     return session.scalars(
@@ -50,7 +80,11 @@ def list_unused_asset_ids(session: Session) -> Sequence[str]:
 
 
 def retire_asset(session: Session, media_id: str, now: datetime) -> None:
-    session.execute(update(MediaAsset).where(MediaAsset.id == media_id).values(retired_at=now))
+    """Start the wait before deletion, unless another lecture still uses the asset."""
+    is_used = exists().where(Lecture.media_id == media_id)
+    session.execute(
+        update(MediaAsset).where(MediaAsset.id == media_id, ~is_used).values(retired_at=now)
+    )
 
 
 def list_deletable_asset_ids(session: Session, now: datetime) -> Sequence[str]:

@@ -8,15 +8,25 @@ from dataclasses import dataclass
 from pathlib import Path
 from typing import Any
 
+from mudarraj.core.errors import InvalidInputError
+
 # Playlist demuxers (hls, concat, dash, imf) open other files and URLs, so they are not listed.
 CONTAINER_FORMATS = "mov,matroska,avi,asf,flv,mpegts,mpeg,ogg,mxf"
 MAX_DURATION_SEC = 12 * 3600
 TIMEOUT_SEC = 24 * 3600
+SIGNAL_EXIT_STATUS = 255
 QUIET_ARGUMENTS = ("-hide_banner", "-loglevel", "error")
 
 
-class EncodingError(Exception):
-    """A video cannot be encoded. The message is shown to administrators."""
+class EncodingError(InvalidInputError):
+    """A video cannot be encoded. `detail` is shown to administrators."""
+
+    def __init__(self, detail: str) -> None:
+        super().__init__("encoding_failed", detail)
+
+
+class EncodingInterruptedError(EncodingError):
+    """A signal stopped ffmpeg, as in a server restart. The video may be valid."""
 
 
 @dataclass(frozen=True)
@@ -72,6 +82,8 @@ def _run_program(
         raise EncodingError(f"{program} is not installed or not on PATH.") from error
     except subprocess.TimeoutExpired as error:
         raise EncodingError(f"{program} exceeded the timeout of {TIMEOUT_SEC} s.") from error
+    if result.returncode < 0 or result.returncode == SIGNAL_EXIT_STATUS:
+        raise EncodingInterruptedError(f"{program} was stopped by a signal.")
     if result.returncode != 0:
         raise EncodingError(_describe_failure(program, result))
     return result.stdout

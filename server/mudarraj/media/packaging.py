@@ -9,7 +9,12 @@ from pathlib import Path
 from mudarraj.media.encoding import encode_renditions
 from mudarraj.media.encryption import EncryptedFile, encrypt_file
 from mudarraj.media.ffmpeg import SourceVideo, build_input_arguments, probe_video, run_ffmpeg
-from mudarraj.media.playlists import Variant, build_master_playlist, compact_media_playlist
+from mudarraj.media.playlists import (
+    Variant,
+    build_master_playlist,
+    compact_media_playlist,
+    detach_init_section,
+)
 from mudarraj.media.renditions import (
     DEFAULT_PROFILE,
     MASTER_PLAYLIST,
@@ -79,8 +84,11 @@ def _write_stream(rendition_path: Path, output_directory: Path, segment_sec: int
         ],
         working_directory=output_directory,
     )
-    playlist = compact_media_playlist(playlist_path.read_text(encoding="ascii"))
-    _write_playlist(playlist_path, playlist)
+    init_path = playlist_path.with_suffix(".init.mp4")
+    playlist, init_size = detach_init_section(playlist_path.read_text("ascii"), init_path.name)
+    with (output_directory / rendition_path.name).open("rb") as stream:
+        init_path.write_bytes(stream.read(init_size))
+    _write_playlist(playlist_path, compact_media_playlist(playlist))
     return playlist
 
 

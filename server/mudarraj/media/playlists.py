@@ -6,6 +6,7 @@ from dataclasses import dataclass
 
 # H.264 Main profile at level 3.1, and AAC-LC.
 CODECS = "avc1.4d401f,mp4a.40.2"
+MAP_PATTERN = re.compile(r'#EXT-X-MAP:URI="[^"]+",BYTERANGE="(\d+)@0"')
 SEGMENT_PATTERN = re.compile(r"#EXTINF:([\d.]+),\n#EXT-X-BYTERANGE:(\d+)(?:@\d+)?\n")
 
 
@@ -15,6 +16,15 @@ class Variant:
     width: int
     height: int
     playlist: str
+
+
+def detach_init_section(playlist: str, init_uri: str) -> tuple[str, int]:
+    """Point EXT-X-MAP at `init_uri`, and return the playlist and the size of that section.
+
+    A player that reads ahead from byte 0 of the large file wastes a slow link on each seek.
+    """
+    [size] = MAP_PATTERN.findall(playlist)
+    return MAP_PATTERN.sub(f'#EXT-X-MAP:URI="{init_uri}"', playlist), int(size)
 
 
 def compact_media_playlist(playlist: str) -> str:

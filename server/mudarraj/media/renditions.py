@@ -67,7 +67,7 @@ STREAM_NAMES = [*(rendition.name for rendition in DEFAULT_PROFILE.videos), Strea
 MEDIA_FILE_NAMES = frozenset(
     [
         MASTER_PLAYLIST,
-        *(f"{name}{suffix}" for name in STREAM_NAMES for suffix in (".m3u8", ".mp4")),
+        *(f"{name}{suffix}" for name in STREAM_NAMES for suffix in (".m3u8", ".init.mp4", ".mp4")),
         *map(get_download_name, DownloadQuality),
     ]
 )
