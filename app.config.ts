@@ -51,8 +51,12 @@ const config: ExpoConfig = {
       backgroundImage: "./assets/images/adaptive-icon-background.png",
     },
     permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
-    // expo-screen-capture declares it to detect screenshots, which the app does not do.
-    blockedPermissions: ["android.permission.READ_MEDIA_IMAGES"],
+    blockedPermissions: [
+      // expo-screen-capture declares it to detect screenshots, which the app does not do.
+      "android.permission.READ_MEDIA_IMAGES",
+      // Only the development menu draws over other apps, and the debug manifest declares it.
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
   },
   plugins: [
     "expo-router",

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import type { ColorToken } from "@/constants/theme";
@@ -24,15 +25,17 @@ export function Logo({
   const color = useThemeColors()[tone];
 
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
-      <Path d={TIERS.join("")} fill="none" stroke={color} strokeWidth={9} />
-      <Path
-        d={STAGE}
-        fill={color}
-        stroke={color}
-        strokeWidth={4}
-        strokeLinejoin="round"
-      />
-    </Svg>
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="0 0 100 100">
+        <Path d={TIERS.join("")} fill="none" stroke={color} strokeWidth={9} />
+        <Path
+          d={STAGE}
+          fill={color}
+          stroke={color}
+          strokeWidth={4}
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
   );
 }

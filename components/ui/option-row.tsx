@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useFormat } from "@/hooks/use-format";
+
 import { joinClasses } from "./class-names";
 import { Icon, type IconName } from "./icon";
 import { Pressable } from "./pressable";
@@ -26,10 +28,13 @@ export function OptionRow({
   onPress,
   disabled = false,
 }: Readonly<OptionRowProps>): ReactNode {
+  const format = useFormat();
+
   return (
     <Pressable
       haptic
       role="radio"
+      aria-label={format.list([label, description])}
       aria-checked={selected}
       disabled={disabled}
       onPress={() => onPress()}

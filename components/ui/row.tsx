@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { ColorToken, TileColor } from "@/constants/theme";
+import { useFormat } from "@/hooks/use-format";
 
 import { Icon, type IconName } from "./icon";
 import { IconTile } from "./icon-tile";
@@ -73,6 +74,7 @@ export function Row({
   showsChevron,
   ...labelProps
 }: Readonly<RowProps>): ReactNode {
+  const format = useFormat();
   const hasChevron =
     showsChevron ?? (onPress !== undefined && !labelProps.destructive);
   const content = (
@@ -90,6 +92,11 @@ export function Row({
 
   return onPress ? (
     <Pressable
+      aria-label={format.list([
+        labelProps.label,
+        labelProps.description,
+        value,
+      ])}
       disabled={labelProps.disabled}
       onPress={() => onPress()}
       className={ROW_CLASSES}

@@ -28,7 +28,8 @@ const VARIANTS = {
   micro: { fontSize: 12, weight: "medium", maxScale: 2 },
 } as const;
 
-const LINE_HEIGHT_RATIO = 1.5;
+// The dots of a final yeh reach 0.45 em below the baseline, and a ratio of 1.5 clips them.
+const LINE_HEIGHT_RATIOS = { ltr: 1.5, rtl: 1.62 };
 const OPPOSITE_ALIGNMENTS = {
   start: "end",
   center: "center",
@@ -80,7 +81,7 @@ export function Text({
           color: colors[tone],
           fontFamily: FONT_FAMILIES[weight ?? defaultWeight],
           fontSize,
-          lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO),
+          lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIOS[textDirection]),
           direction: textDirection,
           writingDirection: textDirection,
           textAlign:

@@ -1,5 +1,4 @@
 import { format } from "date-fns/format";
-import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { ar } from "date-fns/locale/ar";
 import { enUS } from "date-fns/locale/en-US";
 import type { TFunction } from "i18next";
@@ -12,7 +11,14 @@ import { formatDigits } from "./numbers";
 export type DateInput = Date | string | number;
 
 const LOCALES = { ar, en: enUS };
-const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
+const RELATIVE_UNITS = [
+  { name: "years", durationMs: 365 * DAY_MS },
+  { name: "months", durationMs: 30 * DAY_MS },
+  { name: "days", durationMs: DAY_MS },
+  { name: "hours", durationMs: 3_600_000 },
+  { name: "minutes", durationMs: 60_000 },
+] as const;
 
 // Explicit patterns keep the calendar Gregorian on devices whose locale defaults to Hijri.
 const PATTERNS = {
@@ -52,18 +58,21 @@ export function formatWeekday(
   );
 }
 
+/** date-fns is not used here: its Arabic duals are nominative, which is wrong after a preposition. */
 export function formatRelative(
   date: DateInput,
   now: DateInput,
-  settings: LocaleSettings,
   t: TFunction,
 ): string {
   const offsetMs = new Date(date).getTime() - new Date(now).getTime();
-  if (Math.abs(offsetMs) < MINUTE_MS) return t("time.now");
-
-  const distance = formatDigits(
-    formatDistanceStrict(date, now, { locale: LOCALES[settings.language] }),
-    settings,
+  const distanceMs = Math.abs(offsetMs);
+  const unit = RELATIVE_UNITS.find(
+    ({ durationMs }) => distanceMs >= durationMs,
   );
+  if (!unit) return t("time.now");
+
+  const distance = t(`time.${unit.name}`, {
+    count: Math.round(distanceMs / unit.durationMs),
+  });
   return t(offsetMs < 0 ? "time.past" : "time.future", { distance });
 }

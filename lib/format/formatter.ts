@@ -95,7 +95,7 @@ export function createFormatter(
     month: (date) => formatDate(date, "month", settings),
     time: (date) => formatDate(date, "time", settings),
     dateTime: (date) => formatDate(date, "dateTime", settings),
-    relative: (date, now) => formatRelative(date, now, settings, t),
+    relative: (date, now) => formatRelative(date, now, t),
     weekday: (weekday, width = "long") =>
       formatWeekday(weekday, width, settings),
     list: (items) => joinItems(items, t("separators.list")),
