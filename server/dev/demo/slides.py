@@ -29,21 +29,23 @@ def draw_slide(deck: Deck, index: int) -> Image.Image:
     for step in range(len(deck.slides)):
         start = MARGIN + step * 44
         colour = deck.accent if step <= index else PANEL
-        canvas.rounded_rectangle(_scale(start, 96, start + 34, 104), radius=8, fill=colour)
+        canvas.rounded_rectangle(
+            (_scale_point(start, 96), _scale_point(start + 34, 104)), radius=8, fill=colour
+        )
     return image.reduce(SUPERSAMPLING)
 
 
 def _draw_text(canvas: ImageDraw.ImageDraw, slide: Slide, accent: str) -> None:
     title_font, summary_font = _load_font("700Bold", 52), _load_font("400Regular", 32)
-    canvas.text(_scale(MARGIN, 230), slide.title.en, FOREGROUND, title_font, anchor="ls")
-    canvas.text(_scale(MARGIN, 288), slide.summary.en, MUTED, summary_font, anchor="ls")
-    canvas.rectangle(_scale(MARGIN, 342, TEXT_END, 344), fill=PANEL)
-    canvas.text(_scale(TEXT_END, 432), slide.title.ar, accent, title_font, anchor="rs")
-    canvas.text(_scale(TEXT_END, 498), slide.summary.ar, MUTED, summary_font, anchor="rs")
+    canvas.text(_scale_point(MARGIN, 230), slide.title.en, FOREGROUND, title_font, anchor="ls")
+    canvas.text(_scale_point(MARGIN, 288), slide.summary.en, MUTED, summary_font, anchor="ls")
+    canvas.rectangle((_scale_point(MARGIN, 342), _scale_point(TEXT_END, 344)), fill=PANEL)
+    canvas.text(_scale_point(TEXT_END, 432), slide.title.ar, accent, title_font, anchor="rs")
+    canvas.text(_scale_point(TEXT_END, 498), slide.summary.ar, MUTED, summary_font, anchor="rs")
 
 
 def _draw_emblem(canvas: ImageDraw.ImageDraw, icon: str, accent: str) -> None:
-    x, y = _scale(*EMBLEM_CENTRE)
+    x, y = _scale_point(*EMBLEM_CENTRE)
     for rotation in (0, 45):
         radius = 120 * math.sqrt(2) * SUPERSAMPLING
         canvas.regular_polygon((x, y, radius), n_sides=4, rotation=rotation, fill=PANEL)
@@ -58,5 +60,5 @@ def _load_font(weight: str, size: int) -> ImageFont.FreeTypeFont:
     return ImageFont.truetype(path, size * SUPERSAMPLING)
 
 
-def _scale(*coordinates: int) -> tuple[int, ...]:
-    return tuple(coordinate * SUPERSAMPLING for coordinate in coordinates)
+def _scale_point(x: int, y: int) -> tuple[int, int]:
+    return x * SUPERSAMPLING, y * SUPERSAMPLING

@@ -49,7 +49,10 @@ def ingest_video_directory(
     paths = list_video_paths(directory)
     failures, encoded_count = [], 0
     with typer.progressbar(
-        paths, label="Encoding", show_pos=True, item_show_func=lambda path: path and path.name
+        paths,
+        label="Encoding",
+        show_pos=True,
+        item_show_func=lambda path: path.name if path else None,
     ) as progress:
         for path in progress:
             try:

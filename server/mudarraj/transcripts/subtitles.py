@@ -68,12 +68,12 @@ def _decode_text(content: bytes) -> str:
 
 def _read_webvtt(text: str) -> Iterator[Cue]:
     try:
-        captions = webvtt.from_string(PADDED_SEPARATOR_PATTERN.sub("", text), strict=True)
+        document = webvtt.from_string(PADDED_SEPARATOR_PATTERN.sub("", text), strict=True)
     except webvtt.MalformedFileError as error:
         raise SubtitleError("The first line of a .vtt file must be WEBVTT.") from error
     except webvtt.WebVTTError as error:
         raise SubtitleError(f"Malformed WebVTT: {str(error)[:MAX_EXCERPT_LENGTH]}") from error
-    for caption in captions:
+    for caption in document.captions:
         yield Cue(
             start_ms=caption.start_time.in_milliseconds(),
             end_ms=caption.end_time.in_milliseconds(),
@@ -82,7 +82,7 @@ def _read_webvtt(text: str) -> Iterator[Cue]:
 
 
 def _read_srt(text: str) -> Iterator[Cue]:
-    text = "\n".join(line.rstrip() for line in text.split("\n")).rstrip()
+    text = _strip_line_ends(text)
     if long_run := LONG_RUN_PATTERN.search(text):
         raise _build_srt_error(text, long_run.start())
     try:
@@ -111,7 +111,11 @@ def _build_srt_error(text: str, offset: int) -> SubtitleError:
 
 
 def _remove_style_tags(text: str) -> str:
-    return STYLE_TAG_PATTERN.sub("", text).strip()
+    return _strip_line_ends(STYLE_TAG_PATTERN.sub("", text)).lstrip()
+
+
+def _strip_line_ends(text: str) -> str:
+    return "\n".join(line.rstrip() for line in text.split("\n")).rstrip()
 
 
 def _check_cue(cue: Cue, number: int) -> None:
