@@ -1,0 +1,24 @@
+import type { Schemas } from "@/lib/api/types";
+
+export const STREAM_QUALITIES = ["auto", "hd", "sd", "audio"] as const;
+
+export type StreamQuality = (typeof STREAM_QUALITIES)[number];
+
+/** A quality that has a file of its own. */
+export type MediaQuality = Exclude<StreamQuality, "auto">;
+
+/** A row of the quality sheet: a stream, or the copy on the device. */
+export type QualityChoice = StreamQuality | "saved";
+
+const SIZE_FIELDS = {
+  sd: "sizeSdBytes",
+  hd: "sizeHdBytes",
+  audio: "sizeAudioBytes",
+} as const;
+
+export function getLectureSizeBytes(
+  lecture: Schemas["LectureSummary"],
+  quality: MediaQuality,
+): number {
+  return lecture[SIZE_FIELDS[quality]];
+}

@@ -1,0 +1,52 @@
+import type { Schemas } from "@/lib/api/types";
+import { normalizeSearchText } from "@/lib/i18n/search-text";
+
+import type { Transcript } from "./transcript";
+
+export type TranscriptMatch = Schemas["TranscriptMatch"];
+
+export const MIN_QUERY_LENGTH = 2;
+export const MAX_QUERY_LENGTH = 100;
+
+const DEFINITE_ARTICLE = /^ال(?=..)/;
+
+/** The substrings that a matching text contains, as the server derives them. */
+export function splitSearchTerms(query: string): string[] {
+  return normalizeSearchText(query)
+    .split(/\s+/)
+    .filter(Boolean)
+    .map((word) => word.replace(DEFINITE_ARTICLE, ""));
+}
+
+/** Returns the cues that contain every term, by time. */
+export function findMatches(
+  lectureId: string,
+  transcripts: Transcript[],
+  terms: string[],
+): TranscriptMatch[] {
+  if (terms.length === 0) return [];
+  return transcripts
+    .flatMap(({ language, cues }) =>
+      cues
+        .filter((cue) => {
+          const text = normalizeSearchText(cue.text);
+          return terms.every((term) => text.includes(term));
+        })
+        .map(({ startMs, text }) => ({ lectureId, language, startMs, text })),
+    )
+    .sort((first, second) => first.startMs - second.startMs);
+}
+
+/** Marks whole words: styling part of an Arabic word would break its joining. */
+export function markMatchingWords(
+  text: string,
+  terms: string[],
+): { text: string; isMatch: boolean }[] {
+  return text.split(/(\s+)/).map((word) => {
+    const normalizedWord = normalizeSearchText(word);
+    return {
+      text: word,
+      isMatch: terms.some((term) => normalizedWord.includes(term)),
+    };
+  });
+}

@@ -1,0 +1,70 @@
+import { readData } from "@/lib/api/client";
+import {
+  findMatches,
+  splitSearchTerms,
+  type TranscriptMatch,
+} from "@/lib/transcripts/search";
+import type { Transcript } from "@/lib/transcripts/transcript";
+import type {
+  AccountContext,
+  AccountService,
+} from "@/services/account/context";
+import { reportUnexpectedError } from "@/services/background-errors";
+import { coalesceCalls } from "@/services/sync/coalesce-calls";
+import { createSavedTranscripts } from "@/store/saved-transcripts";
+
+export interface TranscriptService extends AccountService {
+  /** Requests a lecture's transcripts, and updates the saved ones if they are kept. */
+  fetch(lectureId: string): Promise<Transcript[]>;
+  getSaved(lectureId: string): Transcript[] | undefined;
+  /** Saves them on the device. A failed request is repeated at each sync. */
+  keep(lectureId: string): Promise<void>;
+  remove(lectureId: string): void;
+  /** Searches the saved transcripts of `lectureIds`, in that order. */
+  searchSaved(lectureIds: string[], query: string): TranscriptMatch[];
+  sync(): Promise<void>;
+}
+
+export function createTranscriptService({
+  adapters,
+  api,
+  storage,
+}: AccountContext): TranscriptService {
+  const saved = createSavedTranscripts(storage);
+
+  async function fetchTranscripts(lectureId: string): Promise<Transcript[]> {
+    const { items } = await readData(
+      api.GET("/lectures/{id}/transcripts", {
+        params: { path: { id: lectureId } },
+      }),
+    );
+    saved.write(lectureId, items);
+    return items;
+  }
+
+  async function saveTranscripts(lectureId: string): Promise<void> {
+    await fetchTranscripts(lectureId).catch((error) =>
+      reportUnexpectedError(adapters.errorReporter, error),
+    );
+  }
+
+  return {
+    fetch: fetchTranscripts,
+    getSaved: saved.read,
+    keep(lectureId) {
+      saved.add(lectureId);
+      return saveTranscripts(lectureId);
+    },
+    remove: saved.remove,
+    searchSaved(lectureIds, query) {
+      const terms = splitSearchTerms(query);
+      return lectureIds.flatMap((lectureId) =>
+        findMatches(lectureId, saved.read(lectureId) ?? [], terms),
+      );
+    },
+    sync: coalesceCalls(async () => {
+      for (const lectureId of saved.listPendingLectureIds())
+        await saveTranscripts(lectureId);
+    }),
+  };
+}
