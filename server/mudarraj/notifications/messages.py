@@ -55,7 +55,7 @@ def build_new_lecture_message(
         kind="new_lecture",
         title=format_title(Text(ar="محاضرة جديدة في {}", en="New lecture in {}"), course_title),
         body=lecture_title.fill_missing_language(),
-        link=f"/courses/{course_id}",
+        link=f"/course/{course_id}",
         idempotency_key=f"new_lecture:{lecture_id}",
     )
 
