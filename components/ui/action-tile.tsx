@@ -30,7 +30,7 @@ export function ActionTile({
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      className="flex-1 items-center gap-1.5"
+      className="flex-1 items-center gap-1.5 px-1"
     >
       <View
         className={joinClasses(

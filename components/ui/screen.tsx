@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { usePendingAction } from "@/hooks/use-pending-action";
+import { useScrollToFocusedInput } from "@/hooks/use-scroll-to-focused-input";
 import { useThemeColors } from "@/hooks/use-theme-colors";
 
 import { BackButton } from "./back-button";
@@ -60,6 +61,7 @@ export function Screen({
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
   const refresh = usePendingAction(onRefresh);
+  const scrollViewRef = useScrollToFocusedInput();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
 
   return (
@@ -83,6 +85,7 @@ export function Screen({
         </View>
         {scroll ? (
           <ScrollView
+            ref={scrollViewRef}
             className="flex-1"
             contentContainerClassName={joinClasses(
               "grow pb-6",

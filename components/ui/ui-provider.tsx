@@ -74,7 +74,10 @@ export function UiProvider({
   children,
 }: Readonly<UiProviderProps>): ReactNode {
   const scheme = useResolvedScheme(appearance);
-  const localization = getLocalization({ language, digits }, getDeviceFirstWeekday());
+  const localization = getLocalization(
+    { language, digits },
+    getDeviceFirstWeekday(),
+  );
   const direction = LANGUAGE_DIRECTIONS[language];
 
   return (
