@@ -1,7 +1,11 @@
 import type { User } from "@/lib/api/types";
 import { createCatalogueService } from "@/services/catalogue/catalogue-service";
+import { createNoteService } from "@/services/notes/note-service";
+import { createPlayerService } from "@/services/player/player-service";
+import { NO_SAVED_COPIES } from "@/services/player/saved-copy-source";
 import { createProfileService } from "@/services/profile/profile-service";
 import { createProgressService } from "@/services/progress/progress-service";
+import { createTranscriptService } from "@/services/transcripts/transcript-service";
 
 import type { AccountContext, AccountService } from "./context";
 
@@ -13,10 +17,14 @@ export function createFeatures(context: AccountContext, user: User) {
   const profile = createProfileService(context, user);
   const progress = createProgressService(context);
   const catalogue = createCatalogueService(context, profile);
+  const transcripts = createTranscriptService(context);
   return {
     catalogue,
+    notes: createNoteService(context),
+    player: createPlayerService(context, progress, NO_SAVED_COPIES),
     profile,
     progress,
+    transcripts,
   } satisfies Record<string, AccountService>;
 }
 

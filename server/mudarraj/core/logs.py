@@ -30,5 +30,9 @@ LOGGING_CONFIG = {
     "formatters": {"json": {"()": JsonFormatter}},
     "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "json"}},
     "root": {"handlers": ["stderr"], "level": "WARNING"},
-    "loggers": {"mudarraj": {"level": "INFO"}},
+    "loggers": {
+        "mudarraj": {"level": "INFO"},
+        # It warns about each run that it skips while a long encoding job is still running.
+        "apscheduler.scheduler": {"level": "ERROR"},
+    },
 }
