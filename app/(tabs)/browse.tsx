@@ -1,8 +1,1 @@
-import { useTranslation } from "react-i18next";
-
-import { TabScreen } from "@/components/ui/screen";
-
-export default function BrowseTab() {
-  const { t } = useTranslation("common");
-  return <TabScreen title={t("tabs.browse")} />;
-}
+export { BrowseScreen as default } from "@/components/catalogue/browse-screen";

@@ -1,8 +1,1 @@
-import { useTranslation } from "react-i18next";
-
-import { TabScreen } from "@/components/ui/screen";
-
-export default function HomeTab() {
-  const { t } = useTranslation("common");
-  return <TabScreen title={t("tabs.home")} />;
-}
+export { HomeScreen as default } from "@/components/home/home-screen";

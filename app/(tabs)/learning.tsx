@@ -1,8 +1,1 @@
-import { useTranslation } from "react-i18next";
-
-import { TabScreen } from "@/components/ui/screen";
-
-export default function LearningTab() {
-  const { t } = useTranslation("common");
-  return <TabScreen title={t("tabs.learning")} />;
-}
+export { LearningScreen as default } from "@/components/learning/learning-screen";

@@ -73,6 +73,20 @@ export function createCatalogueService(
     );
   }
 
+  async function createEnrolment(courseId: string): Promise<void> {
+    const enrolled = await readData(
+      api.POST("/enrolments", { body: { courseId } }),
+    );
+    queryClient.setQueryData(enrolledCoursesQuery.queryKey, (courses = []) => [
+      enrolled,
+      ...courses.filter(({ id }) => id !== courseId),
+    ]);
+    queryClient.setQueryData(
+      getCourseQuery(api, courseId).queryKey,
+      (course) => course && { ...course, isEnrolled: true },
+    );
+  }
+
   return {
     refreshAccess,
     loadCourse: (courseId) =>
@@ -80,24 +94,9 @@ export function createCatalogueService(
         ...getCourseQuery(api, courseId),
         staleTime: "static",
       }),
-    async enrol(courseId) {
-      const enrolled = await readData(
-        api.POST("/enrolments", { body: { courseId } }),
-      );
-      queryClient.setQueryData(
-        enrolledCoursesQuery.queryKey,
-        (courses = []) => [
-          enrolled,
-          ...courses.filter(({ id }) => id !== courseId),
-        ],
-      );
-      queryClient.setQueryData(
-        getCourseQuery(api, courseId).queryKey,
-        (course) => course && { ...course, isEnrolled: true },
-      );
-      // Replaces any request that began before the enrolment.
-      void refreshAccess(courseId);
-    },
+    // A refusal may mean a new price, and a success outdates any request in transit.
+    enrol: (courseId) =>
+      createEnrolment(courseId).finally(() => void refreshAccess(courseId)),
     sync: coalesceCalls(async () => {
       await Promise.all([prefetchEnrolledCourses(), prefetchCatalogue()]);
     }),

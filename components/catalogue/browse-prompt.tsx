@@ -1,0 +1,29 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import type { IconName } from "@/components/ui/icon";
+
+interface BrowsePromptProps {
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
+/** An empty state whose action opens the Browse tab. */
+export function BrowsePrompt(props: Readonly<BrowsePromptProps>): ReactNode {
+  const { t } = useTranslation("catalogue");
+  const router = useRouter();
+
+  return (
+    <EmptyState
+      {...props}
+      sideIcons={["flask", "infinite"]}
+      action={{
+        label: t("browseCourses"),
+        onPress: () => router.navigate("/browse"),
+      }}
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { QueryState } from "@/components/ui/query-state";
+import { TabScreen } from "@/components/ui/screen";
+import { SearchField } from "@/components/ui/search-field";
+import { SkeletonList } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import {
+  MAX_QUERY_LENGTH,
+  MIN_QUERY_LENGTH,
+  useBrowse,
+} from "@/hooks/use-browse";
+import { useCatalogueTree } from "@/hooks/use-catalogue";
+import { resolvePath } from "@/lib/catalogue/tree";
+
+import { Breadcrumb } from "./breadcrumb";
+import { CourseFilters } from "./course-filters";
+import { CourseList } from "./course-list";
+import { MatchingNodes } from "./matching-nodes";
+import { NodeList } from "./node-list";
+
+export function BrowseScreen(): ReactNode {
+  const { t } = useTranslation(["catalogue", "common"]);
+  const treeQuery = useCatalogueTree();
+  const browse = useBrowse();
+  const { query, refinement, openPath } = browse;
+  // A search covers the whole catalogue, whichever node is open.
+  const trail =
+    treeQuery.data && !query ? resolvePath(treeQuery.data, browse.path) : [];
+  const node = trail.at(-1);
+  const majorId = node?.level === "major" ? node.id : undefined;
+  const showsCourses = Boolean(query ?? majorId);
+
+  return (
+    <TabScreen
+      title={t("common:tabs.browse")}
+      scroll={false}
+      header={
+        <View>
+          <SearchField
+            value={browse.searchText}
+            onChangeText={browse.setSearchText}
+            placeholder={t("search.placeholder")}
+            maxLength={MAX_QUERY_LENGTH}
+          />
+          {browse.isQueryTooShort && (
+            <Text
+              aria-live="polite"
+              variant="caption"
+              tone="muted"
+              className="mt-2"
+            >
+              {t("search.tooShort", { minLength: MIN_QUERY_LENGTH })}
+            </Text>
+          )}
+          {node && <Breadcrumb trail={trail} onOpen={openPath} />}
+          {showsCourses && (
+            <View className={query && "mt-2"}>
+              <CourseFilters
+                value={refinement}
+                onChange={browse.setRefinement}
+              />
+            </View>
+          )}
+        </View>
+      }
+    >
+      {showsCourses ? (
+        <CourseList
+          key={majorId}
+          filter={{ majorId, query, ...refinement }}
+          header={query && <MatchingNodes query={query} onOpen={openPath} />}
+          onClearFilters={() => browse.setRefinement({})}
+        />
+      ) : (
+        <QueryState
+          query={treeQuery}
+          skeleton={
+            <View className="px-6">
+              <SkeletonList />
+            </View>
+          }
+        >
+          {(tree) => (
+            <NodeList
+              key={node?.id}
+              tree={tree}
+              parent={node}
+              onOpen={openPath}
+              onRefresh={() => treeQuery.refetch()}
+            />
+          )}
+        </QueryState>
+      )}
+    </TabScreen>
+  );
+}

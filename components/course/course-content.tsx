@@ -1,0 +1,117 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { List } from "@/components/ui/list";
+import { Notice } from "@/components/ui/notice";
+import { Screen } from "@/components/ui/screen";
+import { Tabs } from "@/components/ui/tabs";
+import { type ContentTab, useContentTabs } from "@/hooks/use-content-tabs";
+import { useNextLecture } from "@/hooks/use-course";
+import { useFormat } from "@/hooks/use-format";
+import {
+  type Course,
+  hasCourseAccess,
+  isCourseLocked,
+} from "@/lib/catalogue/course";
+
+import { CourseFooter } from "./course-footer";
+import { CourseHeader } from "./course-header";
+import { CourseTopBar } from "./course-top-bar";
+import { LectureRow } from "./lecture-row";
+
+interface CourseContentProps {
+  course: Course;
+  onRefresh: () => Promise<unknown>;
+}
+
+const LECTURES_TAB = "lectures";
+/** The scroll offset at which the cover has passed under the top bar. */
+const COLLAPSE_OFFSET = 104;
+
+/** What the Lectures tab shows above its rows. */
+function LecturesNotice({ course }: Readonly<{ course: Course }>): ReactNode {
+  const { t } = useTranslation("catalogue");
+
+  if (course.lectures.length === 0) {
+    return (
+      <EmptyState
+        icon="videocam"
+        title={t("course.noLecturesTitle")}
+        message={t("course.noLecturesMessage")}
+      />
+    );
+  }
+  return (
+    isCourseLocked(course) && (
+      <Notice icon="lock-closed" message={t("course.locked")} />
+    )
+  );
+}
+
+export function CourseContent({
+  course,
+  onRefresh,
+}: Readonly<CourseContentProps>): ReactNode {
+  const { t } = useTranslation("catalogue");
+  const format = useFormat();
+  const nextLecture = useNextLecture(course);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  // A tab's content scrolls with the header, so it must not scroll itself.
+  const tabs: ContentTab[] = [
+    {
+      value: LECTURES_TAB,
+      label: t("course.lectures"),
+      count: course.lectures.length,
+      content: <LecturesNotice course={course} />,
+    },
+  ];
+  const { selectedTab, selectTab } = useContentTabs(tabs);
+  const hasAccess = hasCourseAccess(course);
+  const hasFooter = !hasAccess || course.lectures.length > 0;
+
+  return (
+    <Screen
+      edgeToEdge
+      scroll={false}
+      footer={hasFooter && <CourseFooter course={course} />}
+    >
+      <CourseTopBar
+        title={format.localize(course, "title")}
+        isCollapsed={isCollapsed}
+      />
+      <List
+        data={selectedTab.value === LECTURES_TAB ? course.lectures : []}
+        gutter={0}
+        contentContainerStyle={{ paddingTop: 0 }}
+        keyExtractor={({ id }) => id}
+        onRefresh={onRefresh}
+        onScroll={({ nativeEvent }) =>
+          setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
+        }
+        renderItem={({ item, index }) => (
+          <LectureRow
+            lecture={item}
+            number={index + 1}
+            isLocked={isCourseLocked(course)}
+            isNext={hasAccess && item.id === nextLecture?.id}
+          />
+        )}
+        ListHeaderComponent={
+          <>
+            <CourseHeader course={course} />
+            <View className="gap-3 px-6 py-2">
+              <Tabs
+                options={tabs}
+                value={selectedTab.value}
+                onChange={selectTab}
+              />
+              {selectedTab.content}
+            </View>
+          </>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/ui/button";
+import { showToast } from "@/components/ui/toast";
+import { useAccount } from "@/hooks/use-account";
+import { useErrorMessage } from "@/hooks/use-error-message";
+import { useHaptics } from "@/hooks/use-haptics";
+
+interface EnrolButtonProps {
+  courseId: string;
+  disabled: boolean;
+}
+
+export function EnrolButton({
+  courseId,
+  disabled,
+}: Readonly<EnrolButtonProps>): ReactNode {
+  const { t } = useTranslation("catalogue");
+  const { catalogue } = useAccount();
+  const getErrorMessage = useErrorMessage();
+  const haptics = useHaptics();
+
+  async function enrol(): Promise<void> {
+    try {
+      await catalogue.enrol(courseId);
+      haptics.playSuccess();
+      showToast(t("course.enrolSuccess"), "success");
+    } catch (error) {
+      haptics.playError();
+      showToast(getErrorMessage(error), "error");
+    }
+  }
+
+  return (
+    <Button label={t("course.enrol")} disabled={disabled} onPress={enrol} />
+  );
+}

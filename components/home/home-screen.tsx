@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { TabScreen } from "@/components/ui/screen";
+import { useDeviceTimeMs } from "@/hooks/use-device-time";
+import { useFormat } from "@/hooks/use-format";
+import { useMe } from "@/hooks/use-me";
+import { useRefreshAccount } from "@/hooks/use-refresh-account";
+import { getDayPeriod, getGivenName } from "@/lib/home/greeting";
+
+import { ContinueWatching } from "./continue-watching";
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation("home");
+  const format = useFormat();
+  const refreshAccount = useRefreshAccount();
+  const now = new Date(useDeviceTimeMs());
+  const name = getGivenName(useMe().displayName ?? "");
+
+  return (
+    <TabScreen
+      title={t(`greeting.${getDayPeriod(now.getHours())}`, { name })}
+      subtitle={format.weekdayDate(now)}
+      onRefresh={refreshAccount}
+    >
+      <ContinueWatching />
+    </TabScreen>
+  );
+}
