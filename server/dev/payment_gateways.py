@@ -9,4 +9,6 @@ from tests.support.card_gateway import FakeCardGateway
 def create_dev_payment_gateways(
     settings: Settings, database: Database, clock: Clock
 ) -> dict[str, PaymentGateway]:
-    return create_payment_gateways(settings, database, clock) | {"test_card": FakeCardGateway(clock)}
+    return create_payment_gateways(settings, database, clock) | {
+        "test_card": FakeCardGateway(clock)
+    }
