@@ -63,6 +63,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("challenge", name=op.f("pk_used_passkey_challenges")),
     )
     op.create_table(
+        "vouchers",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column("code_suffix", sa.String(), nullable=False),
+        sa.Column("amount_minor", sa.Integer(), nullable=False),
+        sa.Column("balance_minor", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.CheckConstraint("balance_minor >= 0", name=op.f("ck_vouchers_balance_not_negative")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_vouchers")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_vouchers_code_hash")),
+    )
+    op.create_table(
         "colleges",
         sa.Column("university_id", sa.String(), nullable=False),
         sa.Column("id", sa.String(), nullable=False),
@@ -135,6 +148,40 @@ def upgrade() -> None:
     with op.batch_alter_table("users", schema=None) as batch_op:
         batch_op.create_index(
             batch_op.f("ix_users_deletion_requested_at"), ["deletion_requested_at"], unique=False
+        )
+
+    op.create_table(
+        "availability_exceptions",
+        sa.Column("therapist_id", sa.String(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["therapist_id"],
+            ["users.id"],
+            name=op.f("fk_availability_exceptions_therapist_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "therapist_id", "local_date", name=op.f("pk_availability_exceptions")
+        ),
+    )
+    op.create_table(
+        "availability_rules",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("therapist_id", sa.String(), nullable=False),
+        sa.Column("weekday", sa.Integer(), nullable=False),
+        sa.Column("local_time", sa.String(), nullable=False),
+        sa.Column("time_zone", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["therapist_id"],
+            ["users.id"],
+            name=op.f("fk_availability_rules_therapist_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_availability_rules")),
+    )
+    with op.batch_alter_table("availability_rules", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_availability_rules_therapist_id"), ["therapist_id"], unique=False
         )
 
     op.create_table(
@@ -288,6 +335,39 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_passkeys_user_id"), ["user_id"], unique=False)
 
     op.create_table(
+        "slots",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("therapist_id", sa.String(), nullable=False),
+        sa.Column("start_at", sa.DateTime(), nullable=False),
+        sa.Column("is_scheduled", sa.Boolean(), nullable=False),
+        sa.Column("is_withdrawn", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["therapist_id"], ["users.id"], name=op.f("fk_slots_therapist_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_slots")),
+        sa.UniqueConstraint(
+            "therapist_id", "start_at", name=op.f("uq_slots_therapist_id_start_at")
+        ),
+    )
+    op.create_table(
+        "therapists",
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("licence_number", sa.String(), nullable=False),
+        sa.Column("verified", sa.Boolean(), nullable=False),
+        sa.Column("name_ar", sa.String(), nullable=False),
+        sa.Column("name_en", sa.String(), nullable=False),
+        sa.Column("bio_ar", sa.String(), nullable=False),
+        sa.Column("bio_en", sa.String(), nullable=False),
+        sa.Column("languages", sa.JSON(), nullable=False),
+        sa.Column("specialties", sa.JSON(), nullable=False),
+        sa.Column("fee_minor", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_therapists_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_therapists")),
+    )
+    op.create_table(
         "uploads",
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("user_id", sa.String(), nullable=False),
@@ -366,6 +446,38 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "payments",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=True),
+        sa.Column("idempotency_key", sa.String(), nullable=False),
+        sa.Column("kind", sa.String(), nullable=False),
+        sa.Column("course_id", sa.String(), nullable=True),
+        sa.Column("booking_id", sa.String(), nullable=True),
+        sa.Column("amount_minor", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.String(), nullable=False),
+        sa.Column("method", sa.String(), nullable=False),
+        sa.Column("status", sa.String(), nullable=False),
+        sa.Column("failure_code", sa.String(), nullable=True),
+        sa.Column("refund_requested_at", sa.DateTime(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["course_id"], ["courses.id"], name=op.f("fk_payments_course_id")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_payments_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_payments_user_id_idempotency_key")
+        ),
+    )
+    with op.batch_alter_table("payments", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_payments_course_id"), ["course_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_payments_status_refund_requested_at"),
+            ["status", "refund_requested_at"],
+            unique=False,
+        )
+
+    op.create_table(
         "push_registrations",
         sa.Column("device_id", sa.String(), nullable=False),
         sa.Column("token", sa.String(), nullable=False),
@@ -378,6 +490,67 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("device_id", name=op.f("pk_push_registrations")),
         sa.UniqueConstraint("token", name=op.f("uq_push_registrations_token")),
     )
+    op.create_table(
+        "bookings",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("slot_id", sa.String(), nullable=True),
+        sa.Column("student_id", sa.String(), nullable=True),
+        sa.Column("therapist_id", sa.String(), nullable=True),
+        sa.Column("start_at", sa.DateTime(), nullable=False),
+        sa.Column("fee_minor", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.String(), nullable=False),
+        sa.Column("status", sa.String(), nullable=False),
+        sa.Column("hold_expires_at", sa.DateTime(), nullable=False),
+        sa.Column("payment_id", sa.String(), nullable=True),
+        sa.Column("meeting_url", sa.String(), nullable=True),
+        sa.Column("confirmed_at", sa.DateTime(), nullable=True),
+        sa.Column("accepted_at", sa.DateTime(), nullable=True),
+        sa.Column("cancelled_by", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_bookings_payment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["slot_id"], ["slots.id"], name=op.f("fk_bookings_slot_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["users.id"], name=op.f("fk_bookings_student_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["therapist_id"],
+            ["users.id"],
+            name=op.f("fk_bookings_therapist_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+    )
+    with op.batch_alter_table("bookings", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_bookings_slot_id"), ["slot_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_bookings_status_start_at"), ["status", "start_at"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_bookings_student_id_start_at"), ["student_id", "start_at"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_bookings_therapist_id_start_at"),
+            ["therapist_id", "start_at"],
+            unique=False,
+        )
+        batch_op.create_index(
+            "uq_bookings_active_slot",
+            ["slot_id"],
+            unique=True,
+            sqlite_where=sa.text("status != 'cancelled'"),
+            postgresql_where=sa.text("status != 'cancelled'"),
+        )
+        batch_op.create_index(
+            "uq_bookings_student_hold",
+            ["student_id"],
+            unique=True,
+            sqlite_where=sa.text("status = 'pending_payment'"),
+            postgresql_where=sa.text("status = 'pending_payment'"),
+        )
+
     op.create_table(
         "download_licences",
         sa.Column("user_id", sa.String(), nullable=False),
@@ -516,6 +689,27 @@ def upgrade() -> None:
         ),
         sqlite_with_rowid=False,
     )
+    op.create_table(
+        "voucher_charges",
+        sa.Column("payment_id", sa.String(), nullable=False),
+        sa.Column("voucher_id", sa.String(), nullable=True),
+        sa.Column("amount_minor", sa.Integer(), nullable=False),
+        sa.Column("failure_code", sa.String(), nullable=True),
+        sa.Column("is_refunded", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_voucher_charges_payment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["voucher_id"], ["vouchers.id"], name=op.f("fk_voucher_charges_voucher_id")
+        ),
+        sa.PrimaryKeyConstraint("payment_id", name=op.f("pk_voucher_charges")),
+    )
+    with op.batch_alter_table("voucher_charges", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_voucher_charges_voucher_id"), ["voucher_id"], unique=False
+        )
+
     op.create_table(
         "replies",
         sa.Column("id", sa.String(), nullable=False),
