@@ -214,7 +214,7 @@ describe("signing out", () => {
 
   it("lets the next account see and upload nothing of the previous one", async () => {
     const device = await launchWithQueuedProgress();
-    device.account.queryClient.setQueryData(["enrolments"], ["private"]);
+    device.account.queryClient.setQueryData(["previous-account"], ["private"]);
     await device.services.session.signOut({ discardPendingChanges: true });
     const otherUser = await createAccount();
     await enrolInFreeCourse(otherUser);
@@ -224,7 +224,7 @@ describe("signing out", () => {
 
     expect(device.account.progress.store.getState().byLectureId).toEqual({});
     expect(
-      device.account.queryClient.getQueryData(["enrolments"]),
+      device.account.queryClient.getQueryData(["previous-account"]),
     ).toBeUndefined();
     expect(device.requests.log).not.toContain("PUT /progress");
   });
