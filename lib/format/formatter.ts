@@ -65,12 +65,13 @@ export function createFormatter(
   const joinItems = (
     items: readonly OptionalText[],
     separator: string,
-  ): string =>
-    items
-      .flatMap((item) =>
-        item ? isolateText(item, LANGUAGE_DIRECTIONS[language]) : [],
-      )
+  ): string => {
+    const texts = items.flatMap((item) => item || []);
+    if (texts.length === 1) return texts[0];
+    return texts
+      .map((text) => isolateText(text, LANGUAGE_DIRECTIONS[language]))
       .join(separator);
+  };
 
   return {
     language,
