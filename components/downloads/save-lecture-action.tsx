@@ -1,0 +1,20 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { LectureActionProps } from "@/components/player/lecture-action-props";
+import { ActionTile } from "@/components/ui/action-tile";
+
+export function SaveLectureAction(
+  _props: Readonly<LectureActionProps>,
+): ReactNode {
+  const { t } = useTranslation("player");
+  return (
+    <ActionTile
+      disabled
+      icon="arrow-down-circle-outline"
+      tone="accent"
+      label={t("actions.save")}
+      onPress={() => undefined}
+    />
+  );
+}

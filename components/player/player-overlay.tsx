@@ -1,0 +1,118 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { CaptionOverlay } from "@/components/transcripts/caption-overlay";
+import { joinClasses } from "@/components/ui/class-names";
+import { Pressable } from "@/components/ui/pressable";
+import { useControlsVisibility } from "@/hooks/player/use-controls-visibility";
+import type { Fullscreen } from "@/hooks/player/use-fullscreen";
+import { usePlayback } from "@/hooks/player/use-playback";
+import { useTranscripts } from "@/hooks/transcripts/use-transcripts";
+import type { Lecture } from "@/lib/catalogue/course";
+
+import { EndedPanel } from "./ended-panel";
+import { FailurePanel } from "./failure-panel";
+import type { LectureActionProps } from "./lecture-action-props";
+import { PlayerSheets, type PlayerSheetName } from "./player-sheets";
+import { SeekRow } from "./seek-row";
+import { TopBar } from "./top-bar";
+import { TransportControls } from "./transport-controls";
+
+interface PlayerOverlayProps extends LectureActionProps {
+  nextLecture: Lecture | undefined;
+  fullscreen: Fullscreen;
+}
+
+export function PlayerOverlay({
+  course,
+  lecture,
+  nextLecture,
+  fullscreen,
+}: Readonly<PlayerOverlayProps>): ReactNode {
+  const { t } = useTranslation("player");
+  const insets = useSafeAreaInsets();
+  const failure = usePlayback((state) => state.failure);
+  const hasEnded = usePlayback((state) => state.status === "ended");
+  const { query, transcript } = useTranscripts(course, lecture.id);
+  const [openSheet, setOpenSheet] = useState<PlayerSheetName | null>(null);
+  const [isScrubbing, setIsScrubbing] = useState(false);
+  const controls = useControlsVisibility(openSheet !== null || isScrubbing);
+  const fullscreenPadding = {
+    paddingHorizontal: Math.max(insets.left, insets.right),
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+  };
+
+  return (
+    <View className="grow">
+      {/* Transparent and not removed when hidden, so that a screen reader keeps its focus. */}
+      <View
+        className={joinClasses(
+          "grow bg-scrim transition-opacity duration-200",
+          controls.isVisible ? "opacity-100" : "opacity-0",
+        )}
+        style={fullscreen.isActive ? fullscreenPadding : undefined}
+      >
+        <View className="absolute inset-0 bg-scrim opacity-60" />
+        <Pressable
+          aria-label={t("controls.hide")}
+          onPress={controls.hide}
+          className="absolute inset-0"
+        />
+        <TopBar
+          lecture={lecture}
+          fullscreen={fullscreen}
+          hasCaptions={transcript !== undefined}
+          onOpenSheet={setOpenSheet}
+        />
+        {failure ? (
+          <FailurePanel failure={failure} courseId={course.id} />
+        ) : (
+          <>
+            {hasEnded ? (
+              <EndedPanel nextLecture={nextLecture} />
+            ) : (
+              <TransportControls onInteraction={controls.show} />
+            )}
+            <SeekRow
+              lecture={lecture}
+              nextLecture={nextLecture}
+              fullscreen={fullscreen}
+              onScrubbingChange={(value) => {
+                setIsScrubbing(value);
+                controls.show();
+              }}
+            />
+          </>
+        )}
+      </View>
+      {transcript && !failure && !hasEnded && (
+        <CaptionOverlay
+          transcript={transcript}
+          isFullscreen={fullscreen.isActive}
+          isAboveControls={controls.isVisible}
+        />
+      )}
+      {!controls.isVisible && (
+        <Pressable
+          testID="show-controls"
+          aria-label={t("controls.show")}
+          onPress={controls.show}
+          className="absolute inset-0"
+        />
+      )}
+      <PlayerSheets
+        lecture={lecture}
+        transcripts={query.data ?? []}
+        transcript={transcript}
+        openSheet={openSheet}
+        onClose={() => {
+          setOpenSheet(null);
+          controls.show();
+        }}
+      />
+    </View>
+  );
+}

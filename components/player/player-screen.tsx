@@ -1,0 +1,80 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { QueryState } from "@/components/ui/query-state";
+import { PageScreen } from "@/components/ui/screen";
+import { Skeleton } from "@/components/ui/skeleton";
+import { useCaptureBlock } from "@/hooks/player/use-capture-block";
+import { useFullscreen } from "@/hooks/player/use-fullscreen";
+import { useCourse } from "@/hooks/use-course";
+
+import { LecturePlayer } from "./lecture-player";
+import { useClosePlayer } from "./use-close-player";
+
+interface PlayerScreenProps {
+  lectureId: string;
+  courseId: string;
+  planId?: string;
+  startPositionSec?: number;
+}
+
+function PlayerSkeleton(): ReactNode {
+  return (
+    <View className="gap-4">
+      <Skeleton className="aspect-video w-full rounded-2xl" />
+      <Skeleton className="h-6 w-3/4 rounded-lg" />
+      <Skeleton className="h-4 w-1/2 rounded-lg" />
+      <Skeleton className="h-16 w-full rounded-2xl" />
+    </View>
+  );
+}
+
+export function PlayerScreen({
+  lectureId,
+  courseId,
+  planId,
+  startPositionSec,
+}: Readonly<PlayerScreenProps>): ReactNode {
+  const { t } = useTranslation(["player", "common"]);
+  const courseQuery = useCourse(courseId);
+  const fullscreen = useFullscreen();
+  const closePlayer = useClosePlayer();
+  useCaptureBlock();
+
+  const course = courseQuery.data;
+  const lecture = course?.lectures.find(({ id }) => id === lectureId);
+  if (course && lecture) {
+    return (
+      <LecturePlayer
+        key={`${lectureId}:${startPositionSec}`}
+        course={course}
+        lecture={lecture}
+        planId={planId}
+        startPositionSec={startPositionSec}
+        fullscreen={fullscreen}
+      />
+    );
+  }
+
+  return (
+    <PageScreen>
+      <QueryState query={courseQuery} skeleton={<PlayerSkeleton />}>
+        {() =>
+          // The stored course may be older than the lecture.
+          courseQuery.isFetching ? (
+            <PlayerSkeleton />
+          ) : (
+            <EmptyState
+              icon="videocam-off"
+              title={t("missing.title")}
+              message={t("missing.message")}
+              action={{ label: t("common:actions.back"), onPress: closePlayer }}
+            />
+          )
+        }
+      </QueryState>
+    </PageScreen>
+  );
+}

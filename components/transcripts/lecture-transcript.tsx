@@ -1,0 +1,73 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+
+import type { LectureActionProps } from "@/components/player/lecture-action-props";
+import { Chip } from "@/components/ui/chips";
+import { EmptyState } from "@/components/ui/empty-state";
+import { IconButton } from "@/components/ui/icon-button";
+import { QueryState } from "@/components/ui/query-state";
+import { SkeletonList } from "@/components/ui/skeleton";
+import { GRADIENTS } from "@/constants/theme";
+import { useTranscripts } from "@/hooks/transcripts/use-transcripts";
+import { useAccount } from "@/hooks/use-account";
+import { getTranscriptSearchRoute } from "@/lib/transcripts/routes";
+
+import { CueList } from "./cue-list";
+
+export function LectureTranscript({
+  course,
+  lecture,
+}: Readonly<LectureActionProps>): ReactNode {
+  const { t } = useTranslation(["transcripts", "common"]);
+  const router = useRouter();
+  const { settings } = useAccount().player;
+  const { query, transcript } = useTranscripts(course, lecture.id);
+
+  if (!transcript) {
+    return (
+      <ScrollView contentContainerClassName="grow px-6 py-3">
+        <QueryState
+          query={query}
+          skeleton={<SkeletonList rowCount={5} thumbnailClassName="h-5 w-10" />}
+        >
+          {() => (
+            <EmptyState
+              icon="document-text"
+              gradient={GRADIENTS.teal}
+              title={t("empty.title")}
+              message={t("empty.message")}
+            />
+          )}
+        </QueryState>
+      </ScrollView>
+    );
+  }
+
+  return (
+    <>
+      <View className="flex-row items-center gap-2 pe-4 ps-6 pt-2">
+        <View className="flex-1 flex-row gap-2">
+          {query.data?.map(({ language }) => (
+            <Chip
+              key={language}
+              label={t(`common:languages.${language}`)}
+              selected={language === transcript.language}
+              onPress={() =>
+                settings.setState({ transcriptLanguage: language })
+              }
+            />
+          ))}
+        </View>
+        <IconButton
+          icon="search"
+          size={22}
+          label={t("search.title")}
+          onPress={() => router.push(getTranscriptSearchRoute(course.id))}
+        />
+      </View>
+      <CueList key={transcript.language} transcript={transcript} />
+    </>
+  );
+}

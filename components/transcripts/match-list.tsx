@@ -1,0 +1,108 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Card } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ErrorState } from "@/components/ui/error-state";
+import { List } from "@/components/ui/list";
+import { Pill } from "@/components/ui/pill";
+import { SkeletonList } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { GRADIENTS } from "@/constants/theme";
+import { useTranscriptSearch } from "@/hooks/transcripts/use-transcript-search";
+import { useFormat } from "@/hooks/use-format";
+import type { Course } from "@/lib/catalogue/course";
+import { getLectureRoute } from "@/lib/catalogue/routes";
+import type { TranscriptMatch } from "@/lib/transcripts/search";
+
+import { MatchText } from "./match-text";
+
+interface MatchListProps {
+  course: Course;
+  query: string;
+}
+
+export function MatchListSkeleton(): ReactNode {
+  return (
+    <View className="px-6 pt-2">
+      <SkeletonList rowCount={6} thumbnailClassName="h-6 w-12" />
+    </View>
+  );
+}
+
+function MatchCard({
+  course,
+  query,
+  match,
+}: Readonly<MatchListProps & { match: TranscriptMatch }>): ReactNode {
+  const router = useRouter();
+  const format = useFormat();
+  const lecture = course.lectures.find(({ id }) => id === match.lectureId);
+  const positionSec = match.startMs / 1000;
+  const route = getLectureRoute(
+    { id: match.lectureId, courseId: course.id },
+    positionSec,
+  );
+
+  return (
+    <Card className="gap-1.5" onPress={() => router.push(route)}>
+      <View className="flex-row items-center gap-2">
+        <Pill icon="play" label={format.clock(positionSec)} />
+        <Text
+          variant="caption"
+          tone="muted"
+          numberOfLines={1}
+          className="flex-1"
+        >
+          {lecture && format.localize(lecture, "title")}
+        </Text>
+      </View>
+      <MatchText match={match} query={query} />
+    </Card>
+  );
+}
+
+export function MatchList({
+  course,
+  query,
+}: Readonly<MatchListProps>): ReactNode {
+  const { t } = useTranslation("transcripts");
+  const search = useTranscriptSearch(course, query);
+  const { error, hasNextPage, isFetching } = search;
+
+  if (!search.data) {
+    return error ? (
+      <ErrorState error={error} onRetry={() => search.refetch()} />
+    ) : (
+      <MatchListSkeleton />
+    );
+  }
+  return (
+    <List
+      data={search.data}
+      gap={8}
+      keyboardDismissMode="on-drag"
+      renderItem={({ item }) => (
+        <MatchCard course={course} query={query} match={item} />
+      )}
+      onEndReached={() => {
+        if (hasNextPage && !isFetching && !error) void search.fetchNextPage();
+      }}
+      ListEmptyComponent={
+        <EmptyState
+          icon="search"
+          gradient={GRADIENTS.purple}
+          title={t("search.noResults.title")}
+          message={t("search.noResults.message")}
+        />
+      }
+      ListFooterComponent={
+        search.isFetchNextPageError ? (
+          <ErrorState error={error} onRetry={() => search.fetchNextPage()} />
+        ) : null
+      }
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { QueryState } from "@/components/ui/query-state";
+import { PageScreen } from "@/components/ui/screen";
+import { SearchField } from "@/components/ui/search-field";
+import { Text } from "@/components/ui/text";
+import { GRADIENTS } from "@/constants/theme";
+import { useCourse } from "@/hooks/use-course";
+import { useDebouncedValue } from "@/hooks/use-debounced-value";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from "@/lib/transcripts/search";
+
+import { MatchList, MatchListSkeleton } from "./match-list";
+
+const SEARCH_DELAY_MS = 250;
+
+export function TranscriptSearchScreen({
+  courseId,
+}: Readonly<{ courseId: string }>): ReactNode {
+  const { t } = useTranslation("transcripts");
+  const isOffline = useIsOffline();
+  const courseQuery = useCourse(courseId);
+  const [input, setInput] = useState("");
+  const query = useDebouncedValue(input.trim(), SEARCH_DELAY_MS);
+  const hasQuery = [...query].length >= MIN_QUERY_LENGTH;
+
+  return (
+    <PageScreen
+      title={t("search.title")}
+      scroll={!hasQuery}
+      header={
+        <>
+          <SearchField
+            autoFocus
+            value={input}
+            onChangeText={setInput}
+            maxLength={MAX_QUERY_LENGTH}
+            placeholder={t("search.placeholder")}
+          />
+          {isOffline && (
+            <Text variant="caption" tone="muted">
+              {t("search.savedOnly")}
+            </Text>
+          )}
+        </>
+      }
+    >
+      {hasQuery ? (
+        <QueryState query={courseQuery} skeleton={<MatchListSkeleton />}>
+          {(course) => <MatchList course={course} query={query} />}
+        </QueryState>
+      ) : (
+        <EmptyState
+          icon="search"
+          sideIcons={["document-text", "play"]}
+          gradient={GRADIENTS.blue}
+          title={t("search.prompt.title")}
+          message={t("search.prompt.message")}
+        />
+      )}
+    </PageScreen>
+  );
+}

@@ -1,0 +1,183 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
+
+import * as TextModule from "@/components/ui/text";
+import { readData } from "@/lib/api/client";
+import {
+  COURSE_ID,
+  COURSE_PATH,
+  fetchLectureProgress,
+  getLecturePath,
+  LECTURE_DURATION_SEC,
+  LOCKED_LECTURE_PATH,
+} from "@/test/support/player/demo-lecture";
+import {
+  dragSeekBar,
+  launchPlayer,
+  pressControl,
+} from "@/test/support/player/screen";
+import { createAccount, launchApp } from "@/test/support/screens";
+
+it("acceptance 3: a lecture played to 95% is completed and the course shows 1/12", async () => {
+  const app = await launchApp({ path: "/browse" });
+  await fireEvent.changeText(await screen.findByRole("searchbox"), "MED101");
+  await pressControl(/Human Anatomy I/);
+  await pressControl("Enrol");
+  await screen.findByText("0/12 lectures completed");
+  await pressControl(/^Lecture 1,/);
+  await app.video.load(LECTURE_DURATION_SEC);
+  await app.video.jumpTo(LECTURE_DURATION_SEC * 0.95);
+  await pressControl("Close the player");
+
+  await screen.findByRole("button", { name: /^Lecture 1,.*Completed/ });
+  expect(screen.getByText("1/12 lectures completed")).toBeOnTheScreen();
+});
+
+it("acceptance 5: playback resumes at 3:20 after a force-quit", async () => {
+  const app = await launchPlayer();
+  await app.video.jumpTo(180);
+  await app.video.playFor(20);
+  await app.relaunch(COURSE_PATH);
+  await pressControl(/^Lecture 1,/);
+  await app.video.load(LECTURE_DURATION_SEC);
+
+  const { currentTime } = app.video.getPlayer();
+  expect(Math.abs(currentTime - 200)).toBeLessThanOrEqual(15);
+});
+
+it("resumes at 200 s on a second device", async () => {
+  const first = await launchPlayer();
+  await first.video.jumpTo(200);
+  await pressControl("Close the player");
+  await waitFor(async () =>
+    expect(await fetchLectureProgress(first.account)).toBeDefined(),
+  );
+  await first.quit();
+
+  const second = await launchPlayer({ as: first.account });
+  await waitFor(() => expect(second.video.getPlayer().currentTime).toBe(200));
+});
+
+it("enrols the student who plays a free lecture", async () => {
+  const app = await launchPlayer({ as: await createAccount() });
+  await app.navigate(COURSE_PATH);
+  await screen.findByText("0/12 lectures completed");
+  const { items } = await readData(app.account.api.GET("/enrolments"));
+  expect(items.map((course) => course.id)).toEqual([COURSE_ID]);
+});
+
+it("shows the locked state for a paid course without an enrolment", async () => {
+  await launchApp({ path: LOCKED_LECTURE_PATH });
+  expect(await screen.findByText("This lecture is locked")).toBeOnTheScreen();
+});
+
+it("plays again with Retry after the renewed URL has failed too", async () => {
+  const app = await launchPlayer();
+  await app.video.jumpTo(90);
+  await app.video.fail();
+  await app.video.load(LECTURE_DURATION_SEC);
+  await app.video.fail();
+  await pressControl("Retry");
+  await app.video.load(LECTURE_DURATION_SEC);
+  expect(app.video.getPlayer()).toMatchObject({
+    currentTime: 90,
+    playing: true,
+  });
+});
+
+it("says that an unsaved lecture needs a connection", async () => {
+  const app = await launchApp({ path: COURSE_PATH });
+  await screen.findByRole("button", { name: "Enrol" });
+  await app.goOffline();
+  await app.navigate(getLecturePath());
+  expect(await screen.findByText(/lecture isn’t saved/)).toBeOnTheScreen();
+});
+
+it("blocks screen capture only while the player is open", async () => {
+  const app = await launchPlayer();
+  expect(app.adapters.screenCapture.isPrevented()).toBe(true);
+  await pressControl("Close the player");
+  await waitFor(() =>
+    expect(app.adapters.screenCapture.isPrevented()).toBe(false),
+  );
+});
+
+it("pauses under another screen", async () => {
+  const app = await launchPlayer();
+  await app.navigate(COURSE_PATH);
+  expect(app.video.getPlayer().playing).toBe(false);
+});
+
+it("rotates for fullscreen, and back on leaving it", async () => {
+  const app = await launchPlayer();
+  await pressControl("Full screen");
+  expect(app.adapters.orientation.getLock()).toBe("landscape");
+  if (Platform.OS === "android") await app.pressHardwareBack();
+  else await pressControl("Exit full screen");
+  await screen.findByRole("button", { name: "Full screen" });
+  expect(app.adapters.orientation.getLock()).toBe("portrait");
+});
+
+it("applies a seek, a skip and a speed to the video", async () => {
+  const app = await launchPlayer();
+  await dragSeekBar(150);
+  await pressControl("Back 10 seconds");
+  await pressControl(/^Playback speed/);
+  await pressControl("1.5×", "radio");
+  expect(app.video.getPlayer()).toMatchObject({
+    currentTime: 140,
+    playbackRate: 1.5,
+  });
+});
+
+it("steps by 10 s for a screen reader", async () => {
+  await launchPlayer();
+  const seekBar = screen.getByLabelText("Playback position");
+  await fireEvent(seekBar, "accessibilityAction", {
+    nativeEvent: { actionName: "increment" },
+  });
+  expect(seekBar).toHaveAccessibilityValue({ text: "0:10 of 10:00" });
+});
+
+it("hides the controls during playback until the video is tapped", async () => {
+  const app = await launchPlayer();
+  await app.video.playFor(4);
+  await pressControl("Show controls");
+  expect(screen.queryByRole("button", { name: "Show controls" })).toBeNull();
+});
+
+it("offers the next lecture at the end", async () => {
+  const app = await launchPlayer();
+  await app.video.jumpTo(LECTURE_DURATION_SEC);
+  await pressControl("Next lecture");
+  expect(await screen.findByText(/Lecture 2 of 12/)).toBeOnTheScreen();
+});
+
+it("keeps playing audio only with the screen locked and reports its progress", async () => {
+  const app = await launchPlayer();
+  await pressControl("Quality");
+  await pressControl(/Audio only/, "radio");
+  await app.video.load(LECTURE_DURATION_SEC);
+  await app.setForeground(false);
+  await app.video.playFor(16);
+  await waitFor(async () => {
+    const progress = await fetchLectureProgress(app.account);
+    expect(progress?.positionSec).toBeGreaterThan(0);
+  });
+  expect(app.video.getPlayer().playing).toBe(true);
+});
+
+it("re-renders only the elements that show time as the position moves", async () => {
+  const renderText = jest.spyOn(TextModule, "Text");
+  const app = await launchPlayer();
+  await app.video.playFor(4);
+  await pressControl("Show controls");
+  await pressControl("Pause");
+  await app.requests.waitUntilIdle();
+
+  renderText.mockClear();
+  await app.video.jumpTo(7);
+  const texts = renderText.mock.calls.map(([props]) => props.children);
+  renderText.mockRestore();
+  expect(texts).toEqual(["0:07", "10:00"]);
+});
