@@ -9,9 +9,9 @@ import { Skeleton } from "@/components/ui/skeleton";
 import { useCaptureBlock } from "@/hooks/player/use-capture-block";
 import { useFullscreen } from "@/hooks/player/use-fullscreen";
 import { useCourse } from "@/hooks/use-course";
+import { useGoBack } from "@/hooks/use-go-back";
 
 import { LecturePlayer } from "./lecture-player";
-import { useClosePlayer } from "./use-close-player";
 
 interface PlayerScreenProps {
   lectureId: string;
@@ -40,7 +40,7 @@ export function PlayerScreen({
   const { t } = useTranslation(["player", "common"]);
   const courseQuery = useCourse(courseId);
   const fullscreen = useFullscreen();
-  const closePlayer = useClosePlayer();
+  const closePlayer = useGoBack();
   useCaptureBlock();
 
   const course = courseQuery.data;

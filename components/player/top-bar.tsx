@@ -9,11 +9,11 @@ import { Text } from "@/components/ui/text";
 import type { Fullscreen } from "@/hooks/player/use-fullscreen";
 import { usePlayback, usePlayerSettings } from "@/hooks/player/use-playback";
 import { useFormat } from "@/hooks/use-format";
+import { useGoBack } from "@/hooks/use-go-back";
 import type { Lecture } from "@/lib/catalogue/course";
 import { selectIsAudioOnly } from "@/store/playback";
 
 import type { PlayerSheetName } from "./player-sheets";
-import { useClosePlayer } from "./use-close-player";
 
 interface TopBarProps {
   lecture: Lecture;
@@ -30,7 +30,7 @@ export function TopBar({
 }: Readonly<TopBarProps>): ReactNode {
   const { t } = useTranslation("player");
   const format = useFormat();
-  const closePlayer = useClosePlayer();
+  const closePlayer = useGoBack();
   const rate = usePlayerSettings((settings) => settings.rate);
   const showsCaptions = usePlayerSettings((settings) => settings.showsCaptions);
   const isAudioOnly = usePlayback(selectIsAudioOnly);

@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 
-export function useClosePlayer(): () => void {
+export function useGoBack(): () => void {
   const router = useRouter();
-  // A player that a deep link opened has no history.
+  // A page that a deep link opened has no history.
   return () => (router.canGoBack() ? router.back() : router.replace("/"));
 }
