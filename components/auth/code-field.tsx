@@ -46,7 +46,7 @@ export function CodeField({
               key={index}
               testID="code-cell"
               className={joinClasses(
-                "min-h-[60px] flex-1 items-center justify-center rounded-2xl border-[1.5px] bg-fill",
+                "min-h-[60px] flex-1 items-center justify-center rounded-xl border-[1.5px] bg-fill",
                 getFieldBorderClass(
                   Boolean(error),
                   isFocused && index === activeIndex,

@@ -62,7 +62,7 @@ export function ProfileHeader(): ReactNode {
             {name}
           </Text>
           <Text variant="caption" tone="on-color" numberOfLines={2}>
-            {details || me.email}
+            {details || t("roles.student")}
           </Text>
         </View>
         <IconButton
