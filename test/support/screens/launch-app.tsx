@@ -31,11 +31,15 @@ interface ScreenLaunchOptions extends LaunchOptions {
   prepare?(device: { adapters: FakeAdapters; requests: RequestRules }): void;
 }
 
+const routes = getMockContext("./app");
+// Transforming a route blocks the event loop, which during a test would time its requests out.
+for (const route of routes.keys()) routes(route);
+
 /** Renders on real timers; expo-router's renderRouter always installs fake ones. */
 function renderRoutes(services: Services, path: string) {
   return render(
     <ServicesContext value={services}>
-      <ExpoRoot context={getMockContext("./app")} location={path} />
+      <ExpoRoot context={routes} location={path} />
     </ServicesContext>,
   );
 }

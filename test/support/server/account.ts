@@ -24,7 +24,7 @@ export interface AccountOptions {
 const DISPLAY_NAMES = { en: "Sara Haddad", ar: "سارة حداد" };
 
 export function createEmail(): string {
-  return `student.${randomUUID().slice(0, 8)}@mudarraj.example`;
+  return `sara.${randomUUID().slice(0, 8)}@mudarraj.example`;
 }
 
 export async function openAccount(

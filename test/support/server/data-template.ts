@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, renameSync, rmSync } from "node:fs";
+import { existsSync, globSync, mkdirSync, renameSync, rmSync } from "node:fs";
 import path from "node:path";
 
 import { OUTPUT_DIRECTORY } from "../../../scripts/paths";
@@ -6,6 +6,15 @@ import { hashFiles } from "../hash-files";
 import { startServerProcess } from "./server-process";
 
 const TEMPLATES_DIRECTORY = path.join(OUTPUT_DIRECTORY, "data-templates");
+
+function removeOutdatedTemplates(sourceHash: string): void {
+  // The hash alone decides: at the turn of an hour, another worker may be copying the last one.
+  for (const name of globSync("*", { cwd: TEMPLATES_DIRECTORY })) {
+    if (!name.includes(sourceHash)) {
+      rmSync(path.join(TEMPLATES_DIRECTORY, name), { recursive: true, force: true });
+    }
+  }
+}
 
 /** Returns a data directory that is migrated and holds the demo data, for servers to copy. */
 export async function prepareDataTemplate(logPath: string): Promise<string> {
@@ -18,6 +27,7 @@ export async function prepareDataTemplate(logPath: string): Promise<string> {
   const template = path.join(TEMPLATES_DIRECTORY, `${hour}-${sourceHash}`);
   if (existsSync(template)) return template;
 
+  removeOutdatedTemplates(sourceHash);
   // Several workers may build at once; each builds apart and the first to finish is kept.
   const staging = `${template}-${process.pid}`;
   mkdirSync(staging, { recursive: true });
