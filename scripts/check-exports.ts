@@ -41,6 +41,13 @@ function checkBundle(platform: string): string[] {
   return problems;
 }
 
+// The production entry requires an address. Metro caches it inlined, so real builds must not share this cache.
+process.env.EXPO_PUBLIC_API_URL = "https://api.mudarraj.example";
+process.env.EXPO_METRO_CACHE_OUTPUT_DIR = path.join(
+  OUTPUT_DIRECTORY,
+  "metro-cache",
+);
+
 runExpoExport(ROOT_DIRECTORY, EXPORT_DIRECTORY, [
   ...PLATFORMS.flatMap((platform) => ["--platform", platform]),
   "--source-maps",
