@@ -1,4 +1,4 @@
-"""The way from an open slot to a confirmed booking."""
+"""Holds, and their confirmation as bookings."""
 
 import secrets
 from datetime import datetime
@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from mudarraj.accounts.actor import Actor
 from mudarraj.accounts.models import User
 from mudarraj.core.errors import ConflictError, ForbiddenError, NotFoundError
+from mudarraj.payments.models import Payment
 from mudarraj.therapy.alerts import notify_of_change
 from mudarraj.therapy.booking_queries import get_booking
 from mudarraj.therapy.directory import IS_LISTED, build_offered_condition, build_taken_condition
@@ -71,6 +72,16 @@ def cancel_holds(
     )
 
 
+def find_hold_with_pending_payment(session: Session, actor: Actor, slot_id: str) -> Booking | None:
+    """Holding the slot again renews this hold, because a new one would be charged again."""
+    return session.scalar(
+        select(Booking)
+        .join(Payment, Payment.booking_id == Booking.id)
+        .where(Booking.slot_id == slot_id)
+        .where(Payment.user_id == actor.user_id, Payment.status == "pending")
+    )
+
+
 def hold_slot(session: Session, actor: Actor, slot_id: str, now: datetime) -> BookingDetail:
     """Replace the student's hold. Repeating the call does not extend it."""
     lock_bookings(session, now)
@@ -78,15 +89,16 @@ def hold_slot(session: Session, actor: Actor, slot_id: str, now: datetime) -> Bo
     if booking is None:
         slot, therapist = require_bookable_slot(session, actor.user_id, slot_id, now)
         cancel_holds(session, "student", Booking.student_id == actor.user_id)
-        booking = Booking(
+        booking = find_hold_with_pending_payment(session, actor, slot_id) or Booking(
             slot_id=slot.id,
             student_id=actor.user_id,
             therapist_id=therapist.user_id,
             start_at=slot.start_at,
             fee_minor=therapist.fee_minor,
             currency=therapist.currency,
-            hold_expires_at=min(now + HOLD_DURATION, slot.start_at),
         )
+        booking.status, booking.cancelled_by = "pending_payment", None
+        booking.hold_expires_at = min(now + HOLD_DURATION, slot.start_at)
         session.add(booking)
         session.flush()
     return get_booking(session, actor, booking.id, now)

@@ -141,6 +141,14 @@ def test_late_payment_is_refunded_when_another_student_holds_the_slot(
     assert get_booking(other_student, other_hold)["status"] == "pending_payment"
 
 
+def test_holding_again_with_a_pending_payment_does_not_charge_again(hold, student, slot, clock):
+    payment = pay_for_booking(student, hold, LATE_SUCCESS_CARD).json()
+    clock.advance(timedelta(minutes=10))
+    renewed = hold_slot(student, slot).json()
+    assert renewed["status"] == "pending_payment"
+    assert pay_for_booking(student, renewed).json() == payment
+
+
 def test_payment_for_a_released_hold_is_refunded(hold, student, slot, clock):
     payment = pay_for_booking(student, hold, PENDING_SUCCESS_CARD).json()
     student.delete(f"/slots/{slot['id']}/hold")
