@@ -19,6 +19,7 @@ from mudarraj.media.renditions import EncodingProfile, VideoRendition
 DEMO_PROFILE = EncodingProfile(
     frame_rate=5,
     segment_sec=12,
+    opening_cuts_sec=(),
     audio_only_kbps=16,
     videos=(
         VideoRendition("low", short_side=240, crf=32, max_video_kbps=40, audio_kbps=16),

@@ -47,6 +47,7 @@ def _build_filter_graph(source: SourceVideo, profile: EncodingProfile) -> str:
 
 
 def _build_video_arguments(rendition: VideoRendition, profile: EncodingProfile) -> list[str]:
+    keyframe_times = [*profile.opening_cuts_sec, profile.segment_sec]
     return [
         *("-map", f"[{rendition.name}_video]"),
         *("-c:v", "libx264", "-preset", "veryfast", "-profile:v", "main", "-level:v", "3.1"),
@@ -55,6 +56,7 @@ def _build_video_arguments(rendition: VideoRendition, profile: EncodingProfile) 
         *("-bufsize", f"{rendition.max_video_kbps * 3}k"),
         # Keyframes at the same times in every rendition let a player switch between segments.
         *("-g", str(profile.frame_rate * profile.segment_sec), "-sc_threshold", "0"),
+        *("-force_key_frames", ",".join(map(str, keyframe_times))),
     ]
 
 

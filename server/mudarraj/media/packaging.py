@@ -53,7 +53,8 @@ def write_streams(
     variants = []
     for rendition in profile.videos:
         rendition_path = rendition_directory / f"{rendition.name}.mp4"
-        playlist = _write_stream(rendition_path, output_directory, profile.segment_sec)
+        # The shortest target duration makes ffmpeg start a segment at every keyframe.
+        playlist = _write_stream(rendition_path, output_directory, segment_sec=0.5)
         width, height = rendition.fit_size(source.width, source.height)
         variants.append(Variant(f"{rendition.name}.m3u8", width, height, playlist))
     audio_path = rendition_directory / f"{DownloadQuality.AUDIO}.mp4"
@@ -72,7 +73,7 @@ def write_downloads(
     }
 
 
-def _write_stream(rendition_path: Path, output_directory: Path, segment_sec: int) -> str:
+def _write_stream(rendition_path: Path, output_directory: Path, segment_sec: float) -> str:
     playlist_path = output_directory / f"{rendition_path.stem}.m3u8"
     run_ffmpeg(
         [

@@ -55,8 +55,8 @@ def _format_segment(segment: re.Match[str]) -> str:
 
 def _measure_bandwidth(playlist: str) -> tuple[int, int]:
     segments = [(float(sec), int(size) * 8) for sec, size in SEGMENT_PATTERN.findall(playlist)]
-    # The last segment can be one keyframe, whose bit rate says nothing about the stream.
-    segments = segments[:-1] or segments
-    peak_bps = max(bits / sec for sec, bits in segments)
+    # RFC 8216 measures the peak over at least half of the target duration.
+    minimum_sec = max(sec for sec, _ in segments) / 2
+    peak_bps = max(bits / sec for sec, bits in segments if sec >= minimum_sec)
     average_bps = sum(bits for _, bits in segments) / sum(sec for sec, _ in segments)
     return round(peak_bps), round(average_bps)

@@ -36,6 +36,8 @@ class VideoRendition:
 class EncodingProfile:
     frame_rate: int
     segment_sec: int
+    # Where the first segment is split. A player loads the opening before it shows or seeks.
+    opening_cuts_sec: tuple[int, ...]
     audio_only_kbps: int
     # In the order of the master playlist: players start with the first.
     videos: tuple[VideoRendition, ...]
@@ -44,11 +46,12 @@ class EncodingProfile:
 DEFAULT_PROFILE = EncodingProfile(
     frame_rate=15,
     segment_sec=6,
+    opening_cuts_sec=(1, 2),
     audio_only_kbps=36,
     videos=(
         VideoRendition("low", short_side=240, crf=32, max_video_kbps=40, audio_kbps=24),
-        VideoRendition("sd", short_side=480, crf=28, max_video_kbps=500, audio_kbps=48),
-        VideoRendition("hd", short_side=720, crf=26, max_video_kbps=1500, audio_kbps=64),
+        VideoRendition("sd", short_side=480, crf=28, max_video_kbps=500, audio_kbps=40),
+        VideoRendition("hd", short_side=720, crf=26, max_video_kbps=1500, audio_kbps=48),
     ),
 )
 

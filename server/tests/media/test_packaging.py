@@ -1,3 +1,5 @@
+import re
+
 import pytest
 
 from mudarraj.media.ffmpeg import EncodingError, run_ffmpeg
@@ -58,6 +60,13 @@ def test_playlist_covers_the_whole_video(noisy_directory, name):
     run_ffmpeg(["-i", str(noisy_directory / f"{name}.m3u8"), str(decoded_path)])
 
     assert float(probe_file(decoded_path)["format"]["duration"]) == pytest.approx(18, abs=0.3)
+
+
+@pytest.mark.parametrize("name", ["low", "sd", "hd"])
+def test_video_renditions_open_with_short_aligned_segments(noisy_directory, name):
+    playlist = (noisy_directory / f"{name}.m3u8").read_text()
+
+    assert list(map(float, re.findall(r"#EXTINF:(.+),", playlist))) == [1, 1, 4, 6, 6]
 
 
 def test_master_playlist_starts_with_the_lowest_rendition(noisy_directory):
