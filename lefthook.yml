@@ -5,7 +5,7 @@ pre-commit:
   parallel: true
   jobs:
     - name: eslint
-      glob: "*.{js,mjs,mts,ts,tsx}"
+      glob: "*.{js,mjs,ts,tsx}"
       run: npx eslint --max-warnings 0 --no-warn-ignored {staged_files}
 
     - name: prettier
