@@ -1,9 +1,7 @@
 import { Fragment, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
-import { IconButton } from "@/components/ui/icon-button";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/use-format";
@@ -19,29 +17,20 @@ export function Breadcrumb({
   trail,
   onOpen,
 }: Readonly<BreadcrumbProps>): ReactNode {
-  const { t } = useTranslation("catalogue");
   const format = useFormat();
 
   return (
-    <View className="flex-row items-center gap-1">
-      <IconButton
-        icon="school"
-        size={18}
-        tone="accent"
-        label={t("allUniversities")}
-        onPress={() => onOpen([])}
-        className="-me-2.5 -ms-3"
-      />
-      {trail.map((node) => (
+    <View className="min-h-11 flex-row items-center gap-1">
+      {trail.map((node, index) => (
         <Fragment key={node.id}>
-          <Icon name="chevron-forward" size={13} tone="muted" />
+          {index > 0 && <Icon name="chevron-forward" size={13} tone="muted" />}
           {node === trail.at(-1) ? (
             <Text
               role="heading"
               variant="caption"
               weight="semibold"
               numberOfLines={1}
-              className="shrink"
+              className={index > 0 ? "max-w-36" : "shrink"}
             >
               {format.localize(node, "name")}
             </Text>

@@ -16,13 +16,19 @@ export function BrowsePrompt(props: Readonly<BrowsePromptProps>): ReactNode {
   const { t } = useTranslation("catalogue");
   const router = useRouter();
 
+  function openBrowse(): void {
+    // From a page, `navigate` would stack a second set of tabs.
+    if (router.canDismiss()) router.dismissTo("/browse");
+    else router.navigate("/browse");
+  }
+
   return (
     <EmptyState
       {...props}
       sideIcons={["flask", "infinite"]}
       action={{
         label: t("browseCourses"),
-        onPress: () => router.navigate("/browse"),
+        onPress: openBrowse,
       }}
     />
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { Button } from "@/components/ui/button";
 import { QueryState } from "@/components/ui/query-state";
 import { TabScreen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
@@ -37,6 +38,17 @@ export function BrowseScreen(): ReactNode {
     <TabScreen
       title={t("common:tabs.browse")}
       scroll={false}
+      action={
+        node && (
+          <Button
+            label={t("allUniversities")}
+            variant="plain"
+            size="small"
+            onPress={() => openPath([])}
+            className="-me-2"
+          />
+        )
+      }
       header={
         <View>
           <SearchField

@@ -41,11 +41,17 @@ function LectureBadge({
   number,
   status,
 }: Readonly<{ number: number; status?: LectureStatus }>): ReactNode {
+  const { t } = useTranslation("catalogue");
   const format = useFormat();
   const badge = status && STATUS_BADGES[status];
 
   return (
     <View
+      role="img"
+      aria-label={format.list([
+        t("lecture.number", { number }),
+        status && t(`lecture.status.${status}`),
+      ])}
       className={joinClasses(
         "size-9 items-center justify-center rounded-full",
         badge?.background ?? "bg-fill",
@@ -73,8 +79,6 @@ export function LectureRow({
   const format = useFormat();
   const router = useRouter();
   const progress = useLectureProgress(lecture.id);
-  const title = format.localize(lecture, "title");
-  const duration = format.duration(lecture.durationSec);
   const fraction = progress?.completed
     ? 1
     : (progress?.positionSec ?? 0) / lecture.durationSec;
@@ -90,31 +94,20 @@ export function LectureRow({
     else router.push(getLectureRoute(lecture));
   }
 
-  const status = getStatus();
-
   return (
     <View className="flex-row items-center px-6">
       <Pressable
-        aria-label={format.list([
-          t("lecture.number", { number }),
-          title,
-          duration,
-          status && t(`lecture.status.${status}`),
-          fraction > 0 &&
-            !progress?.completed &&
-            t("lecture.watched", { percent: format.percent(fraction) }),
-        ])}
         onPress={openLecture}
         className="flex-1 flex-row items-center gap-3 py-2.5"
       >
-        <LectureBadge number={number} status={status} />
+        <LectureBadge number={number} status={getStatus()} />
         <View className="flex-1">
           <Text weight="semibold" numberOfLines={2}>
-            {title}
+            {format.localize(lecture, "title")}
           </Text>
           <View className="flex-row items-center gap-3">
-            <Text variant="caption" tone="muted">
-              {duration}
+            <Text variant="caption" tone="muted" className="min-w-11">
+              {format.duration(lecture.durationSec)}
             </Text>
             {fraction > 0 && (
               <ProgressBar
