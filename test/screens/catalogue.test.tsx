@@ -22,9 +22,14 @@ async function searchFor(text: string) {
 }
 
 /** The direction that an element inherits from the views around it. */
-function getLayoutDirection({ parent }: ReturnType<typeof screen.getByText>): string | undefined {
+function getLayoutDirection({
+  parent,
+}: ReturnType<typeof screen.getByText>): string | undefined {
   if (!parent) return undefined;
-  return StyleSheet.flatten(parent.props.style)?.direction ?? getLayoutDirection(parent);
+  return (
+    StyleSheet.flatten(parent.props.style)?.direction ??
+    getLayoutDirection(parent)
+  );
 }
 
 async function relaunchOffline(app: TestApp, path: string) {
@@ -90,7 +95,9 @@ describe("Browse", () => {
   it("shows a course's lecturer, lecture count, language and price", async () => {
     await launchApp({ path: "/browse" });
     await openGeneralMedicine();
-    expect(screen.getByRole("button", { name: /Medical Biochemistry/ })).toHaveTextContent(/Dr\. .*8 lectures.*العربية.*JOD\s12\.500/);
+    expect(
+      screen.getByRole("button", { name: /Medical Biochemistry/ }),
+    ).toHaveTextContent(/Dr\. .*8 lectures.*العربية.*JOD\s12\.500/);
   });
 
   it("returns to a college through the breadcrumb", async () => {
@@ -115,7 +122,9 @@ describe("Browse", () => {
     await fireEvent.press(screen.getByRole("checkbox", { name: "Free" }));
     await fireEvent.press(screen.getByRole("checkbox", { name: "العربية" }));
     await waitFor(() =>
-      expect(screen.getAllByRole("button", { name: /lectures/ })).toHaveLength(1),
+      expect(screen.getAllByRole("button", { name: /lectures/ })).toHaveLength(
+        1,
+      ),
     );
     expect(screen.getByText("Physiology")).toBeOnTheScreen();
   });
@@ -130,8 +139,12 @@ describe("Browse", () => {
     const app = await launchApp({ path: "/browse" });
     await searchFor("a");
     await app.advanceClock(1);
-    expect(screen.getByText("Type at least 2 characters to search.")).toBeOnTheScreen();
-    expect(app.requests.log).not.toContainEqual(expect.stringContaining("query="));
+    expect(
+      screen.getByText("Type at least 2 characters to search."),
+    ).toBeOnTheScreen();
+    expect(app.requests.log).not.toContainEqual(
+      expect.stringContaining("query="),
+    );
   });
 
   it("repeats a failed search on Retry", async () => {
@@ -155,7 +168,9 @@ describe("Browse", () => {
   it("gives a mixed-script title the direction of its first letter", async () => {
     await launchApp({ language: "ar", path: "/browse" });
     await searchFor("CS101");
-    expect(await screen.findByText(/مقدمة في .?C\+\+/)).toHaveStyle({ writingDirection: "rtl" });
+    expect(await screen.findByText(/مقدمة في .?C\+\+/)).toHaveStyle({
+      writingDirection: "rtl",
+    });
   });
 });
 
@@ -174,20 +189,28 @@ describe("course", () => {
     const app = await launchApp({ path: "/course/physiology" });
     app.requests.abort("POST /enrolments");
     await pressButton("Enrol");
-    expect(await screen.findByText(app.t("common:errors.network_error"))).toBeOnTheScreen();
-    expect(await screen.findByRole("button", { name: "Enrol", disabled: false })).toBeOnTheScreen();
+    expect(
+      await screen.findByText(app.t("common:errors.network_error")),
+    ).toBeOnTheScreen();
+    expect(
+      await screen.findByRole("button", { name: "Enrol", disabled: false }),
+    ).toBeOnTheScreen();
   });
 
   it("keeps a paid course's lecture locked", async () => {
     await launchApp({ path: "/course/medical-biochemistry" });
     await pressButton(/^Lecture 1,.*Locked/);
-    expect(await screen.findByText("This lecture unlocks when you buy the course.")).toBeOnTheScreen();
+    expect(
+      await screen.findByText("This lecture unlocks when you buy the course."),
+    ).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Buy" })).toBeEnabled();
   });
 
   it("unlocks a paid course for its staff", async () => {
     await launchApp({ as: "staff", path: "/course/head-and-neck-anatomy" });
-    expect(await screen.findByRole("button", { name: "Continue" })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole("button", { name: "Continue" }),
+    ).toBeOnTheScreen();
   });
 
   it("offers nothing to continue in a course without lectures", async () => {
@@ -197,12 +220,16 @@ describe("course", () => {
     await screen.findByRole("button", { name: "Continue" });
     await app.requests.waitUntilIdle();
     // Every demo course has lectures.
-    app.services.session.store.getState().account?.queryClient.setQueryData(
-      getCourseQuery(account.api, "physiology").queryKey,
-      (course) => course && { ...course, lectures: [], lectureCount: 0 },
-    );
+    app.services.session.store
+      .getState()
+      .account?.queryClient.setQueryData(
+        getCourseQuery(account.api, "physiology").queryKey,
+        (course) => course && { ...course, lectures: [], lectureCount: 0 },
+      );
     expect(await screen.findByText("No lectures yet")).toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: "Continue" })).not.toBeOnTheScreen();
+    expect(
+      screen.queryByRole("button", { name: "Continue" }),
+    ).not.toBeOnTheScreen();
   });
 
   it("leads from an unknown course to Browse", async () => {
@@ -222,7 +249,9 @@ describe("My Learning", () => {
     const { items } = await readData(account.api.GET("/progress"));
     const app = await launchApp({ as: account, path: "/learning" });
     expect(await screen.findByText("50%")).toBeOnTheScreen();
-    expect(screen.getByText(`${app.format.duration(items[0].watchedSec)} watched`)).toBeOnTheScreen();
+    expect(
+      screen.getByText(`${app.format.duration(items[0].watchedSec)} watched`),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -230,7 +259,10 @@ describe("offline", () => {
   it("opens an enrolled course that was never opened online", async () => {
     const account = await createAccount();
     await enrolInCourses(account, "human-anatomy-1");
-    await relaunchOffline(await launchApp({ as: account, path: "/profile" }), "/learning");
+    await relaunchOffline(
+      await launchApp({ as: account, path: "/profile" }),
+      "/learning",
+    );
     await pressButton(/Human Anatomy I/);
     expect(await screen.findByText("Lungs and pleura")).toBeOnTheScreen();
     expect(screen.getByText("Offline")).toBeOnTheScreen();
@@ -250,6 +282,8 @@ describe("offline", () => {
     await screen.findByRole("button", { name: "Enrol" });
     await app.goOffline();
     expect(screen.getByRole("button", { name: "Enrol" })).toBeDisabled();
-    expect(screen.getByText("Connect to the internet to enrol.")).toBeOnTheScreen();
+    expect(
+      screen.getByText("Connect to the internet to enrol."),
+    ).toBeOnTheScreen();
   });
 });

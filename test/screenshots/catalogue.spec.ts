@@ -12,18 +12,28 @@ test("new student", async ({ app, page, t, capture }) => {
   await capture("learning-empty");
 
   await app.relaunch("/course/physiology");
-  const enrolButton = page.getByRole("button", { name: t("catalogue:course.enrol") });
+  const enrolButton = page.getByRole("button", {
+    name: t("catalogue:course.enrol"),
+  });
   await expect(enrolButton).toBeVisible();
   await capture("course-free");
 
   await enrolButton.click();
-  await expect(page.getByText(t("catalogue:course.enrolSuccess"))).toBeVisible();
+  await expect(
+    page.getByText(t("catalogue:course.enrolSuccess")),
+  ).toBeVisible();
   await page.getByRole("button", { name: t("common:actions.back") }).click();
   await expect(page.getByText(t("home:upNext"))).toBeVisible();
   await capture("home-up-next");
 });
 
-test("student in mid-term", async ({ app, page, t, createAccount, capture }) => {
+test("student in mid-term", async ({
+  app,
+  page,
+  t,
+  createAccount,
+  capture,
+}) => {
   const account = await createAccount();
   await watchLectures(account, {
     "calculus-2-01": 1,
@@ -35,21 +45,32 @@ test("student in mid-term", async ({ app, page, t, createAccount, capture }) => 
     "human-anatomy-1-04": 0.6,
   });
   await app.launch({ as: account });
-  await expect(page.getByRole("progressbar", { name: t("catalogue:lecture.progress") })).toHaveCount(3);
+  await expect(
+    page.getByRole("progressbar", { name: t("catalogue:lecture.progress") }),
+  ).toHaveCount(3);
   await capture("home");
 
   await page.getByRole("tab", { name: t("common:tabs.learning") }).click();
   await expect(page.getByText(t("learning:summary.viewingTime"))).toBeVisible();
   await capture("learning");
 
-  await page.getByRole("progressbar", { name: t("catalogue:course.progress") }).first().click();
-  const lecturesTab = page.getByRole("tab", { name: t("catalogue:course.lectures") });
+  await page
+    .getByRole("progressbar", { name: t("catalogue:course.progress") })
+    .first()
+    .click();
+  const lecturesTab = page.getByRole("tab", {
+    name: t("catalogue:course.lectures"),
+  });
   await expect(lecturesTab).toBeVisible();
   await capture("course-enrolled");
 
   await lecturesTab.hover();
   await page.mouse.wheel(0, 600);
-  await expect(page.getByRole("button", { name: t("catalogue:lecture.number", { number: 12 }) })).toBeInViewport();
+  await expect(
+    page.getByRole("button", {
+      name: t("catalogue:lecture.number", { number: 12 }),
+    }),
+  ).toBeInViewport();
   await capture("course-scrolled");
 
   await app.goOffline();
@@ -67,12 +88,18 @@ test("browse", async ({ app, page, t, format, createAccount, capture }) => {
   await expect(page.getByText(t("catalogue:ownMajor"))).toBeVisible();
   await capture("browse-universities");
 
-  const majorName = format.localize({ nameAr: "الطب العام", nameEn: "General Medicine" }, "name");
+  const majorName = format.localize(
+    { nameAr: "الطب العام", nameEn: "General Medicine" },
+    "name",
+  );
   await page.getByText(majorName).click();
   await expect(page.getByText(t("catalogue:enrolled"))).toBeVisible();
   await capture("browse-courses");
 
-  const collegeName = format.localize({ nameAr: "الطب", nameEn: "Medicine" }, "name");
+  const collegeName = format.localize(
+    { nameAr: "الطب", nameEn: "Medicine" },
+    "name",
+  );
   await page.getByRole("button", { name: collegeName, exact: true }).click();
   await expect(page.getByText(t("catalogue:levels.majors"))).toBeVisible();
   await capture("browse-majors");
@@ -82,14 +109,18 @@ test("browse", async ({ app, page, t, format, createAccount, capture }) => {
   await capture("browse-search");
 
   await page.getByRole("searchbox").fill("astrology");
-  await expect(page.getByText(t("catalogue:search.emptyMessage"))).toBeVisible();
+  await expect(
+    page.getByText(t("catalogue:search.emptyMessage")),
+  ).toBeVisible();
   await capture("browse-no-results");
 });
 
 test("unavailable courses", async ({ app, page, t, capture }) => {
   const release = app.requests.hold("GET /courses/medical-biochemistry");
   await app.launch({ path: "/course/medical-biochemistry" });
-  await expect(page.getByRole("button", { name: t("common:actions.back") })).toBeVisible();
+  await expect(
+    page.getByRole("button", { name: t("common:actions.back") }),
+  ).toBeVisible();
   await capture("course-loading");
 
   release();
@@ -102,7 +133,9 @@ test("unavailable courses", async ({ app, page, t, capture }) => {
 
   await app.goOnline();
   await app.relaunch("/course/withdrawn");
-  await expect(page.getByText(t("catalogue:course.notFoundTitle"))).toBeVisible();
+  await expect(
+    page.getByText(t("catalogue:course.notFoundTitle")),
+  ).toBeVisible();
   await capture("course-not-found");
 
   app.requests.abort("GET /courses/physiology");

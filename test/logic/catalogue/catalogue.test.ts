@@ -1,6 +1,10 @@
 import type { Lecture } from "@/lib/catalogue/course";
 import { findNextLecture } from "@/lib/catalogue/next-lecture";
-import { buildCatalogueTree, resolvePath, searchCatalogueTree } from "@/lib/catalogue/tree";
+import {
+  buildCatalogueTree,
+  resolvePath,
+  searchCatalogueTree,
+} from "@/lib/catalogue/tree";
 import { getDayPeriod, getGivenName } from "@/lib/home/greeting";
 
 describe("findNextLecture", () => {
@@ -39,10 +43,29 @@ describe("findNextLecture", () => {
 describe("catalogue tree", () => {
   const tree = buildCatalogueTree({
     universities: [{ id: "noor", nameAr: "جامعة النور", nameEn: "Al-Noor" }],
-    colleges: [{ id: "science", universityId: "noor", nameAr: "العلوم", nameEn: "Science" }],
+    colleges: [
+      {
+        id: "science",
+        universityId: "noor",
+        nameAr: "العلوم",
+        nameEn: "Science",
+      },
+    ],
     majors: [
-      { id: "statistics", collegeId: "science", nameAr: "الإحصاء", nameEn: "", courseCount: 2 },
-      { id: "physics", collegeId: "science", nameAr: "", nameEn: "Physics", courseCount: 3 },
+      {
+        id: "statistics",
+        collegeId: "science",
+        nameAr: "الإحصاء",
+        nameEn: "",
+        courseCount: 2,
+      },
+      {
+        id: "physics",
+        collegeId: "science",
+        nameAr: "",
+        nameEn: "Physics",
+        courseCount: 3,
+      },
     ],
   });
 
@@ -51,11 +74,15 @@ describe("catalogue tree", () => {
   });
 
   it("resolves a removed major to its college", () => {
-    expect(resolvePath(tree, ["noor", "science", "removed"]).at(-1)?.id).toBe("science");
+    expect(resolvePath(tree, ["noor", "science", "removed"]).at(-1)?.id).toBe(
+      "science",
+    );
   });
 
   it("finds a major's path from a name without its hamza", () => {
-    expect(searchCatalogueTree(tree, "احصاء")).toMatchObject([{ path: ["noor", "science", "statistics"] }]);
+    expect(searchCatalogueTree(tree, "احصاء")).toMatchObject([
+      { path: ["noor", "science", "statistics"] },
+    ]);
   });
 
   it("matches nothing for a query of marks alone", () => {
