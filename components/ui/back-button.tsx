@@ -1,6 +1,7 @@
-import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+
+import { useGoBack } from "@/hooks/use-go-back";
 
 import { IconButton, type IconButtonVariant } from "./icon-button";
 
@@ -14,13 +15,7 @@ export function BackButton({
   onPress,
 }: Readonly<BackButtonProps>): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
-
-  // A page that a deep link opened has no history.
-  function goBack(): void {
-    if (router.canGoBack()) router.back();
-    else router.replace("/");
-  }
+  const goBack = useGoBack();
 
   return (
     <IconButton

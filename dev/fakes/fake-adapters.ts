@@ -6,6 +6,7 @@ import { createFakeClock } from "./fake-clock";
 import { createFakeNetwork } from "./fake-network";
 import { fakeRandom } from "./fake-random";
 import { createFakeOrientation, createFakeScreenCapture } from "./fake-screen";
+import { createFakeScreenReader } from "./fake-screen-reader";
 import {
   createFakeSecureStorage,
   createFakeStorage,
@@ -37,6 +38,7 @@ export function createFakeAdapters({
     orientation: createFakeOrientation(),
     random: fakeRandom,
     screenCapture: createFakeScreenCapture(),
+    screenReader: createFakeScreenReader(),
     secureStorage: createFakeSecureStorage(backingStorage),
     storage: createFakeStorage(backingStorage),
   } satisfies DeviceAdapters;

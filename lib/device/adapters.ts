@@ -7,6 +7,7 @@ import type { Network } from "./network";
 import type { Orientation } from "./orientation";
 import type { Random } from "./random";
 import type { ScreenCapture } from "./screen-capture";
+import type { ScreenReader } from "./screen-reader";
 import type { SecureStorage } from "./secure-storage";
 
 /** Everything that touches the device. The entry point chooses the implementations. */
@@ -20,6 +21,7 @@ export interface DeviceAdapters {
   orientation: Orientation;
   random: Random;
   screenCapture: ScreenCapture;
+  screenReader: ScreenReader;
   secureStorage: SecureStorage;
   storage: StorageProvider;
 }

@@ -8,6 +8,7 @@ import { createNativeNetwork } from "./native/network";
 import { nativeOrientation } from "./native/orientation";
 import { nativeRandom } from "./native/random";
 import { nativeScreenCapture } from "./native/screen-capture";
+import { nativeScreenReader } from "./native/screen-reader";
 import { createNativeSecureStorage } from "./native/secure-storage";
 
 export function createNativeAdapters(apiBaseUrl: string): DeviceAdapters {
@@ -22,6 +23,7 @@ export function createNativeAdapters(apiBaseUrl: string): DeviceAdapters {
     orientation: nativeOrientation,
     random: nativeRandom,
     screenCapture: nativeScreenCapture,
+    screenReader: nativeScreenReader,
     secureStorage: createNativeSecureStorage(storage.device),
     storage,
   };
