@@ -1,6 +1,7 @@
 import type { DeviceAdapters } from "@/lib/device/adapters";
 
 import { getDevApiBaseUrl } from "./api-base-url";
+import { BROWSER_DOWNLOAD_OPTIONS } from "./browser-downloads";
 import { createFakeAdapters, type FakeAdapters } from "./fakes/fake-adapters";
 
 declare global {
@@ -17,6 +18,7 @@ export function createDevAdapters(): DeviceAdapters {
       localStorage.getItem("mudarraj.apiBaseUrl") ??
       getDevApiBaseUrl(location.hostname),
     backingStorage: localStorage,
+    downloads: BROWSER_DOWNLOAD_OPTIONS,
     locale: navigator.language,
     onError: (error) => console.error(error),
   });

@@ -3,6 +3,10 @@ import type { KeyValueStorage } from "@/lib/device/key-value-storage";
 
 import { createFakeAppState } from "./fake-app-state";
 import { createFakeClock } from "./fake-clock";
+import {
+  createFakeDownloadAdapters,
+  type FakeDownloadOptions,
+} from "./fake-downloads";
 import { createFakeNetwork } from "./fake-network";
 import { fakeRandom } from "./fake-random";
 import { createFakeOrientation, createFakeScreenCapture } from "./fake-screen";
@@ -17,6 +21,7 @@ interface FakeAdapterOptions {
   apiBaseUrl: string;
   /** Where the fakes keep what outlives the app; in memory by default. */
   backingStorage?: KeyValueStorage;
+  downloads?: FakeDownloadOptions;
   locale?: string;
   onError?(error: unknown): void;
 }
@@ -25,6 +30,7 @@ interface FakeAdapterOptions {
 export function createFakeAdapters({
   apiBaseUrl,
   backingStorage = createMemoryStorage(),
+  downloads,
   locale = "en-US",
   onError = console.error,
 }: FakeAdapterOptions) {
@@ -41,6 +47,7 @@ export function createFakeAdapters({
     screenReader: createFakeScreenReader(),
     secureStorage: createFakeSecureStorage(backingStorage),
     storage: createFakeStorage(backingStorage),
+    ...createFakeDownloadAdapters(downloads),
   } satisfies DeviceAdapters;
 }
 

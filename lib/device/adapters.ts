@@ -1,6 +1,8 @@
 import type { AppState } from "./app-state";
 import type { Clock } from "./clock";
 import type { DeviceInfo } from "./device-info";
+import type { DownloadFiles } from "./download-files";
+import type { DownloadPlayback } from "./download-playback";
 import type { ErrorReporter } from "./error-reporter";
 import type { StorageProvider } from "./key-value-storage";
 import type { Network } from "./network";
@@ -16,6 +18,8 @@ export interface DeviceAdapters {
   appState: AppState;
   clock: Clock;
   deviceInfo: DeviceInfo;
+  downloadFiles: DownloadFiles;
+  downloadPlayback: DownloadPlayback;
   errorReporter: ErrorReporter;
   network: Network;
   orientation: Orientation;

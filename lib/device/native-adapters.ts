@@ -2,6 +2,8 @@ import type { DeviceAdapters } from "./adapters";
 import { nativeAppState } from "./native/app-state";
 import { nativeClock } from "./native/clock";
 import { nativeDeviceInfo } from "./native/device-info";
+import { nativeDownloadFiles } from "./native/download-files";
+import { nativeDownloadPlayback } from "./native/download-playback";
 import { nativeErrorReporter } from "./native/error-reporter";
 import { createNativeStorage } from "./native/key-value-storage";
 import { createNativeNetwork } from "./native/network";
@@ -18,6 +20,8 @@ export function createNativeAdapters(apiBaseUrl: string): DeviceAdapters {
     appState: nativeAppState,
     clock: nativeClock,
     deviceInfo: nativeDeviceInfo,
+    downloadFiles: nativeDownloadFiles,
+    downloadPlayback: nativeDownloadPlayback,
     errorReporter: nativeErrorReporter,
     network: createNativeNetwork(apiBaseUrl),
     orientation: nativeOrientation,

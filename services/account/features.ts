@@ -1,8 +1,8 @@
 import type { User } from "@/lib/api/types";
 import { createCatalogueService } from "@/services/catalogue/catalogue-service";
+import { createDownloadService } from "@/services/downloads/download-service";
 import { createNoteService } from "@/services/notes/note-service";
 import { createPlayerService } from "@/services/player/player-service";
-import { NO_SAVED_COPIES } from "@/services/player/saved-copy-source";
 import { createProfileService } from "@/services/profile/profile-service";
 import { createProgressService } from "@/services/progress/progress-service";
 import { createTranscriptService } from "@/services/transcripts/transcript-service";
@@ -18,10 +18,12 @@ export function createFeatures(context: AccountContext, user: User) {
   const progress = createProgressService(context);
   const catalogue = createCatalogueService(context, profile);
   const transcripts = createTranscriptService(context);
+  const downloads = createDownloadService(context, catalogue, transcripts);
   return {
     catalogue,
+    downloads,
     notes: createNoteService(context),
-    player: createPlayerService(context, progress, NO_SAVED_COPIES),
+    player: createPlayerService(context, progress, downloads.savedCopies),
     profile,
     progress,
     transcripts,
