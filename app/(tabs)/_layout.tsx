@@ -3,10 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import { TabBar } from "@/components/layout/tab-bar";
 import { useMe } from "@/hooks/use-me";
+import { useNotificationLinks } from "@/hooks/use-notification-links";
 
 export default function TabsLayout() {
   const { t } = useTranslation("common");
   const { role } = useMe();
+  useNotificationLinks();
 
   return (
     <Tabs

@@ -7,6 +7,7 @@ import {
   createFakeDownloadAdapters,
   type FakeDownloadOptions,
 } from "./fake-downloads";
+import { createFakeLocalNotifications } from "./fake-local-notifications";
 import { createFakeNetwork } from "./fake-network";
 import { fakeRandom } from "./fake-random";
 import { createFakeOrientation, createFakeScreenCapture } from "./fake-screen";
@@ -34,12 +35,14 @@ export function createFakeAdapters({
   locale = "en-US",
   onError = console.error,
 }: FakeAdapterOptions) {
+  const clock = createFakeClock(backingStorage);
   return {
     apiBaseUrl,
     appState: createFakeAppState(),
-    clock: createFakeClock(backingStorage),
+    clock,
     deviceInfo: { getName: () => "Preview", getLocale: () => locale },
     errorReporter: { report: onError },
+    localNotifications: createFakeLocalNotifications(backingStorage, clock),
     network: createFakeNetwork(backingStorage),
     orientation: createFakeOrientation(),
     random: fakeRandom,

@@ -5,6 +5,7 @@ import type { DownloadFiles } from "./download-files";
 import type { DownloadPlayback } from "./download-playback";
 import type { ErrorReporter } from "./error-reporter";
 import type { StorageProvider } from "./key-value-storage";
+import type { LocalNotifications } from "./local-notifications";
 import type { Network } from "./network";
 import type { Orientation } from "./orientation";
 import type { Random } from "./random";
@@ -21,6 +22,7 @@ export interface DeviceAdapters {
   downloadFiles: DownloadFiles;
   downloadPlayback: DownloadPlayback;
   errorReporter: ErrorReporter;
+  localNotifications: LocalNotifications;
   network: Network;
   orientation: Orientation;
   random: Random;

@@ -6,6 +6,7 @@ import { nativeDownloadFiles } from "./native/download-files";
 import { nativeDownloadPlayback } from "./native/download-playback";
 import { nativeErrorReporter } from "./native/error-reporter";
 import { createNativeStorage } from "./native/key-value-storage";
+import { nativeLocalNotifications } from "./native/local-notifications";
 import { createNativeNetwork } from "./native/network";
 import { nativeOrientation } from "./native/orientation";
 import { nativeRandom } from "./native/random";
@@ -23,6 +24,7 @@ export function createNativeAdapters(apiBaseUrl: string): DeviceAdapters {
     downloadFiles: nativeDownloadFiles,
     downloadPlayback: nativeDownloadPlayback,
     errorReporter: nativeErrorReporter,
+    localNotifications: nativeLocalNotifications,
     network: createNativeNetwork(apiBaseUrl),
     orientation: nativeOrientation,
     random: nativeRandom,
