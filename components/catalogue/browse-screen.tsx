@@ -45,7 +45,7 @@ export function BrowseScreen(): ReactNode {
             variant="plain"
             size="small"
             onPress={() => openPath([])}
-            className="-me-2"
+            className="-me-2 max-w-40"
           />
         )
       }

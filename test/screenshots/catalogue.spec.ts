@@ -65,7 +65,7 @@ test("student in mid-term", async ({
   await capture("course-enrolled");
 
   await lecturesTab.hover();
-  await page.mouse.wheel(0, 600);
+  await page.mouse.wheel(0, 2000);
   await expect(
     page.getByRole("button", {
       name: t("catalogue:lecture.number", { number: 12 }),
