@@ -11,6 +11,8 @@ export interface PlaybackState {
   failure: PlaybackFailure | null;
   /** True while loading or buffering too, if playback is to start afterwards. */
   isPlaying: boolean;
+  /** The video player's own flag, which is false while it waits for data. */
+  isVideoRunning: boolean;
   positionSec: number;
   qualityChoice: QualityChoice;
   /** The quality of the copy on the device, once one was found. */
@@ -26,6 +28,7 @@ export function createPlaybackStore(
     status: "loading",
     failure: null,
     isPlaying: true,
+    isVideoRunning: false,
     savedQuality: null,
     ...initialState,
   }));
@@ -36,6 +39,10 @@ export function selectIsAudioOnly(state: PlaybackState): boolean {
     state.qualityChoice === "audio" ||
     (state.qualityChoice === "saved" && state.savedQuality === "audio")
   );
+}
+
+export function selectIsWaiting({ status, isPlaying }: PlaybackState): boolean {
+  return isPlaying && (status === "loading" || status === "buffering");
 }
 
 /** True when the video player holds a source that has loaded. */

@@ -1,17 +1,15 @@
 import type { KeyValueStorage } from "@/lib/device/key-value-storage";
-import type { Transcript } from "@/lib/transcripts/transcript";
+import type { IndexedTranscript } from "@/lib/transcripts/search";
 
 import { createPersistedStore } from "./persisted-store";
 
 export interface SavedTranscripts {
-  /** The lectures whose transcripts are to be on the device, stored yet or not. */
-  listLectureIds(): string[];
-  /** The listed lectures that have nothing stored. */
+  /** The added lectures whose transcripts are still to be written. */
   listPendingLectureIds(): string[];
   add(lectureId: string): void;
-  read(lectureId: string): Transcript[] | undefined;
-  /** Does nothing for a lecture that was not added. */
-  write(lectureId: string, transcripts: Transcript[]): void;
+  has(lectureId: string): boolean;
+  read(lectureId: string): IndexedTranscript[] | undefined;
+  write(lectureId: string, transcripts: IndexedTranscript[]): void;
   remove(lectureId: string): void;
 }
 
@@ -34,12 +32,13 @@ export function createSavedTranscripts(
     initialState: { statuses: {} },
   });
   const getStatuses = () => index.getState().statuses;
-  const listLectureIds = (): string[] => Object.keys(getStatuses());
 
   return {
-    listLectureIds,
+    has: (lectureId) => lectureId in getStatuses(),
     listPendingLectureIds: () =>
-      listLectureIds().filter((id) => getStatuses()[id] === "pending"),
+      Object.keys(getStatuses()).filter(
+        (id) => getStatuses()[id] === "pending",
+      ),
     add(lectureId) {
       index.setState({
         statuses: { ...getStatuses(), [lectureId]: "pending" },
@@ -50,7 +49,6 @@ export function createSavedTranscripts(
       return json === null ? undefined : JSON.parse(json);
     },
     write(lectureId, transcripts) {
-      if (!(lectureId in getStatuses())) return;
       storage.setItem(getStorageKey(lectureId), JSON.stringify(transcripts));
       index.setState({ statuses: { ...getStatuses(), [lectureId]: "stored" } });
     },

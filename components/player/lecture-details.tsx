@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { LectureNotes } from "@/components/notes/lecture-notes";
 import {
@@ -9,11 +8,9 @@ import {
   useLectureQuestionCount,
 } from "@/components/questions/lecture-questions";
 import { LectureTranscript } from "@/components/transcripts/lecture-transcript";
-import { OfflineBanner } from "@/components/ui/offline-banner";
-import { CONTENT_COLUMN } from "@/components/ui/screen";
 import { Tabs } from "@/components/ui/tabs";
 import { useLectureNotes } from "@/hooks/notes/use-notes";
-import { isCourseLocked, type Lecture } from "@/lib/catalogue/course";
+import type { Lecture } from "@/lib/catalogue/course";
 
 import type { LectureActionProps } from "./lecture-action-props";
 import { LectureActions } from "./lecture-actions";
@@ -32,7 +29,6 @@ export function LectureDetails({
   nextLecture,
 }: Readonly<LectureDetailsProps>): ReactNode {
   const { t } = useTranslation("player");
-  const insets = useSafeAreaInsets();
   const notes = useLectureNotes(lecture.id);
   const questionCount = useLectureQuestionCount(course.id, lecture.id);
   const [tab, setTab] = useState<DetailsTab>("notes");
@@ -53,41 +49,32 @@ export function LectureDetails({
     />
   );
 
+  // The transcript scrolls by itself, so it takes the heading's room and pins the tabs.
+  if (tab === "transcript") {
+    return (
+      <>
+        <View className="px-6 pt-2">{tabs}</View>
+        <LectureTranscript course={course} lecture={lecture} />
+      </>
+    );
+  }
   return (
-    <View
-      className={`flex-1 ${CONTENT_COLUMN}`}
-      style={{ paddingBottom: insets.bottom }}
+    <ScrollView
+      className="flex-1"
+      contentContainerClassName="gap-4 px-6 pb-6 pt-4"
+      keyboardShouldPersistTaps="handled"
     >
-      {/* The transcript scrolls by itself, so it takes the heading's room and pins the tabs. */}
-      {tab === "transcript" ? (
-        <>
-          <View className="px-6 pt-2">{tabs}</View>
-          <LectureTranscript course={course} lecture={lecture} />
-        </>
-      ) : (
-        <ScrollView
-          className="flex-1"
-          contentContainerClassName="gap-4 px-6 pb-6 pt-4"
-          keyboardShouldPersistTaps="handled"
-        >
-          <LectureHeading course={course} lecture={lecture} />
-          {!isCourseLocked(course) && (
-            <>
-              <LectureActions course={course} lecture={lecture} />
-              <View className="gap-3">
-                {tabs}
-                {tab === "notes" ? (
-                  <LectureNotes course={course} notes={notes} />
-                ) : (
-                  <LectureQuestions course={course} lecture={lecture} />
-                )}
-              </View>
-            </>
-          )}
-          {nextLecture && <UpNext lecture={nextLecture} />}
-        </ScrollView>
-      )}
-      <OfflineBanner />
-    </View>
+      <LectureHeading course={course} lecture={lecture} />
+      <LectureActions course={course} lecture={lecture} />
+      <View className="gap-3">
+        {tabs}
+        {tab === "notes" ? (
+          <LectureNotes course={course} notes={notes} />
+        ) : (
+          <LectureQuestions course={course} lecture={lecture} />
+        )}
+      </View>
+      {nextLecture && <UpNext lecture={nextLecture} />}
+    </ScrollView>
   );
 }

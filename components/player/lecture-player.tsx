@@ -1,14 +1,19 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { joinClasses } from "@/components/ui/class-names";
+import { OfflineBanner } from "@/components/ui/offline-banner";
+import { CONTENT_COLUMN } from "@/components/ui/screen";
 import { useLecturePlayback } from "@/hooks/player/use-lecture-playback";
 import type { Fullscreen } from "@/hooks/player/use-fullscreen";
 import { useFollowingLecture } from "@/hooks/player/use-lecture-navigation";
 import { PlaybackSessionContext } from "@/hooks/player/use-playback";
+import { isCourseLocked } from "@/lib/catalogue/course";
 
 import type { LectureActionProps } from "./lecture-action-props";
 import { LectureDetails } from "./lecture-details";
+import { LockedDetails } from "./locked-details";
 import { VideoFrame } from "./video-frame";
 
 interface LecturePlayerProps extends LectureActionProps {
@@ -29,6 +34,7 @@ export function LecturePlayer({
     lecture,
     startPositionSec,
   );
+  const insets = useSafeAreaInsets();
   const nextLecture = useFollowingLecture(course, lecture.id, planId);
 
   return (
@@ -45,14 +51,21 @@ export function LecturePlayer({
         <View
           className={joinClasses(
             "flex-1",
+            CONTENT_COLUMN,
             fullscreen.isActive ? "hidden" : "flex",
           )}
+          style={{ paddingBottom: insets.bottom }}
         >
-          <LectureDetails
-            course={course}
-            lecture={lecture}
-            nextLecture={nextLecture}
-          />
+          {isCourseLocked(course) ? (
+            <LockedDetails course={course} lecture={lecture} />
+          ) : (
+            <LectureDetails
+              course={course}
+              lecture={lecture}
+              nextLecture={nextLecture}
+            />
+          )}
+          <OfflineBanner />
         </View>
       </View>
     </PlaybackSessionContext>

@@ -17,6 +17,7 @@ import { FailurePanel } from "./failure-panel";
 import type { LectureActionProps } from "./lecture-action-props";
 import { PlayerSheets, type PlayerSheetName } from "./player-sheets";
 import { SeekRow } from "./seek-row";
+import { ShowControlsButton } from "./show-controls-button";
 import { TopBar } from "./top-bar";
 import { TransportControls } from "./transport-controls";
 
@@ -47,7 +48,7 @@ export function PlayerOverlay({
 
   return (
     <View className="grow">
-      {/* Transparent and not removed when hidden, so that a screen reader keeps its focus. */}
+      {/* Transparent and still mounted when hidden, so that it can fade. */}
       <View
         className={joinClasses(
           "grow bg-scrim transition-opacity duration-200",
@@ -55,6 +56,7 @@ export function PlayerOverlay({
         )}
         style={fullscreen.isActive ? fullscreenPadding : undefined}
       >
+        {/* A second layer, which keeps white controls legible over a white slide. */}
         <View className="absolute inset-0 bg-scrim opacity-60" />
         <Pressable
           aria-label={t("controls.hide")}
@@ -95,14 +97,7 @@ export function PlayerOverlay({
           isAboveControls={controls.isVisible}
         />
       )}
-      {!controls.isVisible && (
-        <Pressable
-          testID="show-controls"
-          aria-label={t("controls.show")}
-          onPress={controls.show}
-          className="absolute inset-0"
-        />
-      )}
+      {!controls.isVisible && <ShowControlsButton onPress={controls.show} />}
       <PlayerSheets
         lecture={lecture}
         transcripts={query.data ?? []}

@@ -1,25 +1,23 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, View } from "react-native";
+import { View } from "react-native";
 
 import { DirectionView } from "@/components/ui/direction-view";
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { usePlayback, usePlaybackSession } from "@/hooks/player/use-playback";
-import { useThemeColors } from "@/hooks/use-theme-colors";
+import { selectIsWaiting } from "@/store/playback";
 
+import { BufferingIndicator } from "./buffering-indicator";
 import { SKIP_SEC, SkipButton } from "./skip-button";
 
 export function TransportControls({
   onInteraction,
 }: Readonly<{ onInteraction: () => void }>): ReactNode {
   const { t } = useTranslation("player");
-  const colors = useThemeColors();
   const session = usePlaybackSession();
   const isPlaying = usePlayback((state) => state.isPlaying);
-  const isWaiting = usePlayback(
-    ({ status }) => status === "loading" || status === "buffering",
-  );
+  const isWaiting = usePlayback(selectIsWaiting);
 
   function togglePlaying(): void {
     onInteraction();
@@ -44,10 +42,8 @@ export function TransportControls({
         onPress={togglePlaying}
         className="size-16 items-center justify-center rounded-full bg-glass"
       >
-        {isWaiting && isPlaying ? (
-          <View aria-hidden>
-            <ActivityIndicator size="large" color={colors["on-color"]} />
-          </View>
+        {isWaiting ? (
+          <BufferingIndicator />
         ) : (
           <View className={isPlaying ? "ps-0" : "ps-1"}>
             <Icon

@@ -20,7 +20,7 @@ export function UpNext({ lecture }: Readonly<{ lecture: Lecture }>): ReactNode {
   const number = lectures.findIndex(({ id }) => id === lecture.id) + 1;
 
   return (
-    <View className="gap-1">
+    <View className="gap-2">
       <SectionHeader title={t("upNext")} />
       <Pressable
         onPress={() => openLecture(lecture)}

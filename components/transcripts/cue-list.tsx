@@ -40,7 +40,6 @@ function CueRow({
     <DirectionView direction={direction}>
       <Pressable
         testID={isCurrent ? "current-cue" : undefined}
-        accessibilityState={{ selected: isCurrent }}
         onPress={() => onPress(cue)}
         className={joinClasses(
           "min-h-11 flex-row items-start gap-2 rounded-xl px-3 py-2.5",

@@ -6,12 +6,16 @@ import { ScrollView, View } from "react-native";
 import type { LectureActionProps } from "@/components/player/lecture-action-props";
 import { Chip } from "@/components/ui/chips";
 import { EmptyState } from "@/components/ui/empty-state";
+import { ErrorState } from "@/components/ui/error-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { QueryState } from "@/components/ui/query-state";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { GRADIENTS } from "@/constants/theme";
+import { usePlayback, usePlaybackSession } from "@/hooks/player/use-playback";
 import { useTranscripts } from "@/hooks/transcripts/use-transcripts";
 import { useAccount } from "@/hooks/use-account";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { hasCourseAccess } from "@/lib/catalogue/course";
 import { getTranscriptSearchRoute } from "@/lib/transcripts/routes";
 
 import { CueList } from "./cue-list";
@@ -23,8 +27,14 @@ export function LectureTranscript({
   const { t } = useTranslation(["transcripts", "common"]);
   const router = useRouter();
   const { settings } = useAccount().player;
+  const isOffline = useIsOffline();
+  const session = usePlaybackSession();
+  const hasFailed = usePlayback((state) => state.status === "failed");
   const { query, transcript } = useTranscripts(course, lecture.id);
 
+  // A free course has no enrolment, and so no transcript, until its video has loaded.
+  if (hasFailed && !hasCourseAccess(course) && !isOffline)
+    return <ErrorState onRetry={session.play} />;
   if (!transcript) {
     return (
       <ScrollView contentContainerClassName="grow px-6 py-3">
@@ -47,7 +57,7 @@ export function LectureTranscript({
 
   return (
     <>
-      <View className="flex-row items-center gap-2 pe-4 ps-6 pt-2">
+      <View className="flex-row items-center gap-2 border-b border-border py-2 pe-4 ps-6">
         <View className="flex-1 flex-row gap-2">
           {query.data?.map(({ language }) => (
             <Chip

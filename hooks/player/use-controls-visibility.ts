@@ -5,7 +5,7 @@ import { selectIsAudioOnly } from "@/store/playback";
 
 import { usePlayback } from "./use-playback";
 
-export const CONTROLS_TIMEOUT_MS = 3500;
+const CONTROLS_TIMEOUT_MS = 3500;
 
 export interface ControlsVisibility {
   isVisible: boolean;
@@ -14,27 +14,35 @@ export interface ControlsVisibility {
   hide(): void;
 }
 
-/** The controls hide only while a picture is playing, and never while `isPinned`. */
-export function useControlsVisibility(isPinned: boolean): ControlsVisibility {
-  const { clock } = useServices();
-  const isShowingVideo = usePlayback(
+/**
+ * The controls time out during playback, unless a screen reader is on. A tap
+ * hides them during a pause too, so that a slide can be read.
+ */
+export function useControlsVisibility(isInUse: boolean): ControlsVisibility {
+  const { adapters, clock } = useServices();
+  const hasNoPicture = usePlayback(
     (state) =>
-      state.status === "ready" && state.isPlaying && !selectIsAudioOnly(state),
+      state.status === "failed" ||
+      state.status === "ended" ||
+      selectIsAudioOnly(state),
+  );
+  const isAdvancing = usePlayback(
+    (state) => state.status === "ready" && state.isPlaying,
   );
   // A new object restarts the timeout.
   const [request, setRequest] = useState({ isVisible: true });
-  const canHide = isShowingVideo && !isPinned;
+  const isPinned = isInUse || hasNoPicture;
 
   useEffect(() => {
-    if (!canHide || !request.isVisible) return;
-    return clock.startTimer(
-      () => setRequest({ isVisible: false }),
-      CONTROLS_TIMEOUT_MS,
-    );
-  }, [canHide, clock, request]);
+    if (isPinned || !isAdvancing || !request.isVisible) return;
+    return clock.startTimer(async () => {
+      if (!(await adapters.screenReader.isEnabled()))
+        setRequest({ isVisible: false });
+    }, CONTROLS_TIMEOUT_MS);
+  }, [adapters, clock, isAdvancing, isPinned, request]);
 
   return {
-    isVisible: request.isVisible || !canHide,
+    isVisible: request.isVisible || isPinned,
     show: () => setRequest({ isVisible: true }),
     hide: () => setRequest({ isVisible: false }),
   };

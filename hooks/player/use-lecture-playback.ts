@@ -44,6 +44,14 @@ export function useLecturePlayback(
     if (isAccessOutdated) void catalogue.refreshAccess(course.id);
   }, [catalogue, course.id, isAccessOutdated]);
 
+  // A purchase made from the locked state starts the lecture.
+  useFocusEffect(
+    useCallback(() => {
+      if (hasAccess && session.store.getState().failure === "locked")
+        session.play();
+    }, [hasAccess, session]),
+  );
+
   // At unmount this follows the detachment above, so it does not reach the released player.
   useFocusEffect(useCallback(() => session.pause, [session]));
 

@@ -1,9 +1,13 @@
 import type { Schemas } from "@/lib/api/types";
 import { normalizeSearchText } from "@/lib/i18n/search-text";
 
-import type { Transcript } from "./transcript";
+import type { Cue, Transcript } from "./transcript";
 
 export type TranscriptMatch = Schemas["TranscriptMatch"];
+
+export interface IndexedTranscript extends Transcript {
+  cues: (Cue & { searchText: string })[];
+}
 
 export const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 100;
@@ -18,20 +22,33 @@ export function splitSearchTerms(query: string): string[] {
     .map((word) => word.replace(DEFINITE_ARTICLE, ""));
 }
 
+/** Normalising takes far longer than matching, so it is done once, before saving. */
+export function indexTranscript({
+  language,
+  cues,
+}: Transcript): IndexedTranscript {
+  return {
+    language,
+    cues: cues.map((cue) => ({
+      ...cue,
+      searchText: normalizeSearchText(cue.text),
+    })),
+  };
+}
+
 /** Returns the cues that contain every term, by time. */
 export function findMatches(
   lectureId: string,
-  transcripts: Transcript[],
+  transcripts: IndexedTranscript[],
   terms: string[],
 ): TranscriptMatch[] {
   if (terms.length === 0) return [];
   return transcripts
     .flatMap(({ language, cues }) =>
       cues
-        .filter((cue) => {
-          const text = normalizeSearchText(cue.text);
-          return terms.every((term) => text.includes(term));
-        })
+        .filter(({ searchText }) =>
+          terms.every((term) => searchText.includes(term)),
+        )
         .map(({ startMs, text }) => ({ lectureId, language, startMs, text })),
     )
     .sort((first, second) => first.startMs - second.startMs);

@@ -99,14 +99,17 @@ export function createPlaybackSession(
   }
 
   function selectQuality(choice: QualityChoice): void {
-    const { qualityChoice, status } = store.getState();
+    const { isPlaying, qualityChoice, status } = store.getState();
     if (choice === qualityChoice) return;
     if (choice !== "saved") settings.setState({ quality: choice });
     else if (qualityChoice === "audio") settings.setState({ quality: "auto" });
     attached?.loader.load({
       prefersStream: choice !== "saved" && choice !== "audio",
     });
-    if (status === "failed") store.setState({ isPlaying: true });
+    store.setState({
+      qualityChoice: choice,
+      isPlaying: isPlaying || status === "failed",
+    });
   }
 
   function attach(player: VideoPlayer): () => void {

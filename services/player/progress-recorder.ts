@@ -61,9 +61,9 @@ export function startProgressRecorder({
   }
 
   function updateStopwatch(): void {
-    const { status, isPlaying } = store.getState();
+    const { status, isVideoRunning } = store.getState();
     stopwatch.setRunning(
-      status === "ready" && isPlaying && settings.getState().rate >= 1,
+      status === "ready" && isVideoRunning && settings.getState().rate >= 1,
     );
   }
 

@@ -77,16 +77,19 @@ export function bindVideoPlayer({
   function handleStatus(playerStatus: VideoPlayerStatus): void {
     if (assignment && playerStatus === "error") return handleError();
     if (!assignment?.isComplete) return;
-    const { status } = store.getState();
+    const { status, isPlaying, isVideoRunning } = store.getState();
     if (playerStatus === "loading" && status === "ready") {
       store.setState({ status: "buffering" });
     } else if (playerStatus === "readyToPlay" && status !== "ended") {
-      store.setState({ status: "ready" });
+      // iOS can start again before it reports the end of buffering.
+      const hasResumed = status === "buffering" && isVideoRunning;
+      store.setState({ status: "ready", isPlaying: isPlaying || hasResumed });
     }
   }
 
   /** Follows the lock screen, headphones and calls. A stop for buffering is not a pause. */
   function handlePlaying(isPlaying: boolean): void {
+    store.setState({ isVideoRunning: isPlaying });
     const state = store.getState();
     if (!assignment?.isComplete || isPlaying === state.isPlaying) return;
     if (isPlaying && state.status === "ended") {

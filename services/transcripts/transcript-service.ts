@@ -1,6 +1,7 @@
 import { readData } from "@/lib/api/client";
 import {
   findMatches,
+  indexTranscript,
   splitSearchTerms,
   type TranscriptMatch,
 } from "@/lib/transcripts/search";
@@ -38,7 +39,8 @@ export function createTranscriptService({
         params: { path: { id: lectureId } },
       }),
     );
-    saved.write(lectureId, items);
+    if (saved.has(lectureId))
+      saved.write(lectureId, items.map(indexTranscript));
     return items;
   }
 

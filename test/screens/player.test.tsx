@@ -146,6 +146,20 @@ it("hides the controls during playback until the video is tapped", async () => {
   expect(screen.queryByRole("button", { name: "Show controls" })).toBeNull();
 });
 
+it("hides the controls on a tap during a pause", async () => {
+  await launchPlayer();
+  await pressControl("Pause");
+  await pressControl("Hide controls");
+  expect(screen.getByRole("button", { name: "Show controls" })).toBeEnabled();
+});
+
+it("keeps the controls while a screen reader is on", async () => {
+  const app = await launchPlayer();
+  app.adapters.screenReader.setEnabled(true);
+  await app.video.playFor(5);
+  expect(screen.queryByRole("button", { name: "Show controls" })).toBeNull();
+});
+
 it("offers the next lecture at the end", async () => {
   const app = await launchPlayer();
   await app.video.jumpTo(LECTURE_DURATION_SEC);

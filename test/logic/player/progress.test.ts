@@ -43,6 +43,17 @@ describe("viewing time", () => {
     expect(progress.get().watchedSec).toBe(10);
   });
 
+  it("adds nothing after the system pauses the player during buffering", async () => {
+    const { player, progress, advanceSeconds, detach } = await openPlayback();
+    advanceSeconds(5);
+    player.setStatus("loading");
+    player.pause();
+    player.setStatus("readyToPlay");
+    advanceSeconds(60);
+    detach();
+    expect(progress.get().watchedSec).toBe(5);
+  });
+
   it("stops when the system pauses the player", async () => {
     const { player, progress, advanceSeconds, detach } = await openPlayback();
     advanceSeconds(5);

@@ -1,5 +1,6 @@
 import {
   findMatches,
+  indexTranscript,
   markMatchingWords,
   splitSearchTerms,
 } from "@/lib/transcripts/search";
@@ -17,9 +18,11 @@ const cues = [
 const transcripts = [{ language: "ar" as const, cues }];
 
 function findStartTimes(query: string) {
-  return findMatches("lecture", transcripts, splitSearchTerms(query)).map(
-    (match) => match.startMs,
-  );
+  return findMatches(
+    "lecture",
+    transcripts.map(indexTranscript),
+    splitSearchTerms(query),
+  ).map((match) => match.startMs);
 }
 
 it.each([
