@@ -1,8 +1,1 @@
-import { useTranslation } from "react-i18next";
-
-import { TabScreen } from "@/components/ui/screen";
-
-export default function InboxTab() {
-  const { t } = useTranslation("common");
-  return <TabScreen title={t("tabs.inbox")} />;
-}
+export { InboxScreen as default } from "@/components/questions/inbox-screen";

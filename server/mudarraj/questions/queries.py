@@ -1,5 +1,5 @@
 from sqlalchemy import ColumnElement, func, select, tuple_
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, aliased
 
 from mudarraj.accounts.actor import Actor
 from mudarraj.accounts.models import User
@@ -26,18 +26,35 @@ from mudarraj.questions.schemas import (
 
 PAGE_SIZE = 20
 
+SIBLING_LECTURE = aliased(Lecture)
+LECTURE_NUMBER = (
+    select(func.count())
+    .where(
+        SIBLING_LECTURE.course_id == Lecture.course_id,
+        SIBLING_LECTURE.media_id.is_not(None),
+        SIBLING_LECTURE.order <= Lecture.order,
+    )
+    .scalar_subquery()
+)
 SELECT_SUMMARIES = (
-    select(Question, User.display_name, Lecture, Upload)
+    select(Question, User.display_name, Lecture, LECTURE_NUMBER, Upload)
     .join(User, User.id == Question.author_id)
     .outerjoin(Lecture, Lecture.id == Question.lecture_id)
     .outerjoin(Upload, Upload.id == Question.upload_id)
 )
 
 
+def build_lecture(lecture: Lecture, number: int) -> QuestionLecture:
+    return QuestionLecture(
+        id=lecture.id, number=number, title_ar=lecture.title_ar, title_en=lecture.title_en
+    )
+
+
 def build_summary(
     question: Question,
     author_name: str | None,
     lecture: Lecture | None,
+    lecture_number: int,
     upload: Upload | None,
     signer: ImageUrlSigner,
 ) -> QuestionSummary:
@@ -45,7 +62,7 @@ def build_summary(
         id=question.id,
         course_id=question.course_id,
         lecture_id=question.lecture_id,
-        lecture=QuestionLecture.model_validate(lecture) if lecture else None,
+        lecture=build_lecture(lecture, lecture_number) if lecture else None,
         position_sec=question.position_sec if lecture else None,
         author_id=question.author_id,
         author_name=author_name or "",

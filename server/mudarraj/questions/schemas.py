@@ -51,7 +51,8 @@ class UploadSummary(Schema):
 
 class QuestionLecture(Schema):
     id: str
-    order: int
+    number: int
+    """Counted from 1 among the lectures that students see."""
     title_ar: str
     title_en: str
 

@@ -44,10 +44,12 @@ def test_body_is_trimmed_before_it_is_measured(author, course):
     assert ask_question(author, course, f" {'a' * 2000}\n")["body"] == "a" * 2000
 
 
-def test_question_records_lecture_and_position(factory, author, course):
-    lecture = factory.create_lecture(course, order=4)
+def test_question_records_lecture_number_and_position(factory, author, course):
+    factory.create_lecture(course, order=10)
+    factory.create_lecture(course, order=20, media_id=None)
+    lecture = factory.create_lecture(course, order=30)
     question = ask_question(author, course, lectureId=lecture.id, positionSec=200)
-    assert (question["lecture"]["order"], question["positionSec"]) == (4, 200)
+    assert (question["lecture"]["number"], question["positionSec"]) == (2, 200)
 
 
 def test_position_is_clamped_to_the_duration(factory, author, course):

@@ -1,0 +1,1 @@
+export { QuestionListScreen as default } from "@/components/questions/question-list-screen";

@@ -1,0 +1,70 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { IconButton } from "@/components/ui/icon-button";
+import { showToast } from "@/components/ui/toast";
+import { useAccount } from "@/hooks/use-account";
+import { useGoBack } from "@/hooks/use-go-back";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import type { Thread } from "@/lib/questions/question";
+
+type ThreadAction = "close" | "remove";
+
+export function ThreadActions({
+  thread,
+}: Readonly<{ thread: Thread }>): ReactNode {
+  const { t } = useTranslation(["questions", "common"]);
+  const { questions } = useAccount();
+  const goBack = useGoBack();
+  const isOffline = useIsOffline();
+  const [action, setAction] = useState<ThreadAction | null>(null);
+
+  function requestConfirmation(nextAction: ThreadAction): void {
+    if (isOffline) showToast(t("common:offline.actionDisabled"), "info");
+    else setAction(nextAction);
+  }
+
+  async function removeAndLeave(): Promise<void> {
+    await questions.removeQuestion(thread.id);
+    showToast(t("remove.done"));
+    goBack();
+  }
+
+  return (
+    <>
+      {thread.canClose && (
+        <IconButton
+          icon="checkmark-done"
+          label={t("close.action")}
+          onPress={() => requestConfirmation("close")}
+        />
+      )}
+      {thread.canRemove && (
+        <IconButton
+          icon="trash-outline"
+          size={22}
+          label={t("remove.action")}
+          onPress={() => requestConfirmation("remove")}
+        />
+      )}
+      <ConfirmSheet
+        visible={action === "close"}
+        onClose={() => setAction(null)}
+        title={t("close.title")}
+        message={t("close.message")}
+        confirmLabel={t("close.confirm")}
+        onConfirm={() => questions.closeQuestion(thread.id)}
+      />
+      <ConfirmSheet
+        destructive
+        visible={action === "remove"}
+        onClose={() => setAction(null)}
+        title={t("remove.title")}
+        message={t("remove.message")}
+        confirmLabel={t("common:actions.remove")}
+        onConfirm={removeAndLeave}
+      />
+    </>
+  );
+}
