@@ -59,11 +59,11 @@ export function getFractionDone({ bytesDone, sizeBytes }: Download): number {
   return bytesDone / sizeBytes;
 }
 
-/** Rounded up, so it is 0 only once the licence has expired. */
+/** 0 only once the licence has expired. */
 export function getDaysLeft({ licence }: Download, timeMs: number): number {
   if (!licence) return 0;
   const remainingMs = Date.parse(licence.expiresAt) - timeMs;
-  return Math.max(Math.ceil(remainingMs / DAY_MS), 0);
+  return remainingMs > 0 ? Math.max(Math.round(remainingMs / DAY_MS), 1) : 0;
 }
 
 export function getWaitReason(

@@ -8,9 +8,7 @@ function getFile(path: string): File {
 
 export const nativeDownloadFiles: DownloadFiles = {
   getAvailableBytes: () => Paths.availableDiskSpace,
-  async getSizeBytes(path) {
-    return getFile(path).size ?? 0;
-  },
+  getSizeBytes: async (path) => getFile(path).size,
   async write(path, offset, bytes) {
     const file = getFile(path);
     if (!file.exists) file.create({ intermediates: true });

@@ -1,0 +1,1 @@
+export { ManageDownloadsScreen as default } from "@/components/downloads/manage-downloads-screen";
