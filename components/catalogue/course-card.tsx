@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { CourseCover } from "@/components/course/course-cover";
 import { CourseFact } from "@/components/course/course-fact";
+import { CourseTitle } from "@/components/course/course-title";
 import { Pill } from "@/components/ui/pill";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
@@ -38,9 +39,7 @@ export function CourseCard({
   isEnrolled,
 }: Readonly<CourseCardProps>): ReactNode {
   const { t } = useTranslation("common");
-  const format = useFormat();
   const router = useRouter();
-  const lecturerName = format.localize(course, "lecturerName");
 
   return (
     <Pressable
@@ -53,14 +52,7 @@ export function CourseCard({
         className="size-23 rounded-2xl"
       />
       <View className="flex-1">
-        <Text variant="label" numberOfLines={2}>
-          {format.localize(course, "title")}
-        </Text>
-        {lecturerName ? (
-          <Text variant="caption" tone="muted" numberOfLines={1}>
-            {lecturerName}
-          </Text>
-        ) : null}
+        <CourseTitle course={course} />
         <View className="mb-1 flex-row flex-wrap gap-x-3">
           <CourseFact
             icon="play-circle-outline"

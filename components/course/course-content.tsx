@@ -2,11 +2,14 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { CourseNotes } from "@/components/notes/course-notes";
+import { TranscriptSearchLink } from "@/components/transcripts/transcript-search-link";
 import { EmptyState } from "@/components/ui/empty-state";
 import { List } from "@/components/ui/list";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { Tabs } from "@/components/ui/tabs";
+import { useCourseNotes } from "@/hooks/notes/use-notes";
 import { type ContentTab, useContentTabs } from "@/hooks/use-content-tabs";
 import { useNextLecture } from "@/hooks/use-course";
 import { useFormat } from "@/hooks/use-format";
@@ -31,7 +34,7 @@ const LECTURES_TAB = "lectures";
 const COLLAPSE_OFFSET = 104;
 
 /** What the Lectures tab shows above its rows. */
-function LecturesNotice({ course }: Readonly<{ course: Course }>): ReactNode {
+function LecturesHeader({ course }: Readonly<{ course: Course }>): ReactNode {
   const { t } = useTranslation("catalogue");
 
   if (course.lectures.length === 0) {
@@ -43,10 +46,11 @@ function LecturesNotice({ course }: Readonly<{ course: Course }>): ReactNode {
       />
     );
   }
+  if (isCourseLocked(course)) {
+    return <Notice icon="lock-closed" message={t("course.locked")} />;
+  }
   return (
-    isCourseLocked(course) && (
-      <Notice icon="lock-closed" message={t("course.locked")} />
-    )
+    hasCourseAccess(course) && <TranscriptSearchLink courseId={course.id} />
   );
 }
 
@@ -54,9 +58,11 @@ export function CourseContent({
   course,
   onRefresh,
 }: Readonly<CourseContentProps>): ReactNode {
-  const { t } = useTranslation("catalogue");
+  const { t } = useTranslation(["catalogue", "notes"]);
   const format = useFormat();
   const nextLecture = useNextLecture(course);
+  const noteCount = useCourseNotes(course.id).length;
+  const hasAccess = hasCourseAccess(course);
   const [isCollapsed, setIsCollapsed] = useState(false);
   // A tab's content scrolls with the header, so it must not scroll itself.
   const tabs: ContentTab[] = [
@@ -64,11 +70,19 @@ export function CourseContent({
       value: LECTURES_TAB,
       label: t("course.lectures"),
       count: course.lectures.length,
-      content: <LecturesNotice course={course} />,
+      content: <LecturesHeader course={course} />,
     },
   ];
+  // Notes outlive a refund.
+  if (hasAccess || noteCount > 0) {
+    tabs.push({
+      value: "notes",
+      label: t("notes:title"),
+      count: noteCount,
+      content: <CourseNotes course={course} />,
+    });
+  }
   const { selectedTab, selectTab } = useContentTabs(tabs);
-  const hasAccess = hasCourseAccess(course);
   const hasFooter = !hasAccess || course.lectures.length > 0;
 
   return (

@@ -6,9 +6,9 @@ import { View } from "react-native";
 import { CourseCover } from "@/components/course/course-cover";
 import { CourseFact } from "@/components/course/course-fact";
 import { CourseProgress } from "@/components/course/course-progress";
+import { CourseTitle } from "@/components/course/course-title";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
-import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/use-format";
 import { useCourseProgress } from "@/hooks/use-progress";
 import type { CourseSummary } from "@/lib/catalogue/course";
@@ -21,7 +21,6 @@ export function EnrolledCourseCard({
   const format = useFormat();
   const router = useRouter();
   const { watchedSec } = useCourseProgress(course.id, course.lectureCount);
-  const lecturerName = format.localize(course, "lecturerName");
 
   return (
     <Card
@@ -35,14 +34,7 @@ export function EnrolledCourseCard({
           className="size-16 rounded-xl"
         />
         <View className="flex-1">
-          <Text variant="label" numberOfLines={2}>
-            {format.localize(course, "title")}
-          </Text>
-          {lecturerName ? (
-            <Text variant="caption" tone="muted" numberOfLines={1}>
-              {lecturerName}
-            </Text>
-          ) : null}
+          <CourseTitle course={course} />
           <CourseFact
             icon="time-outline"
             label={

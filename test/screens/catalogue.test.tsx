@@ -185,6 +185,31 @@ describe("course", () => {
     expect(await screen.findByText("Enrolled")).toBeOnTheScreen();
   });
 
+  it("continues with the lecture after the last completed one", async () => {
+    const account = await createAccount();
+    await watchLectures(account, { "physiology-01": 1 });
+    const app = await launchApp({ as: account, path: "/course/physiology" });
+    await screen.findByText("1/9 lectures completed");
+    await pressButton("Continue");
+    await waitFor(() =>
+      expect(app.requests.log).toContainEqual(
+        expect.stringContaining("GET /lectures/physiology-02/media"),
+      ),
+    );
+  });
+
+  it("replaces the lectures with the selected tab's content", async () => {
+    const account = await createAccount();
+    await enrolInCourses(account, "physiology");
+    await launchApp({ as: account, path: "/course/physiology" });
+    await screen.findByText("Homeostasis");
+    await fireEvent.press(screen.getByRole("tab", { name: "Notes" }));
+    expect(
+      await screen.findByRole("tab", { name: "Notes", selected: true }),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText("Homeostasis")).not.toBeOnTheScreen();
+  });
+
   it("reports a failed enrolment and offers it again", async () => {
     const app = await launchApp({ path: "/course/physiology" });
     app.requests.abort("POST /enrolments");
