@@ -1,3 +1,50 @@
 from fastapi import APIRouter
 
+from mudarraj.auth.caller import CallerDependency
+from mudarraj.plans.models import PlanGroup, StudyPlan
+from mudarraj.plans.schemas import PlanGroupItem, StudyPlanItem
+from mudarraj.sync.collection import RevisionCursor, SyncedCollection
+from mudarraj.sync.schemas import SyncBatch, SyncPage
+
 router = APIRouter(tags=["plans"])
+
+groups = SyncedCollection(PlanGroup, PlanGroupItem, tombstone_values={"name": ""})
+plans = SyncedCollection(
+    StudyPlan,
+    StudyPlanItem,
+    tombstone_values={
+        "name": "",
+        "group_id": None,
+        "items": [],
+        "exam_date": None,
+        "study_weekdays": [],
+    },
+)
+
+
+@router.put("/plans")
+async def save_plans(
+    body: SyncBatch[StudyPlanItem], caller: CallerDependency
+) -> SyncBatch[StudyPlanItem]:
+    return await caller.run_write(plans.save_items, body.items, caller.now)
+
+
+@router.get("/plans")
+async def list_plan_changes(
+    caller: CallerDependency, cursor: RevisionCursor = ""
+) -> SyncPage[StudyPlanItem]:
+    return await caller.run_read(plans.list_changes, cursor)
+
+
+@router.put("/plan-groups")
+async def save_plan_groups(
+    body: SyncBatch[PlanGroupItem], caller: CallerDependency
+) -> SyncBatch[PlanGroupItem]:
+    return await caller.run_write(groups.save_items, body.items, caller.now)
+
+
+@router.get("/plan-groups")
+async def list_plan_group_changes(
+    caller: CallerDependency, cursor: RevisionCursor = ""
+) -> SyncPage[PlanGroupItem]:
+    return await caller.run_read(groups.list_changes, cursor)

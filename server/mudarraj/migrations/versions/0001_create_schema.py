@@ -335,6 +335,24 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_passkeys_user_id"), ["user_id"], unique=False)
 
     op.create_table(
+        "plan_groups",
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_plan_groups_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_plan_groups")),
+    )
+    with op.batch_alter_table("plan_groups", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_plan_groups_user_id_revision"), ["user_id", "revision"], unique=True
+        )
+
+    op.create_table(
         "slots",
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("therapist_id", sa.String(), nullable=False),
@@ -349,6 +367,28 @@ def upgrade() -> None:
             "therapist_id", "start_at", name=op.f("uq_slots_therapist_id_start_at")
         ),
     )
+    op.create_table(
+        "study_plans",
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("group_id", sa.String(), nullable=True),
+        sa.Column("items", sa.JSON(), nullable=False),
+        sa.Column("exam_date", sa.Date(), nullable=True),
+        sa.Column("study_weekdays", sa.JSON(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_study_plans_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_study_plans")),
+    )
+    with op.batch_alter_table("study_plans", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_study_plans_user_id_revision"), ["user_id", "revision"], unique=True
+        )
+
     op.create_table(
         "therapists",
         sa.Column("user_id", sa.String(), nullable=False),

@@ -1,0 +1,97 @@
+import { addDays } from "date-fns/addDays";
+import { getISODay } from "date-fns/getISODay";
+import { parseISO } from "date-fns/parseISO";
+
+import { countDaysBetween, formatIsoDate, type IsoDate } from "./calendar";
+
+export interface Exam {
+  examDate: IsoDate;
+  /** 1 for Monday to 7 for Sunday. */
+  studyWeekdays: number[];
+}
+
+export interface Task {
+  remainingSec: number;
+}
+
+export interface StudyDay<Item> {
+  date: IsoDate;
+  tasks: Item[];
+  durationSec: number;
+}
+
+export type ScheduleStatus =
+  "scheduled" | "examPassed" | "examToday" | "noTasks" | "noStudyDays";
+
+export interface Schedule<Item> {
+  status: ScheduleStatus;
+  /** The days that have tasks, earliest first. Empty unless `status` is "scheduled". */
+  days: StudyDay<Item>[];
+}
+
+/** From `today` to the day before the exam. */
+function listStudyDates(
+  { examDate, studyWeekdays }: Exam,
+  today: IsoDate,
+): IsoDate[] {
+  return Array.from({ length: countDaysBetween(today, examDate) }, (_, index) =>
+    addDays(parseISO(today), index),
+  )
+    .filter((date) => studyWeekdays.includes(getISODay(date)))
+    .map(formatIsoDate);
+}
+
+function sumRemainingSec(tasks: Task[]): number {
+  return tasks.reduce((totalSec, task) => totalSec + task.remainingSec, 0);
+}
+
+/** The number of leading tasks whose total is nearest to `targetSec`, and at least 1. */
+function countTasksForTarget(tasks: Task[], targetSec: number): number {
+  let totalSec = 0;
+  let taskCount = 0;
+  for (const { remainingSec } of tasks) {
+    if (taskCount > 0 && totalSec + remainingSec / 2 > targetSec) break;
+    totalSec += remainingSec;
+    taskCount += 1;
+  }
+  return taskCount;
+}
+
+/**
+ * Each day takes whole tasks up to an even share of what the earlier days left.
+ * A day therefore depends on no earlier one, and following the schedule never changes it.
+ */
+function distributeTasks<Item extends Task>(
+  tasks: Item[],
+  dates: IsoDate[],
+): StudyDay<Item>[] {
+  const pendingTasks = [...tasks];
+  const days: StudyDay<Item>[] = [];
+  for (const [index, date] of dates.entries()) {
+    if (pendingTasks.length === 0) break;
+    const targetSec = sumRemainingSec(pendingTasks) / (dates.length - index);
+    const dayTasks = pendingTasks.splice(
+      0,
+      countTasksForTarget(pendingTasks, targetSec),
+    );
+    days.push({
+      date,
+      tasks: dayTasks,
+      durationSec: sumRemainingSec(dayTasks),
+    });
+  }
+  return days;
+}
+
+export function buildSchedule<Item extends Task>(
+  tasks: Item[],
+  exam: Exam,
+  today: IsoDate,
+): Schedule<Item> {
+  if (exam.examDate < today) return { status: "examPassed", days: [] };
+  if (exam.examDate === today) return { status: "examToday", days: [] };
+  if (tasks.length === 0) return { status: "noTasks", days: [] };
+  const dates = listStudyDates(exam, today);
+  if (dates.length === 0) return { status: "noStudyDays", days: [] };
+  return { status: "scheduled", days: distributeTasks(tasks, dates) };
+}

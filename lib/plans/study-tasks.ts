@@ -1,0 +1,62 @@
+import type { Lecture } from "@/lib/catalogue/course";
+import type { LectureProgress } from "@/lib/progress/lecture-progress";
+
+import type { IsoDate } from "./calendar";
+import {
+  isCompleted,
+  isPlayable,
+  type LectureEntry,
+  type PlanEntry,
+} from "./entries";
+import type { StudyPlan } from "./plan";
+import type { Exam, Schedule, Task } from "./schedule";
+
+export const SAVED_DAY_COUNT = 3;
+
+export type ProgressBaseline = Pick<
+  LectureProgress,
+  "positionSec" | "completed"
+>;
+export type BaselinesByLectureId = Record<string, ProgressBaseline | undefined>;
+export type StudyTask = LectureEntry & Task;
+export type ExamPlan = StudyPlan & Exam;
+
+export const UNWATCHED: ProgressBaseline = { positionSec: 0, completed: false };
+
+export function hasExam(plan: StudyPlan): plan is ExamPlan {
+  return plan.examDate !== null;
+}
+
+/** The plans whose exam is today or later, nearest first. */
+export function selectUpcomingExams(
+  plans: StudyPlan[],
+  today: IsoDate,
+): ExamPlan[] {
+  return plans
+    .filter(hasExam)
+    .filter(({ examDate }) => examDate >= today)
+    .sort((first, second) => first.examDate.localeCompare(second.examDate));
+}
+
+/** What was unfinished when the day began, so that watching does not change today's list. */
+export function selectStudyTasks(
+  entries: PlanEntry[],
+  baselines: BaselinesByLectureId,
+): StudyTask[] {
+  return entries.filter(isPlayable).flatMap((entry) => {
+    const { completed, positionSec } =
+      baselines[entry.lectureId] ?? entry.progress ?? UNWATCHED;
+    // A replaced video can be shorter than the stored position.
+    const remainingSec = Math.max(entry.lecture.durationSec - positionSec, 0);
+    return completed ? [] : { ...entry, remainingSec };
+  });
+}
+
+/** The unfinished lectures of the next SAVED_DAY_COUNT study days. */
+export function selectLecturesToSave({ days }: Schedule<StudyTask>): Lecture[] {
+  return days
+    .slice(0, SAVED_DAY_COUNT)
+    .flatMap(({ tasks }) => tasks)
+    .filter((task) => !isCompleted(task))
+    .map(({ lecture }) => lecture);
+}
