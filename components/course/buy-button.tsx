@@ -1,23 +1,25 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/ui/button";
-import { showToast } from "@/components/ui/toast";
+import { CheckoutButton } from "@/components/payments/checkout-button";
 import type { Course } from "@/lib/catalogue/course";
 
 interface BuyButtonProps {
   course: Course;
   disabled: boolean;
+  onPress: () => void;
 }
 
-export function BuyButton({ disabled }: Readonly<BuyButtonProps>): ReactNode {
+export function BuyButton({
+  course,
+  ...props
+}: Readonly<BuyButtonProps>): ReactNode {
   const { t } = useTranslation("catalogue");
-
   return (
-    <Button
+    <CheckoutButton
+      {...props}
+      item={{ kind: "course", id: course.id }}
       label={t("course.buy")}
-      disabled={disabled}
-      onPress={() => showToast(t("course.buyUnavailable"), "info")}
     />
   );
 }

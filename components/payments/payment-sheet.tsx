@@ -1,0 +1,122 @@
+import { type ReactNode, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import { BottomSheet, type SheetProps } from "@/components/ui/bottom-sheet";
+import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import type { Tone } from "@/constants/theme";
+import {
+  type PaymentCredentials,
+  usePaymentForm,
+} from "@/hooks/payments/use-payment-form";
+import { usePaymentState } from "@/hooks/payments/use-payment-state";
+import { useAccount } from "@/hooks/use-account";
+import { useErrorMessage } from "@/hooks/use-error-message";
+import { useHaptics } from "@/hooks/use-haptics";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import type { PaymentItem } from "@/lib/payments/payment";
+
+import { type Order, OrderSummary } from "./order-summary";
+import { PaymentFields } from "./payment-fields";
+import { StatusPanel } from "./status-panel";
+
+interface PaymentSheetProps extends Omit<SheetProps, "title" | "message"> {
+  item: PaymentItem;
+  order: Order;
+  tone?: Tone;
+  /** Calls `payments.pay`. A rejection is shown under the field. */
+  onPay: (credentials: PaymentCredentials) => Promise<void>;
+}
+
+const PANELS = {
+  checking: { tone: "accent" },
+  pending: { tone: "accent" },
+  unknown: { tone: "warning", icon: "help" },
+  succeeded: { tone: "success", icon: "checkmark" },
+  refunded: { tone: "warning", icon: "arrow-undo" },
+} as const;
+
+export function PaymentSheet({
+  item,
+  order,
+  tone,
+  onPay,
+  onDismissed,
+  ...sheetProps
+}: Readonly<PaymentSheetProps>): ReactNode {
+  const { t } = useTranslation(["payments", "common"]);
+  const { payments } = useAccount();
+  const getErrorMessage = useErrorMessage();
+  const { playError, playSuccess } = useHaptics();
+  const isOffline = useIsOffline();
+  const form = usePaymentForm(onPay);
+  const state = usePaymentState(item);
+  const { status } = state;
+  const showsForm =
+    status === "idle" || status === "submitting" || status === "failed";
+
+  useEffect(() => {
+    if (!sheetProps.visible) return;
+    if (status === "succeeded") playSuccess();
+    if (status === "failed") playError();
+  }, [playError, playSuccess, sheetProps.visible, status]);
+
+  const footer = showsForm ? (
+    <Button
+      icon="lock-closed"
+      tone={tone}
+      label={t("pay", { price: order.price })}
+      disabled={isOffline}
+      loading={form.submission.isPending}
+      onPress={form.submission.run}
+    />
+  ) : status === "unknown" ? (
+    <Button
+      tone={tone}
+      label={t("checkAgain")}
+      disabled={isOffline}
+      onPress={payments.sync}
+    />
+  ) : (
+    <Button
+      tone={tone}
+      variant={status === "succeeded" ? "filled" : "tinted"}
+      label={t(
+        PANELS[status].tone === "accent" ? "checkLater" : "common:actions.done",
+      )}
+      onPress={sheetProps.onClose}
+    />
+  );
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      title={t("title")}
+      footer={footer}
+      onDismissed={() => {
+        payments.clearOutcome(item);
+        onDismissed?.();
+      }}
+    >
+      {!showsForm && (
+        <StatusPanel
+          {...PANELS[status]}
+          title={t(`states.${status}.title`)}
+          message={t(`states.${status}.${item.kind}`)}
+        />
+      )}
+      <OrderSummary {...order} />
+      {state.status === "failed" && (
+        <Notice
+          tone="danger"
+          title={t("states.failed.title")}
+          message={getErrorMessage(state)}
+        />
+      )}
+      {isOffline && status !== "succeeded" && (
+        <Notice tone="warning" icon="cloud-offline" message={t("offline")} />
+      )}
+      {showsForm && <PaymentFields form={form} disabled={isOffline} />}
+    </BottomSheet>
+  );
+}
