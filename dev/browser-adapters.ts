@@ -2,6 +2,7 @@ import type { DeviceAdapters } from "@/lib/device/adapters";
 
 import { getDevApiBaseUrl } from "./api-base-url";
 import { BROWSER_DOWNLOAD_OPTIONS } from "./browser-downloads";
+import { createBrowserImagePicker } from "./fakes/browser-image-picker";
 import { createFakeAdapters, type FakeAdapters } from "./fakes/fake-adapters";
 
 declare global {
@@ -22,6 +23,7 @@ export function createDevAdapters(): DeviceAdapters {
     locale: navigator.language,
     onError: (error) => console.error(error),
   });
+  adapters.imagePicker = createBrowserImagePicker();
 
   document.addEventListener("visibilitychange", () =>
     adapters.appState.setActive(!document.hidden),

@@ -4,6 +4,7 @@ import type { DeviceAdapters } from "@/lib/device/adapters";
 import { createPreferencesStore } from "@/store/preferences";
 
 import type { DeviceContext } from "./device-context";
+import { defineBackgroundPolling } from "./notifications/background-polling";
 import { connectQueryManagers } from "./query-managers";
 import { createServerClock } from "./server-clock";
 import { createSession, type Session } from "./session/session";
@@ -31,5 +32,6 @@ export function createServices(adapters: DeviceAdapters): Services {
   connectQueryManagers(adapters);
 
   const session = createSession(context);
+  defineBackgroundPolling(adapters, session);
   return { ...context, session, stop: session.stop };
 }

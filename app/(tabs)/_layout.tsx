@@ -2,6 +2,7 @@ import { Tabs } from "expo-router/js-tabs";
 import { useTranslation } from "react-i18next";
 
 import { TabBar } from "@/components/layout/tab-bar";
+import { useInboxBadge } from "@/hooks/questions/use-inbox";
 import { useMe } from "@/hooks/use-me";
 import { useNotificationLinks } from "@/hooks/use-notification-links";
 
@@ -9,6 +10,7 @@ export default function TabsLayout() {
   const { t } = useTranslation("common");
   const { role } = useMe();
   useNotificationLinks();
+  const inboxBadge = useInboxBadge();
 
   return (
     <Tabs
@@ -20,7 +22,10 @@ export default function TabsLayout() {
       <Tabs.Screen name="learning" options={{ title: t("tabs.learning") }} />
       <Tabs.Screen name="focus" options={{ title: t("tabs.focus") }} />
       <Tabs.Protected guard={role === "staff"}>
-        <Tabs.Screen name="inbox" options={{ title: t("tabs.inbox") }} />
+        <Tabs.Screen
+          name="inbox"
+          options={{ title: t("tabs.inbox"), tabBarBadge: inboxBadge }}
+        />
       </Tabs.Protected>
       <Tabs.Protected guard={role === "therapist"}>
         <Tabs.Screen name="schedule" options={{ title: t("tabs.schedule") }} />

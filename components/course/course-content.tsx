@@ -2,7 +2,10 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { LectureDownloadButton } from "@/components/downloads/lecture-download-button";
+import { SaveCourseButton } from "@/components/downloads/save-course-button";
 import { CourseNotes } from "@/components/notes/course-notes";
+import { CourseQuestions } from "@/components/questions/course-questions";
 import { TranscriptSearchLink } from "@/components/transcripts/transcript-search-link";
 import { EmptyState } from "@/components/ui/empty-state";
 import { List } from "@/components/ui/list";
@@ -10,6 +13,7 @@ import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { Tabs } from "@/components/ui/tabs";
 import { useCourseNotes } from "@/hooks/notes/use-notes";
+import { useQuestionCount } from "@/hooks/questions/use-questions";
 import { type ContentTab, useContentTabs } from "@/hooks/use-content-tabs";
 import { useNextLecture } from "@/hooks/use-course";
 import { useFormat } from "@/hooks/use-format";
@@ -50,7 +54,12 @@ function LecturesHeader({ course }: Readonly<{ course: Course }>): ReactNode {
     return <Notice icon="lock-closed" message={t("course.locked")} />;
   }
   return (
-    hasCourseAccess(course) && <TranscriptSearchLink courseId={course.id} />
+    hasCourseAccess(course) && (
+      <View className="flex-row flex-wrap gap-2">
+        <SaveCourseButton course={course} />
+        <TranscriptSearchLink courseId={course.id} />
+      </View>
+    )
   );
 }
 
@@ -58,12 +67,13 @@ export function CourseContent({
   course,
   onRefresh,
 }: Readonly<CourseContentProps>): ReactNode {
-  const { t } = useTranslation(["catalogue", "notes"]);
+  const { t } = useTranslation(["catalogue", "notes", "questions"]);
   const format = useFormat();
   const nextLecture = useNextLecture(course);
   const noteCount = useCourseNotes(course.id).length;
   const hasAccess = hasCourseAccess(course);
   const [isCollapsed, setIsCollapsed] = useState(false);
+  const questionCount = useQuestionCount({ courseId: course.id }, hasAccess);
   // A tab's content scrolls with the header, so it must not scroll itself.
   const tabs: ContentTab[] = [
     {
@@ -73,6 +83,14 @@ export function CourseContent({
       content: <LecturesHeader course={course} />,
     },
   ];
+  if (hasAccess) {
+    tabs.push({
+      value: "questions",
+      label: t("questions:title"),
+      count: questionCount,
+      content: <CourseQuestions course={course} />,
+    });
+  }
   // Notes outlive a refund.
   if (hasAccess || noteCount > 0) {
     tabs.push({
@@ -110,6 +128,7 @@ export function CourseContent({
             number={index + 1}
             isLocked={isCourseLocked(course)}
             isNext={hasAccess && item.id === nextLecture?.id}
+            trailing={hasAccess && <LectureDownloadButton lecture={item} />}
           />
         )}
         ListHeaderComponent={

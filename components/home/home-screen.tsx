@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { NotificationBell } from "@/components/notifications/notification-bell";
 import { TabScreen } from "@/components/ui/screen";
 import { useDeviceTimeMs } from "@/hooks/use-device-time";
 import { useFormat } from "@/hooks/use-format";
@@ -21,6 +22,7 @@ export function HomeScreen(): ReactNode {
     <TabScreen
       title={t(`greeting.${getDayPeriod(now.getHours())}`, { name })}
       subtitle={format.weekdayDate(now)}
+      action={<NotificationBell />}
       onRefresh={refreshAccount}
     >
       <ContinueWatching />

@@ -44,9 +44,8 @@ export function TabButton({
   return (
     <Pressable
       role="tab"
-      aria-label={label}
+      aria-label={badge === undefined ? label : `${label} ${badge}`}
       aria-selected={isSelected}
-      accessibilityHint={badge?.toString()}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       haptic

@@ -1,16 +1,19 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { DownloadList } from "@/components/downloads/download-list";
 import { TabScreen } from "@/components/ui/screen";
 import { Tabs } from "@/components/ui/tabs";
+import { useDownloadCount } from "@/hooks/downloads/use-downloads";
 import { type ContentTab, useContentTabs } from "@/hooks/use-content-tabs";
 import { useEnrolledCourses } from "@/hooks/use-course";
 
 import { EnrolledCourseList } from "./enrolled-course-list";
 
 export function LearningScreen(): ReactNode {
-  const { t } = useTranslation(["learning", "common"]);
+  const { t } = useTranslation(["learning", "common", "downloads"]);
   const courseCount = useEnrolledCourses().data?.length;
+  const downloadCount = useDownloadCount();
   // A tab's content fills the screen and scrolls itself.
   const tabs: ContentTab[] = [
     {
@@ -18,6 +21,12 @@ export function LearningScreen(): ReactNode {
       label: t("tabs.courses"),
       count: courseCount,
       content: <EnrolledCourseList />,
+    },
+    {
+      value: "downloads",
+      label: t("downloads:title"),
+      count: downloadCount,
+      content: <DownloadList />,
     },
   ];
   const { selectedTab, selectTab } = useContentTabs(tabs);

@@ -3,6 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { DownloadSettings } from "@/components/downloads/download-settings";
+import { NotificationSettingsRow } from "@/components/notifications/notification-settings-row";
 import { LightStatusBar } from "@/components/ui/light-status-bar";
 import { Logo } from "@/components/ui/logo";
 import { RowGroup } from "@/components/ui/row-group";
@@ -22,7 +24,9 @@ export function ProfileScreen(): ReactNode {
     <Screen grouped hero={<ProfileHeader />}>
       <LightStatusBar />
       <DisplaySettings />
+      <DownloadSettings />
       <RowGroup title={t("groups.account")} footer={t("signedInAs", { email })}>
+        <NotificationSettingsRow />
         <SignOutRow />
       </RowGroup>
       <View className="mt-auto items-center gap-1 pt-4">

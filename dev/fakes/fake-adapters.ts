@@ -2,11 +2,13 @@ import type { DeviceAdapters } from "@/lib/device/adapters";
 import type { KeyValueStorage } from "@/lib/device/key-value-storage";
 
 import { createFakeAppState } from "./fake-app-state";
+import { createFakeBackgroundTask } from "./fake-background-task";
 import { createFakeClock } from "./fake-clock";
 import {
   createFakeDownloadAdapters,
   type FakeDownloadOptions,
 } from "./fake-downloads";
+import { createFakeImagePicker } from "./fake-image-picker";
 import { createFakeLocalNotifications } from "./fake-local-notifications";
 import { createFakeNetwork } from "./fake-network";
 import { fakeRandom } from "./fake-random";
@@ -39,9 +41,11 @@ export function createFakeAdapters({
   return {
     apiBaseUrl,
     appState: createFakeAppState(),
+    backgroundTask: createFakeBackgroundTask(),
     clock,
     deviceInfo: { getName: () => "Preview", getLocale: () => locale },
     errorReporter: { report: onError },
+    imagePicker: createFakeImagePicker(),
     localNotifications: createFakeLocalNotifications(backingStorage, clock),
     network: createFakeNetwork(backingStorage),
     orientation: createFakeOrientation(),

@@ -1,9 +1,11 @@
 import type { AppState } from "./app-state";
+import type { BackgroundTask } from "./background-task";
 import type { Clock } from "./clock";
 import type { DeviceInfo } from "./device-info";
 import type { DownloadFiles } from "./download-files";
 import type { DownloadPlayback } from "./download-playback";
 import type { ErrorReporter } from "./error-reporter";
+import type { ImagePicker } from "./image-picker";
 import type { StorageProvider } from "./key-value-storage";
 import type { LocalNotifications } from "./local-notifications";
 import type { Network } from "./network";
@@ -17,11 +19,13 @@ import type { SecureStorage } from "./secure-storage";
 export interface DeviceAdapters {
   apiBaseUrl: string;
   appState: AppState;
+  backgroundTask: BackgroundTask;
   clock: Clock;
   deviceInfo: DeviceInfo;
   downloadFiles: DownloadFiles;
   downloadPlayback: DownloadPlayback;
   errorReporter: ErrorReporter;
+  imagePicker: ImagePicker;
   localNotifications: LocalNotifications;
   network: Network;
   orientation: Orientation;

@@ -1,10 +1,12 @@
 import type { DeviceAdapters } from "./adapters";
 import { nativeAppState } from "./native/app-state";
+import { nativeBackgroundTask } from "./native/background-task";
 import { nativeClock } from "./native/clock";
 import { nativeDeviceInfo } from "./native/device-info";
 import { nativeDownloadFiles } from "./native/download-files";
 import { nativeDownloadPlayback } from "./native/download-playback";
 import { nativeErrorReporter } from "./native/error-reporter";
+import { nativeImagePicker } from "./native/image-picker";
 import { createNativeStorage } from "./native/key-value-storage";
 import { nativeLocalNotifications } from "./native/local-notifications";
 import { createNativeNetwork } from "./native/network";
@@ -19,11 +21,13 @@ export function createNativeAdapters(apiBaseUrl: string): DeviceAdapters {
   return {
     apiBaseUrl,
     appState: nativeAppState,
+    backgroundTask: nativeBackgroundTask,
     clock: nativeClock,
     deviceInfo: nativeDeviceInfo,
     downloadFiles: nativeDownloadFiles,
     downloadPlayback: nativeDownloadPlayback,
     errorReporter: nativeErrorReporter,
+    imagePicker: nativeImagePicker,
     localNotifications: nativeLocalNotifications,
     network: createNativeNetwork(apiBaseUrl),
     orientation: nativeOrientation,

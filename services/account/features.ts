@@ -2,9 +2,11 @@ import type { User } from "@/lib/api/types";
 import { createCatalogueService } from "@/services/catalogue/catalogue-service";
 import { createDownloadService } from "@/services/downloads/download-service";
 import { createNoteService } from "@/services/notes/note-service";
+import { createNotificationService } from "@/services/notifications/notification-service";
 import { createPlayerService } from "@/services/player/player-service";
 import { createProfileService } from "@/services/profile/profile-service";
 import { createProgressService } from "@/services/progress/progress-service";
+import { createQuestionService } from "@/services/questions/question-service";
 import { createTranscriptService } from "@/services/transcripts/transcript-service";
 
 import type { AccountContext, AccountService } from "./context";
@@ -23,9 +25,11 @@ export function createFeatures(context: AccountContext, user: User) {
     catalogue,
     downloads,
     notes: createNoteService(context),
+    notifications: createNotificationService(context),
     player: createPlayerService(context, progress, downloads.savedCopies),
     profile,
     progress,
+    questions: createQuestionService(context),
     transcripts,
   } satisfies Record<string, AccountService>;
 }
