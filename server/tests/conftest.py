@@ -41,7 +41,8 @@ def template_storage(tmp_path_factory):
 def settings(template_storage, tmp_path):
     data_directory = tmp_path / "data"
     shutil.copytree(template_storage.data_directory, data_directory)
-    with create_temporary_database(POSTGRESQL_URL, template_storage.database_url) as database_url:
+    template_url = template_storage.database_url
+    with create_temporary_database(template_url and POSTGRESQL_URL, template_url) as database_url:
         yield Settings(
             data_directory=data_directory,
             database_url=database_url,

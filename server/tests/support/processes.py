@@ -43,13 +43,15 @@ def build_environment(settings, **overrides):
 
 
 @contextmanager
-def run_server(settings, stderr=subprocess.DEVNULL, **overrides):
+def run_server(
+    settings, stderr=subprocess.DEVNULL, working_directory=SERVER_DIRECTORY, **overrides
+):
     """Serve the database of `settings`. The child process uses the system clock."""
     overrides = {"port": find_free_port(), **overrides}
     url = f"http://127.0.0.1:{overrides['port']}"
     process = subprocess.Popen(
         [*CLI_COMMAND, "serve"],
-        cwd=SERVER_DIRECTORY,
+        cwd=working_directory,
         env=build_environment(settings, **overrides),
         stdout=subprocess.DEVNULL,
         stderr=stderr,
