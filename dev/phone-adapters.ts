@@ -2,6 +2,8 @@ import Constants from "expo-constants";
 
 import type { DeviceAdapters } from "@/lib/device/adapters";
 import { createNativeAdapters } from "@/lib/device/native-adapters";
+import { voucherMethod } from "@/lib/payments/voucher-method";
+import { testCardMethod } from "@/test/support/payments/test-card-method";
 
 import { getDevApiBaseUrl } from "./api-base-url";
 
@@ -12,5 +14,6 @@ export function createDevAdapters(): DeviceAdapters {
   return {
     ...createNativeAdapters(getDevApiBaseUrl(metroUrl.hostname)),
     errorReporter: { report: (error) => console.error(error) },
+    paymentMethods: [voucherMethod, testCardMethod],
   };
 }

@@ -1,8 +1,9 @@
 import { useRouter } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { CoursePaymentSheet } from "@/components/payments/course-payment-sheet";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useNextLecture } from "@/hooks/use-course";
@@ -34,9 +35,10 @@ function ContinueButton({ course }: Readonly<CourseFooterProps>): ReactNode {
   );
 }
 
-export function CourseFooter({
+function AccessActions({
   course,
-}: Readonly<CourseFooterProps>): ReactNode {
+  onBuy,
+}: Readonly<CourseFooterProps & { onBuy: () => void }>): ReactNode {
   const { t } = useTranslation(["catalogue", "common"]);
   const format = useFormat();
   const isOffline = useIsOffline();
@@ -60,7 +62,7 @@ export function CourseFooter({
           {isFree ? (
             <EnrolButton courseId={course.id} disabled={isOffline} />
           ) : (
-            <BuyButton course={course} disabled={isOffline} />
+            <BuyButton course={course} disabled={isOffline} onPress={onBuy} />
           )}
         </View>
       </View>
@@ -69,6 +71,24 @@ export function CourseFooter({
           {t(isFree ? "course.enrolOffline" : "course.buyOffline")}
         </Text>
       )}
+    </>
+  );
+}
+
+export function CourseFooter({
+  course,
+}: Readonly<CourseFooterProps>): ReactNode {
+  const [isBuying, setIsBuying] = useState(false);
+
+  // The sheet reports the purchase after the Buy button has given way to Continue.
+  return (
+    <>
+      <AccessActions course={course} onBuy={() => setIsBuying(true)} />
+      <CoursePaymentSheet
+        course={course}
+        visible={isBuying}
+        onClose={() => setIsBuying(false)}
+      />
     </>
   );
 }

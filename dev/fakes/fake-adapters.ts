@@ -1,5 +1,7 @@
 import type { DeviceAdapters } from "@/lib/device/adapters";
 import type { KeyValueStorage } from "@/lib/device/key-value-storage";
+import { voucherMethod } from "@/lib/payments/voucher-method";
+import { testCardMethod } from "@/test/support/payments/test-card-method";
 
 import { createFakeAppState } from "./fake-app-state";
 import { createFakeBackgroundTask } from "./fake-background-task";
@@ -49,6 +51,7 @@ export function createFakeAdapters({
     localNotifications: createFakeLocalNotifications(backingStorage, clock),
     network: createFakeNetwork(backingStorage),
     orientation: createFakeOrientation(),
+    paymentMethods: [voucherMethod, testCardMethod],
     random: fakeRandom,
     screenCapture: createFakeScreenCapture(),
     screenReader: createFakeScreenReader(),

@@ -1,3 +1,5 @@
+import type { PaymentMethod } from "@/lib/payments/payment-method";
+
 import type { AppState } from "./app-state";
 import type { BackgroundTask } from "./background-task";
 import type { Clock } from "./clock";
@@ -29,6 +31,7 @@ export interface DeviceAdapters {
   localNotifications: LocalNotifications;
   network: Network;
   orientation: Orientation;
+  paymentMethods: readonly PaymentMethod[];
   random: Random;
   screenCapture: ScreenCapture;
   screenReader: ScreenReader;

@@ -1,3 +1,5 @@
+import { voucherMethod } from "@/lib/payments/voucher-method";
+
 import type { DeviceAdapters } from "./adapters";
 import { nativeAppState } from "./native/app-state";
 import { nativeBackgroundTask } from "./native/background-task";
@@ -31,6 +33,7 @@ export function createNativeAdapters(apiBaseUrl: string): DeviceAdapters {
     localNotifications: nativeLocalNotifications,
     network: createNativeNetwork(apiBaseUrl),
     orientation: nativeOrientation,
+    paymentMethods: [voucherMethod],
     random: nativeRandom,
     screenCapture: nativeScreenCapture,
     screenReader: nativeScreenReader,

@@ -26,7 +26,7 @@ const ARABIC_SYMBOLS: Partial<Record<string, string>> = {
   USD: "دولار",
 };
 
-function getCurrencyExponent(currency: string): number {
+export function getCurrencyExponent(currency: string): number {
   if (THREE_DECIMAL_CURRENCIES.includes(currency)) return 3;
   return ZERO_DECIMAL_CURRENCIES.includes(currency) ? 0 : 2;
 }

@@ -3,10 +3,13 @@ import { createCatalogueService } from "@/services/catalogue/catalogue-service";
 import { createDownloadService } from "@/services/downloads/download-service";
 import { createNoteService } from "@/services/notes/note-service";
 import { createNotificationService } from "@/services/notifications/notification-service";
+import { createPaymentService } from "@/services/payments/payment-service";
+import { createPlanService } from "@/services/plans/plan-service";
 import { createPlayerService } from "@/services/player/player-service";
 import { createProfileService } from "@/services/profile/profile-service";
 import { createProgressService } from "@/services/progress/progress-service";
 import { createQuestionService } from "@/services/questions/question-service";
+import { createBookingService } from "@/services/therapy/booking-service";
 import { createTranscriptService } from "@/services/transcripts/transcript-service";
 
 import type { AccountContext, AccountService } from "./context";
@@ -21,11 +24,15 @@ export function createFeatures(context: AccountContext, user: User) {
   const catalogue = createCatalogueService(context, profile);
   const transcripts = createTranscriptService(context);
   const downloads = createDownloadService(context, catalogue, transcripts);
+  const notifications = createNotificationService(context);
   return {
+    bookings: createBookingService(context, notifications),
     catalogue,
     downloads,
     notes: createNoteService(context),
-    notifications: createNotificationService(context),
+    notifications,
+    payments: createPaymentService(context, catalogue),
+    plans: createPlanService(context, catalogue, progress),
     player: createPlayerService(context, progress, downloads.savedCopies),
     profile,
     progress,

@@ -3,10 +3,17 @@ from functools import cache
 from typing import Annotated, Literal, TypeVar
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, AnyUrl, Field, StringConstraints, UrlConstraints
+from pydantic import AfterValidator, AnyUrl, Field, UrlConstraints
 
 from mudarraj.core.errors import InvalidInputError
-from mudarraj.core.schemas import AnyDigits, Cursor, Id, NonNegativeInteger, Schema, limit_text
+from mudarraj.core.schemas import (
+    Cursor,
+    Id,
+    LocalTime,
+    NonNegativeInteger,
+    Schema,
+    limit_text,
+)
 from mudarraj.payments.models import RefundStatus
 from mudarraj.payments.money import Currency
 from mudarraj.therapy.models import (
@@ -35,7 +42,6 @@ def remove_duplicates(items: list[Item]) -> list[Item]:
 Distinct = AfterValidator(remove_duplicates)
 Bio = Annotated[str, limit_text(1000, min_length=0)]
 Weekday = Annotated[int, Field(ge=1, le=7, description="ISO 8601: Monday is 1 and Sunday is 7.")]
-LocalTime = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$"), AnyDigits]
 MeetingUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["https"], max_length=500)]
 
 
