@@ -60,3 +60,13 @@ export async function saveLectures(
     lectureIds.map((id) => waitForDownload(services, id, "done")),
   );
 }
+
+/** Inverts one byte of a stored file. */
+export async function corruptFile(
+  { adapters: { downloadFiles } }: Services,
+  path: string,
+  offset: number,
+) {
+  const [byte] = await (await downloadFiles.openReader(path)).read(offset, 1);
+  await downloadFiles.write(path, offset, Uint8Array.of(~byte));
+}
