@@ -11,12 +11,11 @@ import { useUnreadCount } from "@/hooks/notifications/use-notifications";
 
 export function NotificationBell(): ReactNode {
   const { t } = useTranslation("notifications");
-  const count = useUnreadCount();
-  const badge = useBadgeLabel(count);
+  const badge = useBadgeLabel(useUnreadCount());
 
   return (
     <Pressable
-      aria-label={badge ? t("bellUnread", { count }) : t("title")}
+      aria-label={badge ? t("bellUnread", { badge }) : t("title")}
       onPress={() => router.push("/notifications")}
       className="size-11 items-center justify-center"
     >

@@ -16,6 +16,7 @@ import {
 import { useAccount } from "@/hooks/use-account";
 import { useErrorMessage } from "@/hooks/use-error-message";
 
+import { NotificationOffer } from "./notification-offer";
 import { NotificationRow } from "./notification-row";
 
 export function NotificationListScreen(): ReactNode {
@@ -50,6 +51,7 @@ export function NotificationListScreen(): ReactNode {
         renderItem={(item) => <NotificationRow notification={item} />}
         header={
           <>
+            <NotificationOffer className="mb-2" />
             {hasUnread && (
               <Button
                 variant="plain"
@@ -66,7 +68,7 @@ export function NotificationListScreen(): ReactNode {
         empty={
           <EmptyState
             icon="notifications"
-            sideIcons={["chatbubble-ellipses", "play"]}
+            sideIcons={["chatbubble-ellipses", "calendar"]}
             title={t("empty.title")}
             message={t("empty.message")}
           />

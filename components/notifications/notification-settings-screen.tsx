@@ -19,6 +19,7 @@ import { useMe } from "@/hooks/use-me";
 import type { NotificationKind } from "@/lib/notifications/notification";
 
 import { getKindStyle } from "./kind-styles";
+import { NotificationOffer } from "./notification-offer";
 
 interface KindSwitchProps {
   kind: NotificationKind;
@@ -57,6 +58,7 @@ export function NotificationSettingsScreen(): ReactNode {
 
   return (
     <PageScreen grouped title={t("settings.title")}>
+      <NotificationOffer />
       <QueryState
         query={query}
         skeleton={<SkeletonList thumbnailClassName="size-8 rounded-lg" />}

@@ -40,7 +40,8 @@ export function ImageField({
     return (
       <View className="h-44 overflow-hidden rounded-2xl bg-fill">
         <Image
-          alt={t("image.label")}
+          accessible
+          accessibilityLabel={t("image.label")}
           source={image.uri}
           cachePolicy="none"
           style={StyleSheet.absoluteFill}

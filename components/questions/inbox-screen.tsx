@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { NotificationOffer } from "@/components/notifications/notification-offer";
 import { Button } from "@/components/ui/button";
 import { Chips } from "@/components/ui/chips";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -98,7 +99,12 @@ export function InboxScreen(): ReactNode {
         gap={10}
         renderItem={renderQuestion}
         onRefresh={() => Promise.all([query.refetch(), summary.refetch()])}
-
+        header={
+          <NotificationOffer
+            message={t("inbox.notifyOffer")}
+            className="mb-2.5"
+          />
+        }
         skeleton={<QuestionSkeletons />}
         empty={
           <EmptyState

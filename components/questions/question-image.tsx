@@ -29,7 +29,8 @@ function ImageAttempt({
     </View>
   ) : (
     <Image
-      alt={t("image.label")}
+      accessible
+      accessibilityLabel={t("image.label")}
       source={url}
       contentFit={contentFit}
       // The disk cache is shared between accounts and outlives a sign-out.

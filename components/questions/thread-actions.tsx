@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
-import { IconButton } from "@/components/ui/icon-button";
 import { showToast } from "@/components/ui/toast";
 import { useAccount } from "@/hooks/use-account";
 import { useGoBack } from "@/hooks/use-go-back";
@@ -34,16 +34,20 @@ export function ThreadActions({
   return (
     <>
       {thread.canClose && (
-        <IconButton
-          icon="checkmark-done"
+        <Button
+          variant="plain"
+          size="small"
+          icon="lock-closed-outline"
           label={t("close.action")}
           onPress={() => requestConfirmation("close")}
         />
       )}
       {thread.canRemove && (
-        <IconButton
+        <Button
+          variant="plain"
+          size="small"
+          tone="danger"
           icon="trash-outline"
-          size={22}
           label={t("remove.action")}
           onPress={() => requestConfirmation("remove")}
         />

@@ -1,7 +1,9 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
+import { NotificationOffer } from "@/components/notifications/notification-offer";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Notice } from "@/components/ui/notice";
 import { QueryState } from "@/components/ui/query-state";
@@ -58,7 +60,6 @@ export function ThreadScreen(): ReactNode {
     <PageScreen
       title={t("thread.title")}
       scroll={!thread}
-      action={thread && <ThreadActions thread={thread} />}
       footer={
         thread && (
           <ThreadFooter
@@ -87,7 +88,14 @@ export function ThreadScreen(): ReactNode {
               key={id}
               thread={data}
               onRefresh={() => query.refetch()}
-              footer={null}
+              footer={
+                <View className="gap-1 pt-2.5">
+                  {data.canClose && data.status === "open" && (
+                    <NotificationOffer message={t("thread.notifyOffer")} />
+                  )}
+                  <ThreadActions thread={data} />
+                </View>
+              }
             />
           )}
         </QueryState>

@@ -12,6 +12,7 @@ import { coalesceCalls } from "@/services/sync/coalesce-calls";
 import { createDeliveryStore } from "@/store/notifications/delivery";
 
 import { connectNotificationSocket } from "./notification-socket";
+import { createLocalPushGateway } from "./push-gateway";
 import { NOTIFICATIONS_KEY } from "./queries";
 
 type Listener = (notification: ServerNotification) => void;
@@ -31,10 +32,12 @@ const MAX_ALERTED_ID_COUNT = 200;
 export function createNotificationService(
   context: AccountContext,
 ): NotificationService {
-  const { adapters, api, queryClient } = context;
+  const { adapters, api, queryClient, userId } = context;
   const store = createDeliveryStore(context.storage);
+  const gateway = createLocalPushGateway(context);
   const listeners = new Set<Listener>();
   let disconnectSocket: Unsubscribe | undefined;
+  let isRegistered = false;
   let isStopped = false;
 
   const reportError = (error: unknown): void =>
@@ -50,7 +53,7 @@ export function createNotificationService(
   });
 
   async function receive(notification: ServerNotification): Promise<void> {
-    const { id, isRead, isSilent } = notification;
+    const { id, title, body, link, isRead, isSilent } = notification;
     const { alertedIds } = store.getState();
     // A response can arrive after sign-out, when the device is someone else's.
     if (isStopped || alertedIds.includes(id)) return;
@@ -62,12 +65,22 @@ export function createNotificationService(
     store.setState({
       alertedIds: [...alertedIds, id].slice(-MAX_ALERTED_ID_COUNT),
     });
+    await gateway.send(userId, title, body, { id, link });
   }
 
   const poll = coalesceCalls(async () => {
     const { items } = await readData(api.GET("/notifications/alerts"));
     for (const notification of items) await receive(notification);
   });
+
+  /** Without a vendor, the token is a random id of this sign-in. */
+  async function registerDevice(): Promise<void> {
+    if (isRegistered) return;
+    const pushToken = store.getState().pushToken ?? adapters.random.createId();
+    store.setState({ pushToken });
+    await gateway.register(pushToken);
+    isRegistered = true;
+  }
 
   return {
     poll,
@@ -90,11 +103,16 @@ export function createNotificationService(
         onNotification: (item) => void receive(item).catch(reportError),
       });
     },
-    sync: poll,
+    async sync() {
+      await Promise.all([poll(), registerDevice()]);
+    },
     stop() {
       isStopped = true;
       disconnectSocket?.();
     },
-    wipe: () => adapters.backgroundTask.unregister(),
+    async wipe() {
+      await adapters.localNotifications.dismissAll();
+      await adapters.backgroundTask.unregister();
+    },
   };
 }

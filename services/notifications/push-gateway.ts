@@ -1,0 +1,43 @@
+import { getLocalization } from "@/lib/i18n/localization";
+import { getUpdatesChannel } from "@/lib/notifications/channel";
+import type { ServerNotification } from "@/lib/notifications/notification";
+import type { AccountContext } from "@/services/account/context";
+import { selectLanguage } from "@/store/preferences";
+
+/** The app's side of the server's interface of the same name. */
+export interface PushGateway {
+  /** Stores `token` with this device's sign-in, until the device is revoked. */
+  register(token: string): Promise<void>;
+  /** Alerts `userId` on this device, unless another account is signed in. */
+  send(
+    userId: string,
+    title: string,
+    body: string,
+    target: Pick<ServerNotification, "id" | "link">,
+  ): Promise<void>;
+}
+
+/** Needs no vendor: it raises a local notification for what the app has fetched. */
+export function createLocalPushGateway(context: AccountContext): PushGateway {
+  const { adapters, api, preferences } = context;
+
+  return {
+    async register(token) {
+      await api.PUT("/me/push-token", { body: { token } });
+    },
+    async send(userId, title, body, target) {
+      if (userId !== context.userId) return;
+      const state = preferences.getState();
+      const language = selectLanguage(state, adapters.deviceInfo);
+      const channel = getUpdatesChannel(
+        getLocalization({ ...state, language }),
+      );
+      await adapters.localNotifications.present({
+        ...target,
+        title,
+        body,
+        channel,
+      });
+    },
+  };
+}
