@@ -1,0 +1,20 @@
+import { millisecondsInDay } from "date-fns/constants";
+import { lightFormat } from "date-fns/lightFormat";
+
+/** A calendar day as `yyyy-MM-dd`, which sorts and compares as text. */
+export type LocalDate = string;
+
+export function getLocalDate(timeMs: number): LocalDate {
+  return lightFormat(timeMs, "yyyy-MM-dd");
+}
+
+/** Computed in UTC, where no clock change shortens or lengthens a day. */
+export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
+  const shiftedMs = Date.parse(date) + dayCount * millisecondsInDay;
+  return new Date(shiftedMs).toISOString().slice(0, 10);
+}
+
+/** Returns 0 for Sunday to 6 for Saturday. */
+export function getWeekday(date: LocalDate): number {
+  return new Date(date).getUTCDay();
+}
