@@ -1,0 +1,106 @@
+import { type ReactNode, useState } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { BottomSheet, type SheetProps } from "@/components/ui/bottom-sheet";
+import { Button } from "@/components/ui/button";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { useSaveReminder } from "@/hooks/focus/use-save-reminder";
+import { useAccount } from "@/hooks/use-account";
+import { useFormat } from "@/hooks/use-format";
+import { useHaptics } from "@/hooks/use-haptics";
+import {
+  DEFAULT_TIME_OF_DAY,
+  parseTimeOfDay,
+  type Reminder,
+} from "@/lib/focus/reminder";
+
+import {
+  type ReminderValues,
+  TimeField,
+  WeekdaysField,
+} from "./reminder-fields";
+
+interface ReminderSheetProps extends Pick<SheetProps, "visible" | "onClose"> {
+  /** Absent for a new reminder. */
+  reminder?: Reminder;
+}
+
+/** A dismissed sheet keeps its draft until it is saved or opened for another reminder. */
+export function ReminderSheet({
+  visible,
+  reminder,
+  onClose,
+}: Readonly<ReminderSheetProps>): ReactNode {
+  const { t } = useTranslation(["focus", "common"]);
+  const format = useFormat();
+  const haptics = useHaptics();
+  const { reminders } = useAccount().focus;
+  const saveReminder = useSaveReminder();
+  const [deletion, setDeletion] = useState<"none" | "requested" | "confirming">(
+    "none",
+  );
+  const { control, handleSubmit, reset } = useForm<ReminderValues>({
+    values: {
+      id: reminder?.id,
+      time: format.digits(reminder?.timeOfDay ?? DEFAULT_TIME_OF_DAY),
+      weekdays: reminder?.weekdays ?? format.weekdays,
+    },
+  });
+  const [isSaved, setIsSaved] = useState(false);
+
+  const submit = handleSubmit(({ id, time, weekdays }) => {
+    const timeOfDay = parseTimeOfDay(time);
+    if (timeOfDay === null) return;
+    saveReminder({ id, timeOfDay, weekdays, enabled: true });
+    setIsSaved(true);
+    onClose();
+  }, haptics.playError);
+
+  function requestDeletion(): void {
+    setDeletion("requested");
+    onClose();
+  }
+
+  function handleDismissal(): void {
+    if (isSaved) reset();
+    setIsSaved(false);
+    if (deletion === "requested") setDeletion("confirming");
+  }
+
+  return (
+    <>
+      <BottomSheet
+        visible={visible}
+        title={t(reminder ? "reminders.editTitle" : "reminders.newTitle")}
+        onClose={onClose}
+        onDismissed={handleDismissal}
+        footer={
+          <>
+            <Button label={t("common:actions.save")} onPress={() => submit()} />
+            {reminder && (
+              <Button
+                variant="plain"
+                tone="danger"
+                label={t("reminders.delete")}
+                onPress={requestDeletion}
+              />
+            )}
+          </>
+        }
+      >
+        <TimeField control={control} />
+        <WeekdaysField control={control} />
+      </BottomSheet>
+      <ConfirmSheet
+        destructive
+        visible={deletion === "confirming"}
+        title={t("reminders.deleteTitle")}
+        message={t("reminders.deleteMessage")}
+        confirmLabel={t("common:actions.delete")}
+        onConfirm={() => reminder && reminders.remove(reminder.id)}
+        onClose={() => setDeletion("none")}
+      />
+    </>
+  );
+}
