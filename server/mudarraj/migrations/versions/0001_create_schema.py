@@ -353,6 +353,75 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "pomodoro_sessions",
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("course_id", sa.String(), nullable=True),
+        sa.Column("phase", sa.Enum("focus", "short", "long", native_enum=False), nullable=False),
+        sa.Column("started_at", sa.DateTime(), nullable=False),
+        sa.Column("ended_at", sa.DateTime(), nullable=False),
+        sa.Column("duration_sec", sa.Integer(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("completed", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_pomodoro_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_pomodoro_sessions")),
+    )
+    with op.batch_alter_table("pomodoro_sessions", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_pomodoro_sessions_user_id_revision"),
+            ["user_id", "revision"],
+            unique=True,
+        )
+
+    op.create_table(
+        "pomodoro_settings",
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("focus_min", sa.Integer(), nullable=False),
+        sa.Column("short_min", sa.Integer(), nullable=False),
+        sa.Column("long_min", sa.Integer(), nullable=False),
+        sa.Column("cycles_before_long", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_pomodoro_settings_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_pomodoro_settings")),
+    )
+    with op.batch_alter_table("pomodoro_settings", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_pomodoro_settings_user_id_revision"),
+            ["user_id", "revision"],
+            unique=True,
+        )
+
+    op.create_table(
+        "reminders",
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("time_of_day", sa.String(), nullable=False),
+        sa.Column("weekdays", sa.JSON(), nullable=False),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reminders_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_reminders")),
+    )
+    with op.batch_alter_table("reminders", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_reminders_user_id_revision"), ["user_id", "revision"], unique=True
+        )
+
+    op.create_table(
         "slots",
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("therapist_id", sa.String(), nullable=False),
