@@ -3,6 +3,7 @@ import { createTransport } from "@/lib/api/transport";
 import type { DeviceAdapters } from "@/lib/device/adapters";
 import { createPreferencesStore } from "@/store/preferences";
 
+import { clearNotificationsAtSignOut } from "./clear-notifications";
 import type { DeviceContext } from "./device-context";
 import { defineBackgroundPolling } from "./notifications/background-polling";
 import { connectQueryManagers } from "./query-managers";
@@ -33,5 +34,6 @@ export function createServices(adapters: DeviceAdapters): Services {
 
   const session = createSession(context);
   defineBackgroundPolling(adapters, session);
+  clearNotificationsAtSignOut(adapters, session);
   return { ...context, session, stop: session.stop };
 }

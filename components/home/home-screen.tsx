@@ -1,8 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
+import { FocusHomeCard } from "@/components/focus/focus-home-card";
 import { NotificationBell } from "@/components/notifications/notification-bell";
 import { TabScreen } from "@/components/ui/screen";
+import { SectionHeader } from "@/components/ui/section-header";
 import { useDeviceTimeMs } from "@/hooks/use-device-time";
 import { useFormat } from "@/hooks/use-format";
 import { useMe } from "@/hooks/use-me";
@@ -26,6 +29,10 @@ export function HomeScreen(): ReactNode {
       onRefresh={refreshAccount}
     >
       <ContinueWatching />
+      <View className="gap-2.5">
+        <SectionHeader title={t("today")} />
+        <FocusHomeCard />
+      </View>
     </TabScreen>
   );
 }

@@ -3,39 +3,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
-import { Card } from "@/components/ui/card";
-import { Icon, type IconName } from "@/components/ui/icon";
-import { Text } from "@/components/ui/text";
-import type { Tone } from "@/constants/theme";
+import { SummaryCard } from "@/components/ui/summary-card";
 import { useAccount } from "@/hooks/use-account";
 import { useFormat } from "@/hooks/use-format";
 import { useViewingTimeSec } from "@/hooks/use-progress";
-
-interface SummaryCardProps {
-  icon: IconName;
-  tone: Tone;
-  value: string;
-  label: string;
-}
-
-function SummaryCard({
-  icon,
-  tone,
-  value,
-  label,
-}: Readonly<SummaryCardProps>): ReactNode {
-  return (
-    <Card padded={false} className="flex-1 px-4 py-3">
-      <View accessible className="items-start">
-        <Icon name={icon} size={20} tone={tone} />
-        <Text variant="heading">{value}</Text>
-        <Text variant="caption" tone="muted">
-          {label}
-        </Text>
-      </View>
-    </Card>
-  );
-}
 
 export function LearningSummary(): ReactNode {
   const { t } = useTranslation("learning");

@@ -1,6 +1,7 @@
 import type { User } from "@/lib/api/types";
 import { createCatalogueService } from "@/services/catalogue/catalogue-service";
 import { createDownloadService } from "@/services/downloads/download-service";
+import { createFocusService } from "@/services/focus/focus-service";
 import { createNoteService } from "@/services/notes/note-service";
 import { createNotificationService } from "@/services/notifications/notification-service";
 import { createPaymentService } from "@/services/payments/payment-service";
@@ -29,6 +30,7 @@ export function createFeatures(context: AccountContext, user: User) {
     bookings: createBookingService(context, notifications),
     catalogue,
     downloads,
+    focus: createFocusService(context),
     notes: createNoteService(context),
     notifications,
     payments: createPaymentService(context, catalogue),
