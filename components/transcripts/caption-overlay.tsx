@@ -47,6 +47,7 @@ export function CaptionOverlay({
         align="center"
         direction={LANGUAGE_DIRECTIONS[transcript.language]}
         maxFontSizeMultiplier={1.5}
+        numberOfLines={isAboveControls ? 2 : undefined}
       >
         {text}
       </Text>

@@ -6,7 +6,7 @@ import type { ProgressService } from "@/services/progress/progress-service";
 import { type PlaybackStore, selectHasMedia } from "@/store/playback";
 import type { PlayerSettingsStore } from "@/store/player-settings";
 
-export const REPORT_INTERVAL_MS = 15_000;
+const REPORT_INTERVAL_MS = 15_000;
 
 interface ProgressRecorderOptions {
   clock: Clock;

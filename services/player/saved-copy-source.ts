@@ -18,7 +18,3 @@ export interface SavedCopySource {
     onUrlChange: (url: string) => void,
   ): Promise<SavedCopy | { status: "expired" | "unavailable" }>;
 }
-
-export const NO_SAVED_COPIES: SavedCopySource = {
-  open: async () => ({ status: "unavailable" }),
-};

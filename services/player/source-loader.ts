@@ -6,7 +6,7 @@ import type { PlayerSettingsStore } from "@/store/player-settings";
 import type { MediaSource, SourceResolver } from "./source-resolver";
 import type { VideoBinding } from "./video-binding";
 
-export const RENEWAL_RETRY_MS = 30_000;
+const RENEWAL_RETRY_MS = 30_000;
 // An error this close to the previous one means that the new source did not help.
 const SAME_ERROR_DISTANCE_SEC = 10;
 

@@ -7,7 +7,7 @@ import type { PlaybackFailure } from "@/store/playback";
 
 import type { SavedCopy, SavedCopySource } from "./saved-copy-source";
 
-export const RENEWAL_MARGIN_MS = 5 * 60_000;
+const RENEWAL_MARGIN_MS = 5 * 60_000;
 
 export interface MediaSource {
   url: string;

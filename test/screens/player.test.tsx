@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { Platform } from "react-native";
 
 import * as TextModule from "@/components/ui/text";
@@ -100,6 +101,13 @@ it("blocks screen capture only while the player is open", async () => {
   await waitFor(() =>
     expect(app.adapters.screenCapture.isPrevented()).toBe(false),
   );
+});
+
+it("keeps capture blocked when one player opens over another", async () => {
+  const app = await launchPlayer();
+  await act(() => router.push(getLecturePath(`${COURSE_ID}-02`)));
+  await screen.findByText(/Lecture 2 of 12/);
+  expect(app.adapters.screenCapture.isPrevented()).toBe(true);
 });
 
 it("pauses under another screen", async () => {

@@ -15,10 +15,7 @@ import {
   type PlaybackReport,
 } from "@/lib/progress/lecture-progress";
 import { createPlayerService } from "@/services/player/player-service";
-import {
-  NO_SAVED_COPIES,
-  type SavedCopySource,
-} from "@/services/player/saved-copy-source";
+import type { SavedCopySource } from "@/services/player/saved-copy-source";
 import type { ServerClock } from "@/services/server-clock";
 
 import { FakeVideoPlayer } from "./fake-video-player";
@@ -86,7 +83,7 @@ interface PlaybackOptions {
 export async function openPlayback({
   storedPositionSec,
   startPositionSec,
-  savedCopies = NO_SAVED_COPIES,
+  savedCopies = { open: async () => ({ status: "unavailable" }) },
   isOnline = true,
   mediaErrorStatus,
 }: PlaybackOptions = {}) {

@@ -1,0 +1,173 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Share } from "react-native";
+
+import { saveLectures } from "@/test/support/downloads";
+import {
+  COURSE_PATH,
+  createNotes,
+  fetchNotes,
+  FIRST_CUE_TEXT,
+  getLecturePath,
+  LECTURE_DURATION_SEC,
+  LECTURE_ID,
+  SEARCH_PATH,
+} from "@/test/support/player/demo-lecture";
+import {
+  createEnrolledAccount,
+  INCLUDE_HIDDEN,
+  launchPlayer,
+  pressControl,
+} from "@/test/support/player/screen";
+import { launchApp, type TestApp } from "@/test/support/screens";
+
+async function createAccountWithNote() {
+  const account = await createEnrolledAccount();
+  await createNotes(account, [{ positionSec: 150, text: "Revise this" }]);
+  return account;
+}
+
+async function saveNoteText(text: string) {
+  await fireEvent.changeText(await screen.findByLabelText("Your note"), text);
+  await pressControl("Save");
+}
+
+async function saveLecture(app: TestApp) {
+  await saveLectures(app.services, LECTURE_ID);
+  await app.requests.waitUntilIdle();
+}
+
+describe("notes", () => {
+  it("uploads a note written offline after reconnecting", async () => {
+    const app = await launchPlayer();
+    await app.video.jumpTo(75);
+    await app.goOffline();
+    await pressControl("Add note");
+    await saveNoteText("Written on the bus");
+    await screen.findByRole("button", { name: /^1:15.*Written on the bus/ });
+    await app.goOnline();
+    await waitFor(async () =>
+      expect(await fetchNotes(app.account)).toMatchObject([
+        { positionSec: 75, text: "Written on the bus" },
+      ]),
+    );
+  });
+
+  it("pauses playback only while a note is written", async () => {
+    const app = await launchPlayer();
+    await pressControl("Add note");
+    expect(app.video.getPlayer().playing).toBe(false);
+    await saveNoteText("A thought");
+    await waitFor(() => expect(app.video.getPlayer().playing).toBe(true));
+  });
+
+  it("marks a note on the seek bar", async () => {
+    await launchPlayer({ as: await createAccountWithNote() });
+    const marker = await screen.findByTestId("note-marker", INCLUDE_HIDDEN);
+    expect(marker).toHaveStyle({ start: "25%" });
+  });
+
+  it("seeks to a tapped note", async () => {
+    const app = await launchPlayer({ as: await createAccountWithNote() });
+    await pressControl(/Revise this/);
+    expect(app.video.getPlayer().currentTime).toBe(150);
+  });
+
+  it("saves an edit at the note's own position", async () => {
+    const app = await launchPlayer({ as: await createAccountWithNote() });
+    await pressControl("Options for the note at 2:30");
+    await pressControl("Edit");
+    await saveNoteText("Revised");
+    await waitFor(async () =>
+      expect(await fetchNotes(app.account)).toMatchObject([
+        { positionSec: 150, text: "Revised" },
+      ]),
+    );
+  });
+
+  it("deletes a note after a confirmation", async () => {
+    const app = await launchPlayer({ as: await createAccountWithNote() });
+    await pressControl("Options for the note at 2:30");
+    await pressControl("Delete");
+    await pressControl("Delete note");
+    await waitFor(async () =>
+      expect(await fetchNotes(app.account)).toEqual([]),
+    );
+  });
+
+  it("shares a course's notes as text, in lecture order", async () => {
+    const share = jest
+      .spyOn(Share, "share")
+      .mockResolvedValue({ action: "sharedAction" });
+    const account = await createEnrolledAccount();
+    await createNotes(account, [
+      { lectureId: "removed", positionSec: 1, text: "Third" },
+      { positionSec: 150, text: "Second" },
+      { positionSec: 5, text: "First" },
+    ]);
+    await launchApp({ as: account, path: COURSE_PATH });
+    await pressControl(/^Notes/, "tab");
+    await pressControl("Share all notes");
+    expect(share).toHaveBeenCalledWith({
+      message:
+        "Human Anatomy I\n\nThe thoracic wall\n[0:05] First\n[2:30] Second\n\nRemoved lectures\n[0:01] Third",
+    });
+  });
+});
+
+describe("transcripts", () => {
+  it("overlays the caption of the position", async () => {
+    await launchPlayer();
+    await pressControl("Captions");
+    await pressControl("English", "radio");
+    expect(await screen.findByTestId("caption")).toHaveTextContent(
+      FIRST_CUE_TEXT,
+    );
+  });
+
+  it("highlights the cue that is playing", async () => {
+    const app = await launchPlayer();
+    await pressControl("Transcript", "tab");
+    await screen.findByText(FIRST_CUE_TEXT);
+    await app.video.jumpTo(31);
+    expect(screen.getByTestId("current-cue")).toHaveTextContent(/^0:30/);
+  });
+
+  it("offers to follow playback after the user scrolls", async () => {
+    await launchPlayer();
+    await pressControl("Transcript", "tab");
+    await fireEvent(await screen.findByTestId("cue-list"), "scrollBeginDrag");
+    expect(
+      screen.getByRole("button", { name: "Follow playback" }),
+    ).toBeEnabled();
+  });
+
+  it("opens the player at a search match", async () => {
+    const account = await createEnrolledAccount();
+    const app = await launchApp({ as: account, path: SEARCH_PATH });
+    await fireEvent.changeText(
+      await screen.findByRole("searchbox"),
+      "coronary sinus",
+    );
+    await pressControl(/Lungs and pleura/);
+    await app.video.load(LECTURE_DURATION_SEC);
+    expect(app.video.getPlayer().currentTime).toBe(48);
+  });
+
+  it("shows a saved lecture's transcript after an offline launch", async () => {
+    const app = await launchPlayer();
+    await saveLecture(app);
+    await app.goOffline();
+    await app.relaunch(getLecturePath());
+    await pressControl("Transcript", "tab");
+    expect(await screen.findByText(FIRST_CUE_TEXT)).toBeOnTheScreen();
+  });
+
+  it("searches saved lectures' transcripts offline", async () => {
+    const app = await launchPlayer();
+    await saveLecture(app);
+    await app.goOffline();
+    await app.navigate(SEARCH_PATH);
+    await fireEvent.changeText(await screen.findByRole("searchbox"), "GLAD");
+    expect(await screen.findByText(FIRST_CUE_TEXT)).toBeOnTheScreen();
+  });
+});
