@@ -22,6 +22,14 @@ export function interceptParts() {
         };
       });
     },
+    /** Ends each response at `sizeBytes`, without an error. */
+    shortenFile(sizeBytes: number) {
+      parts.handler = async (send, { start }) => {
+        const response = await send();
+        const body = await response.arrayBuffer();
+        return new Response(body.slice(0, sizeBytes - start), response);
+      };
+    },
     /** Serves requests normally and forgets the earlier ones. */
     reset() {
       parts.handler = null;
