@@ -1,8 +1,14 @@
 import type { Lecture } from "@/lib/catalogue/course";
+import { findNextEntry } from "@/lib/plans/entries";
 
+import { usePlanEntries } from "./use-plan-entries";
+import { usePlan } from "./use-plans";
+
+/** Skips the lectures that are locked or no longer available. */
 export function useNextPlanLecture(
-  _planId: string | undefined,
-  _lectureId: string,
+  planId: string | undefined,
+  lectureId: string,
 ): Lecture | undefined {
-  return undefined;
+  const entries = usePlanEntries(usePlan(planId)?.items ?? []);
+  return findNextEntry(entries, lectureId)?.lecture;
 }

@@ -12,6 +12,11 @@ export type MissingStatus = "unavailable" | "unloaded";
 
 export type ProgressByLectureId = Record<string, LectureProgress | undefined>;
 
+export type ProgressBaseline = Pick<
+  LectureProgress,
+  "positionSec" | "completed"
+>;
+
 export interface LectureEntry {
   status: "playable" | "locked";
   lectureId: string;
@@ -28,6 +33,12 @@ interface MissingEntry {
 
 /** A plan's item joined with the catalogue and the user's progress. */
 export type PlanEntry = LectureEntry | MissingEntry;
+
+export interface PlanSummary {
+  lectureCount: number;
+  completedCount: number;
+  remainingSec: number;
+}
 
 export function resolveEntry(
   { lectureId }: PlanItem,
@@ -52,6 +63,36 @@ export function isPlayable(entry: PlanEntry): entry is LectureEntry {
 
 export function isCompleted({ progress }: LectureEntry): boolean {
   return progress?.completed ?? false;
+}
+
+export function getRemainingSec(
+  { durationSec }: Lecture,
+  progress: ProgressBaseline | undefined,
+): number {
+  if (progress?.completed) return 0;
+  // A replaced video can be shorter than the stored position.
+  return Math.max(durationSec - (progress?.positionSec ?? 0), 0);
+}
+
+/** Counts only the lectures that can be played. */
+export function summarizeEntries(entries: PlanEntry[]): PlanSummary {
+  const playable = entries.filter(isPlayable);
+  return {
+    lectureCount: playable.length,
+    completedCount: playable.filter(isCompleted).length,
+    remainingSec: playable.reduce(
+      (totalSec, { lecture, progress }) =>
+        totalSec + getRemainingSec(lecture, progress),
+      0,
+    ),
+  };
+}
+
+/** Each course once, in the order of its first lecture. */
+export function listCourses(entries: PlanEntry[]): Course[] {
+  return [
+    ...new Set(entries.flatMap((entry) => (entry.lecture ? entry.course : []))),
+  ];
 }
 
 /** The first unfinished lecture or, in a finished plan, the first one. */

@@ -95,3 +95,7 @@ export function buildSchedule<Item extends Task>(
   if (dates.length === 0) return { status: "noStudyDays", days: [] };
   return { status: "scheduled", days: distributeTasks(tasks, dates) };
 }
+
+export function getAverageDurationSec(days: StudyDay<Task>[]): number {
+  return sumRemainingSec(days.flatMap(({ tasks }) => tasks)) / days.length;
+}

@@ -1,22 +1,19 @@
 import type { Lecture } from "@/lib/catalogue/course";
-import type { LectureProgress } from "@/lib/progress/lecture-progress";
 
 import type { IsoDate } from "./calendar";
 import {
+  getRemainingSec,
   isCompleted,
   isPlayable,
   type LectureEntry,
   type PlanEntry,
+  type ProgressBaseline,
 } from "./entries";
 import type { StudyPlan } from "./plan";
 import type { Exam, Schedule, Task } from "./schedule";
 
 export const SAVED_DAY_COUNT = 3;
 
-export type ProgressBaseline = Pick<
-  LectureProgress,
-  "positionSec" | "completed"
->;
 export type BaselinesByLectureId = Record<string, ProgressBaseline | undefined>;
 export type StudyTask = LectureEntry & Task;
 export type ExamPlan = StudyPlan & Exam;
@@ -44,11 +41,9 @@ export function selectStudyTasks(
   baselines: BaselinesByLectureId,
 ): StudyTask[] {
   return entries.filter(isPlayable).flatMap((entry) => {
-    const { completed, positionSec } =
-      baselines[entry.lectureId] ?? entry.progress ?? UNWATCHED;
-    // A replaced video can be shorter than the stored position.
-    const remainingSec = Math.max(entry.lecture.durationSec - positionSec, 0);
-    return completed ? [] : { ...entry, remainingSec };
+    const progress = baselines[entry.lectureId] ?? entry.progress;
+    const remainingSec = getRemainingSec(entry.lecture, progress);
+    return progress?.completed ? [] : { ...entry, remainingSec };
   });
 }
 
@@ -59,4 +54,14 @@ export function selectLecturesToSave({ days }: Schedule<StudyTask>): Lecture[] {
     .flatMap(({ tasks }) => tasks)
     .filter((task) => !isCompleted(task))
     .map(({ lecture }) => lecture);
+}
+
+/** At most `maxCount` consecutive tasks, among them the first unfinished one. */
+export function selectVisibleTasks(
+  tasks: StudyTask[],
+  maxCount: number,
+): StudyTask[] {
+  const nextIndex = tasks.findIndex((task) => !isCompleted(task));
+  const startIndex = Math.max(nextIndex + 1 - maxCount, 0);
+  return tasks.slice(startIndex, startIndex + maxCount);
 }

@@ -1,0 +1,133 @@
+import { useRouter } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { Notice } from "@/components/ui/notice";
+import { PageScreen } from "@/components/ui/screen";
+import { SectionHeader } from "@/components/ui/section-header";
+import { useCountdownLabel } from "@/hooks/plans/use-countdown-label";
+import { usePlanEntries } from "@/hooks/plans/use-plan-entries";
+import { useStudyTasks } from "@/hooks/plans/use-study-tasks";
+import { useToday } from "@/hooks/plans/use-today";
+import { useAccount } from "@/hooks/use-account";
+import { useFormat } from "@/hooks/use-format";
+import { useGoBack } from "@/hooks/use-go-back";
+import type { PlanEntry } from "@/lib/plans/entries";
+import { getPlanRoute } from "@/lib/plans/routes";
+import {
+  buildSchedule,
+  getAverageDurationSec,
+  type Schedule,
+  type Task,
+} from "@/lib/plans/schedule";
+
+import { CalendarPicker } from "./calendar-picker";
+import type { PlanProps } from "./plan-boundary";
+import { ScheduleNotice } from "./schedule-notice";
+import { WeekdayPicker } from "./weekday-picker";
+
+interface SchedulePreviewProps {
+  examDate: string;
+  entries: PlanEntry[];
+  schedule: Schedule<Task>;
+}
+
+function SchedulePreview({
+  examDate,
+  entries,
+  schedule: { status, days },
+}: Readonly<SchedulePreviewProps>): ReactNode {
+  const { t } = useTranslation("plans");
+  const format = useFormat();
+  const countdownLabel = useCountdownLabel(examDate);
+
+  if (status !== "scheduled")
+    return <ScheduleNotice status={status} entries={entries} />;
+  return (
+    <Notice
+      icon="time"
+      title={countdownLabel}
+      message={t("exam.preview", {
+        count: days.length,
+        duration: format.duration(getAverageDurationSec(days)),
+      })}
+    />
+  );
+}
+
+export function ExamScreen({ plan }: Readonly<PlanProps>): ReactNode {
+  const { t } = useTranslation(["plans", "common"]);
+  const router = useRouter();
+  const goBack = useGoBack();
+  const { plans } = useAccount();
+  const today = useToday();
+  const entries = usePlanEntries(plan.items);
+  const tasks = useStudyTasks(entries);
+  const [examDate, setExamDate] = useState(plan.examDate);
+  const [studyWeekdays, setStudyWeekdays] = useState(plan.studyWeekdays);
+  const [isRemoving, setIsRemoving] = useState(false);
+  const schedule = examDate
+    ? buildSchedule(tasks, { examDate, studyWeekdays }, today)
+    : null;
+  const isValid =
+    schedule?.status === "scheduled" || schedule?.status === "noTasks";
+
+  function saveExam(): void {
+    plans.update(plan.id, { examDate, studyWeekdays });
+    router.dismissTo(getPlanRoute(plan.id, "schedule"));
+  }
+
+  function removeExam(): void {
+    plans.update(plan.id, { examDate: null });
+    goBack();
+  }
+
+  return (
+    <PageScreen
+      title={t("exam.title")}
+      footer={
+        <>
+          {examDate && schedule && (
+            <SchedulePreview
+              examDate={examDate}
+              entries={entries}
+              schedule={schedule}
+            />
+          )}
+          <Button
+            label={examDate ? t("common:actions.save") : t("exam.selectDate")}
+            disabled={!isValid}
+            onPress={saveExam}
+          />
+        </>
+      }
+    >
+      <CalendarPicker value={examDate} today={today} onChange={setExamDate} />
+      <View className="gap-2">
+        <SectionHeader title={t("exam.studyDays")} />
+        <WeekdayPicker value={studyWeekdays} onChange={setStudyWeekdays} />
+      </View>
+      {plan.examDate && (
+        <Button
+          variant="plain"
+          size="small"
+          tone="danger"
+          label={t("exam.remove")}
+          onPress={() => setIsRemoving(true)}
+        />
+      )}
+      <ConfirmSheet
+        destructive
+        visible={isRemoving}
+        title={t("exam.removeTitle")}
+        message={t("exam.removeMessage")}
+        confirmLabel={t("common:actions.remove")}
+        onConfirm={removeExam}
+        onClose={() => setIsRemoving(false)}
+      />
+    </PageScreen>
+  );
+}
