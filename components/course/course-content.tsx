@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { LectureDownloadButton } from "@/components/downloads/lecture-download-button";
 import { SaveCourseButton } from "@/components/downloads/save-course-button";
 import { CourseNotes } from "@/components/notes/course-notes";
+import { AddCourseToPlanButton } from "@/components/plans/add-course-to-plan-button";
 import { CourseQuestions } from "@/components/questions/course-questions";
 import { TranscriptSearchLink } from "@/components/transcripts/transcript-search-link";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -57,6 +58,7 @@ function LecturesHeader({ course }: Readonly<{ course: Course }>): ReactNode {
     hasCourseAccess(course) && (
       <View className="flex-row flex-wrap gap-2">
         <SaveCourseButton course={course} />
+        <AddCourseToPlanButton courseId={course.id} />
         <TranscriptSearchLink courseId={course.id} />
       </View>
     )

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { FocusHomeCard } from "@/components/focus/focus-home-card";
 import { NotificationBell } from "@/components/notifications/notification-bell";
+import { UpcomingExams } from "@/components/plans/upcoming-exams";
 import { TabScreen } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section-header";
 import { useDeviceTimeMs } from "@/hooks/use-device-time";
@@ -29,6 +30,7 @@ export function HomeScreen(): ReactNode {
       onRefresh={refreshAccount}
     >
       <ContinueWatching />
+      <UpcomingExams />
       <View className="gap-2.5">
         <SectionHeader title={t("today")} />
         <FocusHomeCard />

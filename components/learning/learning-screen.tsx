@@ -2,17 +2,20 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DownloadList } from "@/components/downloads/download-list";
+import { PlanList } from "@/components/plans/plan-list";
 import { TabScreen } from "@/components/ui/screen";
 import { Tabs } from "@/components/ui/tabs";
 import { useDownloadCount } from "@/hooks/downloads/use-downloads";
+import { usePlans } from "@/hooks/plans/use-plans";
 import { type ContentTab, useContentTabs } from "@/hooks/use-content-tabs";
 import { useEnrolledCourses } from "@/hooks/use-course";
 
 import { EnrolledCourseList } from "./enrolled-course-list";
 
 export function LearningScreen(): ReactNode {
-  const { t } = useTranslation(["learning", "common", "downloads"]);
+  const { t } = useTranslation(["learning", "common", "downloads", "plans"]);
   const courseCount = useEnrolledCourses().data?.length;
+  const planCount = usePlans().length;
   const downloadCount = useDownloadCount();
   // A tab's content fills the screen and scrolls itself.
   const tabs: ContentTab[] = [
@@ -21,6 +24,12 @@ export function LearningScreen(): ReactNode {
       label: t("tabs.courses"),
       count: courseCount,
       content: <EnrolledCourseList />,
+    },
+    {
+      value: "plans",
+      label: t("plans:title"),
+      count: planCount,
+      content: <PlanList />,
     },
     {
       value: "downloads",
