@@ -6,6 +6,8 @@ import { AppProviders } from "@/components/layout/app-providers";
 import { RootStack } from "@/components/layout/root-stack";
 import { useLaunch } from "@/hooks/use-launch";
 
+export { RootErrorBoundary as ErrorBoundary } from "@/components/layout/root-error-boundary";
+
 void preventAutoHideAsync();
 
 export default function RootLayout() {

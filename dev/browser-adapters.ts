@@ -2,7 +2,9 @@ import type { DeviceAdapters } from "@/lib/device/adapters";
 
 import { getDevApiBaseUrl } from "./api-base-url";
 import { BROWSER_DOWNLOAD_OPTIONS } from "./browser-downloads";
+import { browserFileSharing } from "./fakes/browser-file-sharing";
 import { createBrowserImagePicker } from "./fakes/browser-image-picker";
+import { browserPasskeys } from "./fakes/browser-passkeys";
 import { createFakeAdapters, type FakeAdapters } from "./fakes/fake-adapters";
 
 declare global {
@@ -23,7 +25,9 @@ export function createDevAdapters(): DeviceAdapters {
     locale: navigator.language,
     onError: (error) => console.error(error),
   });
+  adapters.fileSharing = browserFileSharing;
   adapters.imagePicker = createBrowserImagePicker();
+  adapters.passkeys = browserPasskeys;
 
   document.addEventListener("visibilitychange", () =>
     adapters.appState.setActive(!document.hidden),

@@ -5,7 +5,8 @@ import type { Unsubscribe } from "@/lib/device/subscription";
 import { usePreferences } from "./use-preferences";
 import { useSession } from "./use-session";
 
-export type EntryStage = "language" | "signIn" | "profileSetup" | "app";
+export type EntryStage =
+  "language" | "signIn" | "deletionPending" | "profileSetup" | "app";
 
 const subscribeToNothing = (): Unsubscribe => () => {};
 
@@ -13,12 +14,17 @@ const subscribeToNothing = (): Unsubscribe => () => {};
 export function useEntryStage(): EntryStage {
   const { language } = usePreferences();
   const profile = useSession().account?.profile;
-  const hasDisplayName = useSyncExternalStore(
-    profile?.store.subscribe ?? subscribeToNothing,
-    () => Boolean(profile?.getUser().displayName),
-  );
 
-  if (!language) return "language";
-  if (!profile) return "signIn";
-  return hasDisplayName ? "app" : "profileSetup";
+  function getStage(): EntryStage {
+    if (!language) return "language";
+    if (!profile) return "signIn";
+    const { deletionRequestedAt, displayName } = profile.getUser();
+    if (deletionRequestedAt) return "deletionPending";
+    return displayName ? "app" : "profileSetup";
+  }
+
+  return useSyncExternalStore(
+    profile?.store.subscribe ?? subscribeToNothing,
+    getStage,
+  );
 }

@@ -5,6 +5,7 @@ import { type EntryStage, useEntryStage } from "@/hooks/use-entry-stage";
 const FIRST_ROUTES: Record<EntryStage, string> = {
   language: "(auth)/language",
   signIn: "(auth)/sign-in",
+  deletionPending: "(auth)/withdraw-deletion",
   profileSetup: "(auth)/profile-setup",
   app: "(tabs)",
 };
@@ -26,6 +27,12 @@ export function RootStack() {
       <Stack.Protected guard={stage === "signIn"} redirectTo={redirectTo}>
         <Stack.Screen name="(auth)/sign-in" options={{ animation: "fade" }} />
         <Stack.Screen name="(auth)/verify" />
+      </Stack.Protected>
+      <Stack.Protected
+        guard={stage === "deletionPending"}
+        redirectTo={redirectTo}
+      >
+        <Stack.Screen name="(auth)/withdraw-deletion" />
       </Stack.Protected>
       <Stack.Protected guard={stage === "profileSetup"} redirectTo={redirectTo}>
         <Stack.Screen name="(auth)/profile-setup" />

@@ -44,7 +44,7 @@ export function TabButton({
   return (
     <Pressable
       role="tab"
-      aria-label={badge === undefined ? label : `${label} ${badge}`}
+      aria-label={badge === undefined ? label : `${badge} ${label}`}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}

@@ -10,9 +10,11 @@ import {
   createFakeDownloadAdapters,
   type FakeDownloadOptions,
 } from "./fake-downloads";
+import { createFakeFileSharing } from "./fake-file-sharing";
 import { createFakeImagePicker } from "./fake-image-picker";
 import { createFakeLocalNotifications } from "./fake-local-notifications";
 import { createFakeNetwork } from "./fake-network";
+import { fakePasskeys } from "./fake-passkeys";
 import { fakeRandom } from "./fake-random";
 import { createFakeOrientation, createFakeScreenCapture } from "./fake-screen";
 import { createFakeScreenReader } from "./fake-screen-reader";
@@ -47,10 +49,12 @@ export function createFakeAdapters({
     clock,
     deviceInfo: { getName: () => "Preview", getLocale: () => locale },
     errorReporter: { report: onError },
+    fileSharing: createFakeFileSharing(),
     imagePicker: createFakeImagePicker(),
     localNotifications: createFakeLocalNotifications(backingStorage, clock),
     network: createFakeNetwork(backingStorage),
     orientation: createFakeOrientation(),
+    passkeys: fakePasskeys,
     paymentMethods: [voucherMethod, testCardMethod],
     random: fakeRandom,
     screenCapture: createFakeScreenCapture(),

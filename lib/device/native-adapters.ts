@@ -8,11 +8,13 @@ import { nativeDeviceInfo } from "./native/device-info";
 import { nativeDownloadFiles } from "./native/download-files";
 import { nativeDownloadPlayback } from "./native/download-playback";
 import { nativeErrorReporter } from "./native/error-reporter";
+import { nativeFileSharing } from "./native/file-sharing";
 import { nativeImagePicker } from "./native/image-picker";
 import { createNativeStorage } from "./native/key-value-storage";
 import { nativeLocalNotifications } from "./native/local-notifications";
 import { createNativeNetwork } from "./native/network";
 import { nativeOrientation } from "./native/orientation";
+import { nativePasskeys } from "./native/passkeys";
 import { nativeRandom } from "./native/random";
 import { nativeScreenCapture } from "./native/screen-capture";
 import { nativeScreenReader } from "./native/screen-reader";
@@ -29,10 +31,12 @@ export function createNativeAdapters(apiBaseUrl: string): DeviceAdapters {
     downloadFiles: nativeDownloadFiles,
     downloadPlayback: nativeDownloadPlayback,
     errorReporter: nativeErrorReporter,
+    fileSharing: nativeFileSharing,
     imagePicker: nativeImagePicker,
     localNotifications: nativeLocalNotifications,
     network: createNativeNetwork(apiBaseUrl),
     orientation: nativeOrientation,
+    passkeys: nativePasskeys,
     paymentMethods: [voucherMethod],
     random: nativeRandom,
     screenCapture: nativeScreenCapture,

@@ -4,9 +4,11 @@ import { createDownloadService } from "@/services/downloads/download-service";
 import { createFocusService } from "@/services/focus/focus-service";
 import { createNoteService } from "@/services/notes/note-service";
 import { createNotificationService } from "@/services/notifications/notification-service";
+import { createPasskeyService } from "@/services/passkeys/passkey-service";
 import { createPaymentService } from "@/services/payments/payment-service";
 import { createPlanService } from "@/services/plans/plan-service";
 import { createPlayerService } from "@/services/player/player-service";
+import { createPrivacyService } from "@/services/privacy/privacy-service";
 import { createProfileService } from "@/services/profile/profile-service";
 import { createProgressService } from "@/services/progress/progress-service";
 import { createQuestionService } from "@/services/questions/question-service";
@@ -33,9 +35,11 @@ export function createFeatures(context: AccountContext, user: User) {
     focus: createFocusService(context),
     notes: createNoteService(context),
     notifications,
+    passkeys: createPasskeyService(context),
     payments: createPaymentService(context, catalogue),
     plans: createPlanService(context, catalogue, progress),
     player: createPlayerService(context, progress, downloads.savedCopies),
+    privacy: createPrivacyService(context, profile),
     profile,
     progress,
     questions: createQuestionService(context),

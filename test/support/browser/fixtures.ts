@@ -42,8 +42,10 @@ export const test = base.extend<AppOptions & TestFixtures, WorkerFixtures>({
   baseURL: ({ previewUrl }, use) => use(previewUrl),
 
   server: [
-    async ({}, use) => {
-      const server = new WorkerServer();
+    async ({ previewUrl }, use) => {
+      const server = new WorkerServer({
+        MUDARRAJ_PASSKEY_EXTRA_ORIGINS: JSON.stringify([previewUrl]),
+      });
       await use(server);
       await server.reset();
     },
@@ -54,7 +56,8 @@ export const test = base.extend<AppOptions & TestFixtures, WorkerFixtures>({
     async ({}, use) => {
       const listener = createServer(sirv(WEB_DIRECTORY, { single: true }));
       await once(listener.listen(0, "127.0.0.1"), "listening");
-      await use(`http://127.0.0.1:${(listener.address() as AddressInfo).port}`);
+      // WebAuthn does not accept an IP address as the relying party.
+      await use(`http://localhost:${(listener.address() as AddressInfo).port}`);
       listener.close();
     },
     { scope: "worker" },

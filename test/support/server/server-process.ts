@@ -35,6 +35,7 @@ function isHealthy(url: string): Promise<boolean> {
 export async function startServerProcess(
   dataDirectory: string,
   logPath: string,
+  environment: Record<string, string> = {},
 ): Promise<ServerProcess> {
   const port = await findFreePort();
   const url = `http://${HOST}:${port}`;
@@ -47,6 +48,7 @@ export async function startServerProcess(
     cwd: SERVER_DIRECTORY,
     env: {
       ...(Object.fromEntries(inheritedEnv) as NodeJS.ProcessEnv),
+      ...environment,
       MUDARRAJ_HOST: HOST,
       MUDARRAJ_PORT: String(port),
       MUDARRAJ_DATA_DIRECTORY: dataDirectory,

@@ -20,7 +20,7 @@ export class WorkerServer {
   clockOffsetSec = 0;
   private startup: Promise<ServerProcess> | undefined;
 
-  constructor() {
+  constructor(private readonly environment: Record<string, string> = {}) {
     process.once("exit", () => this.removeData());
   }
 
@@ -81,7 +81,7 @@ export class WorkerServer {
     mkdirSync(this.dataDirectory, { recursive: true });
     const template = await prepareDataTemplate(this.logPath);
     cpSync(template, this.dataDirectory, { recursive: true });
-    return startServerProcess(this.dataDirectory, this.logPath);
+    return startServerProcess(this.dataDirectory, this.logPath, this.environment);
   }
 
   private removeData(): void {
