@@ -17,14 +17,15 @@ import { MANAGE_DOWNLOADS_ROUTE } from "@/lib/downloads/routes";
 /** Quality and Wi-Fi only, followed by the rows in `children`. */
 export function DownloadSettingsGroup({
   title,
+  footer,
   children,
-}: Readonly<PropsWithChildren<{ title: string }>>): ReactNode {
+}: Readonly<PropsWithChildren<{ title: string; footer?: string }>>): ReactNode {
   const { t } = useTranslation("downloads");
   const { settings } = useAccount().downloads;
   const { quality, isWifiOnly } = useDownloadSettings();
 
   return (
-    <RowGroup title={title}>
+    <RowGroup title={title} footer={footer}>
       <SelectRow
         icon="arrow-down-circle"
         color="green"

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 
+import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import type { Download } from "@/lib/downloads/download";
 
-import { DownloadStatusIcon } from "./download-status-icon";
+import { DownloadStatusIcon, STATUS_ICON_SIZE } from "./download-status-icon";
 
 interface DownloadStatusButtonProps {
   download?: Download;
@@ -23,7 +24,12 @@ export function DownloadStatusButton({
       onPress={() => onPress()}
       className="size-11 items-center justify-center"
     >
-      <DownloadStatusIcon download={download} />
+      {/* Beside a course's lecture, a check mark means that it was watched. */}
+      {download?.status === "done" ? (
+        <Icon name="arrow-down-circle" size={STATUS_ICON_SIZE} tone="accent" />
+      ) : (
+        <DownloadStatusIcon download={download} />
+      )}
     </Pressable>
   );
 }

@@ -7,15 +7,14 @@ import { ProgressRing } from "@/components/ui/progress-ring";
 import { useWaitReason } from "@/hooks/downloads/use-downloads";
 import { type Download, getFractionDone } from "@/lib/downloads/download";
 
-const SIZE = 26;
+export const STATUS_ICON_SIZE = 26;
 const STATUS_ICONS = {
   queued: { name: "hourglass-outline", tone: "muted", size: 21 },
   wifi: { name: "wifi", tone: "muted", size: 23 },
   connection: { name: "cloud-offline-outline", tone: "muted", size: 23 },
-  // A check mark beside a lecture means that it was watched.
-  done: { name: "arrow-down-circle", tone: "accent", size: SIZE },
-  failed: { name: "alert-circle", tone: "danger", size: SIZE },
-  expired: { name: "time-outline", tone: "warning", size: SIZE },
+  done: { name: "checkmark-circle", tone: "success", size: STATUS_ICON_SIZE },
+  failed: { name: "alert-circle", tone: "danger", size: STATUS_ICON_SIZE },
+  expired: { name: "time-outline", tone: "warning", size: STATUS_ICON_SIZE },
 } as const;
 
 /** Decorative: the row or control that contains it carries the status. */
@@ -25,7 +24,13 @@ export function DownloadStatusIcon({
   const { t } = useTranslation("downloads");
   const waitReason = useWaitReason();
   if (!download)
-    return <Icon name="arrow-down-circle-outline" size={SIZE} tone="muted" />;
+    return (
+      <Icon
+        name="arrow-down-circle-outline"
+        size={STATUS_ICON_SIZE}
+        tone="muted"
+      />
+    );
 
   const { status } = download;
   if (status !== "downloading" && status !== "paused") {
@@ -37,7 +42,7 @@ export function DownloadStatusIcon({
       <ProgressRing
         value={getFractionDone(download)}
         label={t(`status.${status}`)}
-        size={SIZE}
+        size={STATUS_ICON_SIZE}
         strokeWidth={2.5}
       >
         <Icon

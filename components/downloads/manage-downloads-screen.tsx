@@ -119,7 +119,10 @@ export function ManageDownloadsScreen(): ReactNode {
         <StorageMeter />
         <QueueControls />
       </View>
-      <DownloadSettingsGroup title={t("manage.settings")} />
+      <DownloadSettingsGroup
+        title={t("manage.settings")}
+        footer={t("settings.hint")}
+      />
       {lectures.length > 0 && (
         <>
           <RowGroup title={t("manage.courses")}>

@@ -22,6 +22,7 @@ function DownloadTile({
   download,
   onPress,
 }: Readonly<{ download: Download; onPress: () => void }>): ReactNode {
+  const { t } = useTranslation("downloads");
   const format = useFormat();
   const { label } = useDownloadDescription(download);
   const percent = format.percent(getFractionDone(download));
@@ -29,7 +30,11 @@ function DownloadTile({
   return (
     <ActionTile
       {...TILE_STYLES[download.status]}
-      label={download.status === "downloading" ? `${label}\n${percent}` : label}
+      label={
+        download.status === "downloading"
+          ? t("status.percent", { percent })
+          : label
+      }
       onPress={onPress}
     />
   );

@@ -13,7 +13,7 @@ export function useMobileDataAction():
   const { isOnline } = useNetwork();
   if (useWaitReason() !== "wifi" || !isOnline) return undefined;
   return {
-    label: t("actions.useMobileData"),
+    label: t("actions.allowMobileData"),
     onPress: () => settings.setState({ isWifiOnly: false }),
   };
 }

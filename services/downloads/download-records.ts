@@ -1,13 +1,14 @@
 import type { Lecture } from "@/lib/catalogue/course";
 import type { Download, DownloadFailure } from "@/lib/downloads/download";
 import type { AccountContext } from "@/services/account/context";
+import type { TranscriptService } from "@/services/transcripts/transcript-service";
 import {
   createDownloadsStore,
   type DownloadsStore,
   selectDownloads,
 } from "@/store/downloads";
 
-/** The stored downloads and the files that belong to them. */
+/** The stored downloads and the files and transcripts that belong to them. */
 export interface DownloadRecords {
   store: DownloadsStore;
   get(lectureId: string): Download | undefined;
@@ -19,18 +20,17 @@ export interface DownloadRecords {
   put(downloads: Download[]): void;
   /** Ignores a lecture that has no download. */
   update(lecture: Lecture, changes: Partial<Download>): void;
-  /** Deletes the file and its key. The download fails with `failure`, or is queued without one. */
+  /** Deletes the file, its key and the transcripts. The download fails with `failure`, or is queued without one. */
   discardFile(lecture: Lecture, failure: DownloadFailure | null): void;
   remove(lectureIds: string[]): void;
   /** Deletes the files that no download refers to, such as those left by a force-quit. */
   removeOrphanFiles(): Promise<void>;
 }
 
-export function createDownloadRecords({
-  adapters,
-  storage,
-  userId,
-}: AccountContext): DownloadRecords {
+export function createDownloadRecords(
+  { adapters, storage, userId }: AccountContext,
+  transcripts: TranscriptService,
+): DownloadRecords {
   const { downloadFiles, errorReporter, random } = adapters;
   const store = createDownloadsStore(storage);
   const directory = `downloads/${userId}`;
@@ -74,15 +74,20 @@ export function createDownloadRecords({
       applyChanges(
         downloads.map((download) => [download.lecture.id, download]),
       ),
-    discardFile: (lecture, failure) =>
+    discardFile(lecture, failure) {
+      transcripts.remove(lecture.id);
       update(lecture, {
         status: failure ? "failed" : "queued",
         failure,
         bytesDone: 0,
         licence: null,
         localPath: createPath(),
-      }),
-    remove: (lectureIds) => applyChanges(lectureIds.map((id) => [id, null])),
+      });
+    },
+    remove(lectureIds) {
+      for (const lectureId of lectureIds) transcripts.remove(lectureId);
+      applyChanges(lectureIds.map((id) => [id, null]));
+    },
     removeOrphanFiles: async () =>
       removeUnreferencedFiles(await downloadFiles.listPaths(directory)),
   };

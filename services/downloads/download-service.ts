@@ -57,7 +57,7 @@ export function createDownloadService(
   const { adapters, clock } = context;
   const { appState, downloadFiles, errorReporter } = adapters;
   const settings = createDownloadSettingsStore(context.storage);
-  const records = createDownloadRecords(context);
+  const records = createDownloadRecords(context, transcripts);
   const licences = createLicences(context, records, catalogue);
   const queue = createDownloadQueue(
     { adapters, licences, records, onDone: keepOfflineData },
@@ -152,10 +152,7 @@ export function createDownloadService(
       ),
     resume: (lectureIds) =>
       getDownloads(lectureIds).filter(isResumable).forEach(resumeDownload),
-    remove(lectureIds) {
-      records.remove(lectureIds);
-      for (const lectureId of lectureIds) transcripts.remove(lectureId);
-    },
+    remove: records.remove,
     start() {
       checkExpiry();
       unsubscribe = appState.subscribe(licences.applyExpiry);
@@ -169,8 +166,7 @@ export function createDownloadService(
         .forEach(resumeDownload);
       await licences.renewAll();
       const courseIds = downloads.map(({ lecture }) => lecture.courseId);
-      for (const courseId of new Set(courseIds))
-        await catalogue.loadCourse(courseId);
+      await Promise.all([...new Set(courseIds)].map(catalogue.loadCourse));
     },
     stop() {
       queue.stop();

@@ -135,7 +135,7 @@ it("waits for Wi-Fi until the user allows mobile data", async () => {
   await app.goOnline({ isWifi: false });
   await enqueueLectures(app.services, LECTURE_ID);
   await screen.findByText("Waiting for Wi-Fi · 735 KB");
-  await pressControl("Use mobile data");
+  await pressControl("Allow mobile data");
 
   expect(await screen.findByText(SAVED_SUMMARY)).toBeOnTheScreen();
 });

@@ -44,7 +44,14 @@ async function seedDownloads(
   }, changesByLectureId);
 }
 
-test("saving a course", async ({ app, page, t, createAccount, capture }) => {
+test("saving a course", async ({
+  app,
+  page,
+  t,
+  format,
+  createAccount,
+  capture,
+}) => {
   const getButton = (name: string) => page.getByRole("button", { name });
   const account = await createAccount();
   await watchLectures(account, {
@@ -81,7 +88,10 @@ test("saving a course", async ({ app, page, t, createAccount, capture }) => {
 
   await app.goOnline();
   await app.relaunch(getLecturePath("human-anatomy-1-02"));
-  await expect(getButton(t("downloads:status.downloading"))).toBeVisible();
+  const percent = format.percent(41 / 96);
+  await expect(
+    getButton(t("downloads:status.percent", { percent })),
+  ).toBeVisible();
   await capture("player");
 });
 

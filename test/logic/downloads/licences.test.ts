@@ -151,6 +151,12 @@ describe("playback", () => {
     expect(await device.openCopy()).toMatchObject({ status: "playable" });
   });
 
+  it("deletes the transcripts with a discarded file", async () => {
+    await corruptSavedFile();
+    await device.openCopy();
+    expect(device.account.transcripts.getSaved(LECTURE_ID)).toBeUndefined();
+  });
+
   it("marks a missing file as failed", async () => {
     await device.adapters.downloadFiles.remove(device.getDownload().localPath);
     await device.openCopy();
