@@ -2,6 +2,7 @@ import { Tabs } from "expo-router/js-tabs";
 import { useTranslation } from "react-i18next";
 
 import { PasskeyOffer } from "@/components/account/passkey-offer";
+import { DownloadWakeLock } from "@/components/downloads/download-wake-lock";
 import { TabBar } from "@/components/layout/tab-bar";
 import { useInboxBadge } from "@/hooks/questions/use-inbox";
 import { useMe } from "@/hooks/use-me";
@@ -38,6 +39,7 @@ export default function TabsLayout() {
         <Tabs.Screen name="profile" options={{ title: t("tabs.profile") }} />
       </Tabs>
       <PasskeyOffer />
+      <DownloadWakeLock />
     </>
   );
 }

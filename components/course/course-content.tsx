@@ -56,9 +56,11 @@ function LecturesHeader({ course }: Readonly<{ course: Course }>): ReactNode {
   }
   return (
     hasCourseAccess(course) && (
-      <View className="flex-row flex-wrap gap-2">
-        <SaveCourseButton course={course} />
-        <AddCourseToPlanButton courseId={course.id} />
+      <View className="gap-2">
+        <View className="flex-row flex-wrap gap-2">
+          <SaveCourseButton course={course} />
+          <AddCourseToPlanButton courseId={course.id} />
+        </View>
         <TranscriptSearchLink courseId={course.id} />
       </View>
     )
