@@ -1,8 +1,1 @@
-import { useTranslation } from "react-i18next";
-
-import { TabScreen } from "@/components/ui/screen";
-
-export default function FocusTab() {
-  const { t } = useTranslation("common");
-  return <TabScreen title={t("tabs.focus")} />;
-}
+export { FocusScreen as default } from "@/components/focus/focus-screen";
