@@ -8,9 +8,13 @@ export function getLocalDate(timeMs: number): LocalDate {
   return lightFormat(timeMs, "yyyy-MM-dd");
 }
 
-/** Computed in UTC, where no clock change shortens or lengthens a day. */
+/** Days since 1970-01-01, counted in UTC, where no clock change alters a day's length. */
+export function getEpochDay(date: LocalDate): number {
+  return Date.parse(date) / millisecondsInDay;
+}
+
 export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
-  const shiftedMs = Date.parse(date) + dayCount * millisecondsInDay;
+  const shiftedMs = (getEpochDay(date) + dayCount) * millisecondsInDay;
   return new Date(shiftedMs).toISOString().slice(0, 10);
 }
 

@@ -3,7 +3,7 @@ import {
   type FocusHistory,
   type FocusSession,
 } from "./history";
-import { getWeekday, type LocalDate, shiftDate } from "./local-date";
+import { getEpochDay, getWeekday, type LocalDate, shiftDate } from "./local-date";
 
 export type ChartPeriod = "daily" | "weekly";
 
@@ -19,7 +19,7 @@ export interface CourseTotal {
   durationSec: number;
 }
 
-export const CHARTED_DAY_COUNT = 7;
+const CHARTED_DAY_COUNT = 7;
 
 /** Both dates are included. */
 export function computeTotal(
@@ -62,10 +62,11 @@ export function computeBars(
 
 /** Consecutive days with a completed focus. Yesterday's streak stands until today ends. */
 export function computeStreak(history: FocusHistory, today: LocalDate): number {
-  const dates = new Set(history.completedDates);
-  const lastDate = dates.has(today) ? today : shiftDate(today, -1);
+  const days = new Set(history.completedDates.map(getEpochDay));
+  const currentDay = getEpochDay(today);
+  const lastDay = days.has(currentDay) ? currentDay : currentDay - 1;
   let dayCount = 0;
-  while (dates.has(shiftDate(lastDate, -dayCount))) dayCount += 1;
+  while (days.has(lastDay - dayCount)) dayCount += 1;
   return dayCount;
 }
 
