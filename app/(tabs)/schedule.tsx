@@ -1,8 +1,5 @@
-import { useTranslation } from "react-i18next";
-
-import { TabScreen } from "@/components/ui/screen";
+import { ScheduleScreen } from "@/components/therapy/schedule/schedule-screen";
 
 export default function ScheduleTab() {
-  const { t } = useTranslation("common");
-  return <TabScreen title={t("tabs.schedule")} />;
+  return <ScheduleScreen />;
 }

@@ -11,6 +11,7 @@ export function getPaymentHistoryQuery(api: ApiClient) {
       readData(api.GET("/payments", { params: { query: { cursor } } })),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
     // An administrator's refund changes a payment without a notification.
     staleTime: 0,
   });

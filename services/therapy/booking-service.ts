@@ -6,6 +6,7 @@ import type {
   AccountContext,
   AccountService,
 } from "@/services/account/context";
+import type { NotificationService } from "@/services/notifications/notification-service";
 import { PAYMENTS_KEY } from "@/services/payments/queries";
 
 import {
@@ -14,10 +15,6 @@ import {
   getOverviewQuery,
   THERAPY_KEY,
 } from "./queries";
-
-interface NotificationSource {
-  subscribe(listener: (notification: { kind: string }) => void): Unsubscribe;
-}
 
 export interface BookingService extends AccountService {
   /** Replaces the student's other hold. Holding the same slot again does not extend it. */
@@ -32,7 +29,7 @@ export interface BookingService extends AccountService {
 
 export function createBookingService(
   { api, queryClient }: AccountContext,
-  notifications: NotificationSource,
+  notifications: NotificationService,
 ): BookingService {
   let unsubscribe: Unsubscribe | undefined;
 

@@ -24,6 +24,10 @@ export function getTherapistListQuery(api: ApiClient, filter: TherapistFilter) {
       ),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) =>
+      pages
+        .flatMap((page) => page.items)
+        .map((therapist) => ({ ...therapist, id: therapist.userId })),
     // The specialty that a student looked for is not written to the disk.
     meta: { persist: !filter.specialty },
   });
@@ -61,6 +65,7 @@ export function getBookingListQuery(
       readData(api.GET(path, { params: { query: { period, cursor } } })),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
     // The permitted actions depend on the time.
     staleTime: 0,
   });

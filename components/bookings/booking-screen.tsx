@@ -1,0 +1,124 @@
+import { useQuery } from "@tanstack/react-query";
+import { Redirect, useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { StatusPanel } from "@/components/payments/status-panel";
+import { EmergencyNotice } from "@/components/therapy/emergency-notice";
+import { IconLine } from "@/components/therapy/icon-line";
+import { OfflineReason } from "@/components/therapy/offline-reason";
+import { RefundTerms } from "@/components/therapy/refund-terms";
+import { Button } from "@/components/ui/button";
+import { PageScreen } from "@/components/ui/screen";
+import { useBookingParty } from "@/hooks/therapy/use-booking-party";
+import { useSheetSubject } from "@/hooks/therapy/use-sheet-subject";
+import { useAccount } from "@/hooks/use-account";
+import { useRefreshAccount } from "@/hooks/use-refresh-account";
+import { getJoinUrl } from "@/lib/therapy/booking";
+import { getCheckoutRoute } from "@/lib/therapy/routes";
+import type { Booking } from "@/lib/therapy/types";
+import { getBookingQuery } from "@/services/therapy/queries";
+
+import { BookingActions } from "./booking-actions";
+import { BookingFallback } from "./booking-fallback";
+import { type BookingAction, BookingSheets } from "./booking-sheets";
+import { BookingStatus } from "./booking-status";
+import { JoinButton } from "./join-button";
+import { JoinLinkCard } from "./join-link-card";
+import { SessionSummary } from "./session-summary";
+
+interface BookingScreenProps {
+  bookingId: string;
+  isNew: boolean;
+}
+
+function BookingNotes({ booking }: Readonly<{ booking: Booking }>): ReactNode {
+  const { t } = useTranslation("therapy");
+  const { viewerRole } = useBookingParty(booking);
+  const { cancelledBy } = booking;
+
+  if (cancelledBy) {
+    const canceller = cancelledBy === viewerRole ? "viewer" : cancelledBy;
+    return (
+      <IconLine
+        icon="close-circle-outline"
+        text={t(`cancelledBy.${canceller}`)}
+      />
+    );
+  }
+  if (viewerRole !== "student" || !booking.canCancel) return null;
+  return (
+    <View className="gap-1.5">
+      {booking.acceptedAt && (
+        <IconLine icon="checkmark-done" text={t("booking.accepted")} />
+      )}
+      <RefundTerms {...booking} />
+    </View>
+  );
+}
+
+export function BookingScreen({
+  bookingId,
+  isNew,
+}: Readonly<BookingScreenProps>): ReactNode {
+  const { t } = useTranslation(["therapy", "common"]);
+  const router = useRouter();
+  const refreshAccount = useRefreshAccount();
+  const query = useQuery(getBookingQuery(useAccount().api, bookingId));
+  const sheet = useSheetSubject<BookingAction>();
+  const booking = query.data;
+
+  if (!booking) return <BookingFallback query={query} />;
+  if (booking.status === "pending_payment")
+    return <Redirect href={getCheckoutRoute(bookingId)} />;
+
+  const joinUrl = getJoinUrl(booking);
+  const isConfirmation = isNew && booking.status === "confirmed";
+  return (
+    <PageScreen
+      title={isConfirmation ? undefined : t("session")}
+      onRefresh={refreshAccount}
+      footer={
+        <View className="flex-row flex-wrap gap-2">
+          {joinUrl ? <JoinButton url={joinUrl} size="large" /> : null}
+          {isConfirmation && (
+            <Button
+              tone="therapy"
+              variant="tinted"
+              className="grow"
+              label={t("common:actions.done")}
+              onPress={() => router.dismissTo("/")}
+            />
+          )}
+        </View>
+      }
+    >
+      {isConfirmation ? (
+        <StatusPanel
+          tone="therapy"
+          icon="checkmark"
+          title={t("booking.bookedTitle")}
+          message={t("booking.bookedMessage")}
+        />
+      ) : (
+        <BookingStatus booking={booking} />
+      )}
+      <SessionSummary booking={booking} />
+      {booking.status === "confirmed" && <JoinLinkCard url={joinUrl} />}
+      <BookingNotes booking={booking} />
+      {!isConfirmation && (
+        <BookingActions
+          booking={booking}
+          placement="screen"
+          onAction={sheet.open}
+        />
+      )}
+      {(booking.canCancel || booking.canMarkNoShow) && (
+        <OfflineReason message={t("offline.change")} />
+      )}
+      <EmergencyNotice />
+      <BookingSheets sheet={sheet} />
+    </PageScreen>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Card } from "@/components/ui/card";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import type { SheetSubject } from "@/hooks/therapy/use-sheet-subject";
+import { useAccount } from "@/hooks/use-account";
+import type { Booking } from "@/lib/therapy/types";
+
+import { BookingHeading } from "./booking-heading";
+import {
+  type BookingSheetProps,
+  CancelBookingSheet,
+} from "./cancel-booking-sheet";
+import { ConfirmBookingSheet } from "./confirm-booking-sheet";
+
+export interface BookingAction {
+  type: "cancel" | "confirm" | "noShow";
+  booking: Booking;
+}
+
+interface BookingSheetsProps {
+  sheet: SheetSubject<BookingAction>;
+  onChanged?: () => void;
+}
+
+function NoShowSheet({
+  booking,
+  onChanged,
+  ...sheetProps
+}: Readonly<BookingSheetProps>): ReactNode {
+  const { t } = useTranslation("therapy");
+  const { bookings } = useAccount();
+
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      destructive
+      title={t("noShow.title")}
+      message={t("noShow.message")}
+      confirmLabel={t("noShow.confirm")}
+      onConfirm={() => bookings.markNoShow(booking.id).then(onChanged)}
+    >
+      <Card>
+        <BookingHeading booking={booking} />
+      </Card>
+    </ConfirmSheet>
+  );
+}
+
+const SHEETS = {
+  cancel: CancelBookingSheet,
+  confirm: ConfirmBookingSheet,
+  noShow: NoShowSheet,
+};
+
+export function BookingSheets({
+  sheet: { subject, visible, onClose },
+  onChanged,
+}: Readonly<BookingSheetsProps>): ReactNode {
+  if (!subject) return null;
+  const Sheet = SHEETS[subject.type];
+  return (
+    <Sheet
+      // A draft link must not pass to another booking.
+      key={subject.booking.id}
+      booking={subject.booking}
+      visible={visible}
+      onClose={onClose}
+      onChanged={onChanged}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { useSheetSubject } from "@/hooks/therapy/use-sheet-subject";
+import type { Booking } from "@/lib/therapy/types";
+
+import { BookingCard } from "./booking-card";
+import { type BookingAction, BookingSheets } from "./booking-sheets";
+
+interface BookingStackProps {
+  bookings: readonly Booking[];
+  onChanged?: () => void;
+}
+
+/** A few bookings with their actions, for a screen that already scrolls. */
+export function BookingStack({
+  bookings,
+  onChanged,
+}: Readonly<BookingStackProps>): ReactNode {
+  const sheet = useSheetSubject<BookingAction>();
+
+  return (
+    <View className="gap-3">
+      {bookings.map((booking) => (
+        <BookingCard key={booking.id} booking={booking} onAction={sheet.open} />
+      ))}
+      <BookingSheets sheet={sheet} onChanged={onChanged} />
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Card } from "@/components/ui/card";
+import { Notice } from "@/components/ui/notice";
+import { Text } from "@/components/ui/text";
+
+export function JoinLinkCard({
+  url,
+}: Readonly<{ url: string | null }>): ReactNode {
+  const { t } = useTranslation("therapy");
+
+  if (!url)
+    return (
+      <Notice tone="therapy" icon="link" message={t("booking.linkPending")} />
+    );
+  return (
+    <Card className="gap-1">
+      <Text weight="semibold">{t("booking.link")}</Text>
+      <Text selectable variant="caption" tone="therapy" direction="ltr">
+        {url}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {t("booking.linkPrivate")}
+      </Text>
+    </Card>
+  );
+}

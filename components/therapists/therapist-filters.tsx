@@ -1,0 +1,68 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Chip } from "@/components/ui/chips";
+import { HorizontalScroll } from "@/components/ui/horizontal-scroll";
+import { OptionSheet } from "@/components/ui/option-sheet";
+import {
+  SESSION_LANGUAGES,
+  SPECIALTIES,
+  type TherapistFilter,
+} from "@/lib/therapy/types";
+
+interface TherapistFiltersProps {
+  value: TherapistFilter;
+  onChange: (value: TherapistFilter) => void;
+}
+
+export function TherapistFilters({
+  value,
+  onChange,
+}: Readonly<TherapistFiltersProps>): ReactNode {
+  const { t } = useTranslation("therapy");
+  const [isChoosingSpecialty, setIsChoosingSpecialty] = useState(false);
+
+  return (
+    <>
+      <HorizontalScroll className="gap-2">
+        <Chip
+          icon="options-outline"
+          label={t(
+            value.specialty
+              ? `specialties.${value.specialty}`
+              : "therapists.specialty",
+          )}
+          selected={value.specialty !== undefined}
+          onPress={() => setIsChoosingSpecialty(true)}
+        />
+        {SESSION_LANGUAGES.map((language) => (
+          <Chip
+            key={language}
+            label={t(`languages.${language}`)}
+            selected={value.language === language}
+            onPress={() =>
+              onChange({
+                ...value,
+                language: value.language === language ? undefined : language,
+              })
+            }
+          />
+        ))}
+      </HorizontalScroll>
+      <OptionSheet
+        visible={isChoosingSpecialty}
+        onClose={() => setIsChoosingSpecialty(false)}
+        title={t("therapists.specialtyQuestion")}
+        options={[
+          { value: undefined, label: t("therapists.anySpecialty") },
+          ...SPECIALTIES.map((specialty) => ({
+            value: specialty,
+            label: t(`specialties.${specialty}`),
+          })),
+        ]}
+        value={value.specialty}
+        onChange={(specialty) => onChange({ ...value, specialty })}
+      />
+    </>
+  );
+}

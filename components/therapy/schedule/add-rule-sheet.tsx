@@ -1,0 +1,88 @@
+import type { ReactNode } from "react";
+import { useController, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { IconLine } from "@/components/therapy/icon-line";
+import { BottomSheet } from "@/components/ui/bottom-sheet";
+import { Button } from "@/components/ui/button";
+import { FieldError } from "@/components/ui/field-error";
+import { useScheduleActions } from "@/hooks/therapy/use-schedule";
+import { useErrorMessage } from "@/hooks/use-error-message";
+import { useFormat } from "@/hooks/use-format";
+import { toIsoWeekday } from "@/lib/therapy/schedule";
+import { SESSION_DURATION_SEC } from "@/lib/therapy/types";
+
+import { ChipGroup } from "./chip-group";
+import { StartTimeField } from "./start-time-field";
+
+interface AddRuleSheetProps {
+  timeZone: string;
+  visible: boolean;
+  onClose: () => void;
+}
+
+/** The days stay selected after a save, because a therapist usually adds several times to them. */
+export function AddRuleSheet({
+  timeZone,
+  ...sheetProps
+}: Readonly<AddRuleSheetProps>): ReactNode {
+  const { t } = useTranslation("therapy");
+  const format = useFormat();
+  const getErrorMessage = useErrorMessage();
+  const { addRules } = useScheduleActions();
+  const { control, handleSubmit, setError } = useForm({
+    defaultValues: { weekdays: [] as number[], localTime: "10:00" },
+  });
+  const weekdays = useController({
+    control,
+    name: "weekdays",
+    rules: { required: t("rules.daysRequired") },
+  });
+  const localTime = useController({ control, name: "localTime" });
+  const requestError = localTime.fieldState.error?.message;
+
+  const submit = handleSubmit((values) =>
+    addRules({ ...values, timeZone }).then(sheetProps.onClose, (error) =>
+      setError("localTime", { message: getErrorMessage(error) }),
+    ),
+  );
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      title={t("rules.add")}
+      footer={
+        <>
+          {requestError ? <FieldError message={requestError} /> : null}
+          <Button
+            tone="therapy"
+            label={t("rules.submit")}
+            onPress={() => submit()}
+          />
+        </>
+      }
+    >
+      <ChipGroup
+        label={t("rules.days")}
+        options={format.weekdays.map((weekday) => ({
+          value: toIsoWeekday(weekday),
+          label: format.weekday(weekday, "short"),
+        }))}
+        value={weekdays.field.value}
+        onChange={weekdays.field.onChange}
+        error={weekdays.fieldState.error?.message}
+      />
+      <StartTimeField
+        value={localTime.field.value}
+        onChange={localTime.field.onChange}
+      />
+      <IconLine
+        icon="globe-outline"
+        text={t("rules.sheetNote", {
+          duration: format.duration(SESSION_DURATION_SEC),
+          timeZone,
+        })}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { ChoiceTile } from "@/components/therapy/choice-tile";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { Text } from "@/components/ui/text";
+import { useFormat } from "@/hooks/use-format";
+import { parseLocalTime, toLocalTime } from "@/lib/therapy/schedule";
+
+interface StartTimeFieldProps {
+  /** HH:mm */
+  value: string;
+  onChange: (value: string) => void;
+}
+
+const HOURS = Array.from({ length: 12 }, (_, index) => index);
+const MINUTES = [0, 15, 30, 45];
+
+export function StartTimeField({
+  value,
+  onChange,
+}: Readonly<StartTimeFieldProps>): ReactNode {
+  const { t } = useTranslation("therapy");
+  const format = useFormat();
+  const [hour, minute] = value.split(":").map(Number);
+  const periodStart = hour < 12 ? 0 : 12;
+
+  return (
+    <View className="gap-2">
+      <Text variant="caption" weight="semibold">
+        {t("rules.startTime")}
+      </Text>
+      <SegmentedControl
+        options={[
+          { value: 0, label: t("rules.morning") },
+          { value: 12, label: t("rules.afternoon") },
+        ]}
+        value={periodStart}
+        onChange={(start) => onChange(toLocalTime(start + (hour % 12), minute))}
+      />
+      <View
+        role="radiogroup"
+        aria-label={t("rules.hour")}
+        className="-m-0.5 flex-row flex-wrap"
+      >
+        {HOURS.map((offset) => (
+          <View key={offset} className="w-[16.66%] p-0.5">
+            <ChoiceTile
+              label={format.number(offset || 12)}
+              selected={periodStart + offset === hour}
+              onPress={() =>
+                onChange(toLocalTime(periodStart + offset, minute))
+              }
+            />
+          </View>
+        ))}
+      </View>
+      <SegmentedControl
+        options={MINUTES.map((option) => ({
+          value: option,
+          label: format.time(parseLocalTime(toLocalTime(hour, option))),
+        }))}
+        value={minute}
+        onChange={(option) => onChange(toLocalTime(hour, option))}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { useAccount } from "@/hooks/use-account";
+import type { Schemas } from "@/lib/api/types";
+import { getHoldRemainingSec } from "@/lib/therapy/booking";
+import { type Booking, SESSION_DURATION_SEC } from "@/lib/therapy/types";
+import { getOverviewQuery } from "@/services/therapy/queries";
+
+import { useServerTimeMs } from "./use-server-time";
+
+export interface ActiveHold {
+  booking: Booking;
+  remainingSec: number;
+}
+
+function useOverview(): Schemas["TherapyOverview"] | undefined {
+  return useQuery(getOverviewQuery(useAccount().api)).data;
+}
+
+export function useEmergencyNumber(): string | null {
+  return useOverview()?.emergencyNumber ?? null;
+}
+
+/** The student's confirmed sessions that have not ended, also when the cache is old. */
+export function useUpcomingBookings(): Booking[] {
+  const earliestStartMs = useServerTimeMs() - SESSION_DURATION_SEC * 1000;
+  return (useOverview()?.upcomingBookings ?? []).filter(
+    ({ startAt }) => Date.parse(startAt) > earliestStartMs,
+  );
+}
+
+/** The student's hold until it expires. It renders every second while there is one. */
+export function useActiveHold(): ActiveHold | null {
+  const booking = useOverview()?.hold;
+  const nowMs = useServerTimeMs(booking ? 1_000 : undefined);
+  const remainingSec = booking ? getHoldRemainingSec(booking, nowMs) : 0;
+  return booking && remainingSec > 0 ? { booking, remainingSec } : null;
+}
