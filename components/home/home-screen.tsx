@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { FocusHomeCard } from "@/components/focus/focus-home-card";
 import { NotificationBell } from "@/components/notifications/notification-bell";
 import { UpcomingExams } from "@/components/plans/upcoming-exams";
+import { TherapyHomeCards } from "@/components/therapy/therapy-home-cards";
 import { TabScreen } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section-header";
 import { useDeviceTimeMs } from "@/hooks/use-device-time";
@@ -34,6 +35,7 @@ export function HomeScreen(): ReactNode {
       <View className="gap-2.5">
         <SectionHeader title={t("today")} />
         <FocusHomeCard />
+        <TherapyHomeCards />
       </View>
     </TabScreen>
   );
