@@ -20,6 +20,7 @@ import {
 } from "@/lib/auth/inputs";
 
 import { AuthHeading } from "./auth-heading";
+import { PasskeySignInButton } from "./passkey-sign-in-button";
 
 /** The server sent a code to this address moments ago, and that code is still valid. */
 function isCodeAlreadySent(error: unknown): boolean {
@@ -53,11 +54,14 @@ export function SignInScreen(): ReactNode {
     <PageScreen
       onBack={() => preferences.setState({ language: null })}
       footer={
-        <Button
-          label={t("signIn.submit")}
-          loading={submission.isPending}
-          onPress={submission.run}
-        />
+        <>
+          <Button
+            label={t("signIn.submit")}
+            loading={submission.isPending}
+            onPress={submission.run}
+          />
+          <PasskeySignInButton />
+        </>
       }
     >
       <AuthHeading title={t("signIn.title")} message={t("signIn.message")}>

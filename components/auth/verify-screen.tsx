@@ -10,6 +10,7 @@ import { useHaptics } from "@/hooks/use-haptics";
 import { usePendingAction } from "@/hooks/use-pending-action";
 import { useServices } from "@/hooks/use-services";
 import { CODE_LENGTH } from "@/lib/auth/inputs";
+import { queuePasskeyOffer } from "@/services/passkeys/sign-in";
 
 import { AuthHeading } from "./auth-heading";
 import { CodeField } from "./code-field";
@@ -21,7 +22,7 @@ export function VerifyScreen({
   const { t } = useTranslation("auth");
   const haptics = useHaptics();
   const getErrorMessage = useErrorMessage();
-  const { session } = useServices();
+  const services = useServices();
   const { control, handleSubmit, setError, reset } = useForm({
     defaultValues: { code: "" },
   });
@@ -30,7 +31,8 @@ export function VerifyScreen({
   const submission = usePendingAction(
     handleSubmit(async ({ code }) => {
       try {
-        await session.signInWithCode(email, code);
+        await services.session.signInWithCode(email, code);
+        void queuePasskeyOffer(services);
         haptics.playSuccess();
       } catch (error) {
         haptics.playError();

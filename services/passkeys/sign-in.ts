@@ -1,4 +1,5 @@
 import { readData } from "@/lib/api/client";
+import { reportUnexpectedError } from "@/services/background-errors";
 import type { Services } from "@/services/create-services";
 
 /** True when the device has an authenticator and the server has a relying party. */
@@ -27,10 +28,14 @@ export async function signInWithPasskey({
   );
 }
 
-/** Call after a code sign-in. An account that has a passkey gets no offer. */
+/** Call after a code sign-in. An account that has a passkey gets no offer. Never rejects. */
 export async function queuePasskeyOffer(services: Services): Promise<void> {
   const { account } = services.session.store.getState();
-  if (!account || !(await checkPasskeyAvailability(services))) return;
-  const { items } = await readData(account.api.GET("/me/passkeys"));
-  account.passkeys.offer.setState({ isPending: items.length === 0 });
+  try {
+    if (!account || !(await checkPasskeyAvailability(services))) return;
+    const { items } = await readData(account.api.GET("/me/passkeys"));
+    account.passkeys.offer.setState({ isPending: items.length === 0 });
+  } catch (error) {
+    reportUnexpectedError(services.adapters.errorReporter, error);
+  }
 }

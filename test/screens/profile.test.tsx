@@ -49,6 +49,20 @@ it("keeps the digit setting across launches", async () => {
   ).toHaveTextContent(/123/);
 });
 
+it("shows the chosen appearance in Profile", async () => {
+  await launchApp({ path: "/profile" });
+
+  await fireEvent.press(
+    await screen.findByRole("button", { name: /^Appearance/ }),
+  );
+  await fireEvent.press(await screen.findByRole("radio", { name: "Dark" }));
+  await fireEvent.press(screen.getByRole("button", { name: "Back" }));
+
+  expect(
+    await screen.findByRole("button", { name: "Appearance, Dark" }),
+  ).toBeOnTheScreen();
+});
+
 it("shows an edited name in the header", async () => {
   await launchApp({ path: "/profile" });
 

@@ -14,9 +14,10 @@ test("profile and its sheets", async ({ app, page, t, capture }) => {
   await expect(page.getByRole("radio")).toHaveCount(3);
   await capture("appearance");
 
-  await page
-    .getByRole("button", { name: t("actions.close"), exact: true })
-    .click();
+  await page.getByRole("button", { name: t("actions.back") }).click();
+  await signOutRow.scrollIntoViewIfNeeded();
+  await capture("profile-end");
+
   await signOutRow.click();
   await expect(page.getByText(t("profile:signOut.title"))).toBeVisible();
   await capture("sign-out");
@@ -42,15 +43,13 @@ test("sign-out with unsynced changes", async ({ app, page, t, capture }) => {
   await signOutButtons.click();
   await app.goOffline();
   await page.evaluate(() =>
-    window.appServices.session.store
-      .getState()
-      .account?.progress.record({
-        lectureId: "lecture",
-        courseId: "course",
-        durationSec: 600,
-        positionSec: 60,
-        addedWatchedSec: 60,
-      }),
+    window.appServices.session.store.getState().account?.progress.record({
+      lectureId: "lecture",
+      courseId: "course",
+      durationSec: 600,
+      positionSec: 60,
+      addedWatchedSec: 60,
+    }),
   );
 
   await signOutButtons.last().click();

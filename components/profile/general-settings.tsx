@@ -1,6 +1,9 @@
+import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { NotificationSettingsRow } from "@/components/notifications/notification-settings-row";
+import { Row } from "@/components/ui/row";
 import { RowGroup } from "@/components/ui/row-group";
 import { SelectRow } from "@/components/ui/select-row";
 import { LANGUAGES } from "@/constants/preferences";
@@ -10,20 +13,16 @@ import { useServices } from "@/hooks/use-services";
 import { formatDigits } from "@/lib/format/numbers";
 
 const DIGIT_STYLES = ["arabic", "western"] as const;
-const APPEARANCES = [
-  { value: "system", icon: "phone-portrait-outline" },
-  { value: "light", icon: "sunny-outline" },
-  { value: "dark", icon: "moon-outline" },
-] as const;
 
-export function DisplaySettings(): ReactNode {
+export function GeneralSettings(): ReactNode {
   const { t } = useTranslation(["profile", "common"]);
+  const router = useRouter();
   const { language } = useFormat();
   const { digits, appearance } = usePreferences();
   const { preferences } = useServices();
 
   return (
-    <RowGroup title={t("groups.display")}>
+    <RowGroup title={t("groups.settings")}>
       <SelectRow
         icon="language"
         color="blue"
@@ -48,17 +47,14 @@ export function DisplaySettings(): ReactNode {
           onChange={(value) => preferences.setState({ digits: value })}
         />
       )}
-      <SelectRow
+      <Row
         icon="contrast"
         color="indigo"
         label={t("appearance.label")}
-        options={APPEARANCES.map((option) => ({
-          ...option,
-          label: t(`appearance.${option.value}`),
-        }))}
-        value={appearance}
-        onChange={(value) => preferences.setState({ appearance: value })}
+        value={t(`appearance.${appearance}`)}
+        onPress={() => router.push("/account/appearance")}
       />
+      <NotificationSettingsRow />
     </RowGroup>
   );
 }

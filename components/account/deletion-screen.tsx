@@ -1,0 +1,101 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { BookingStack } from "@/components/bookings/booking-stack";
+import { Button } from "@/components/ui/button";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { Notice } from "@/components/ui/notice";
+import { QueryState } from "@/components/ui/query-state";
+import { PageScreen } from "@/components/ui/screen";
+import { SkeletonList } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { showToast } from "@/components/ui/toast";
+import { useBlockingBookings } from "@/hooks/account/use-blocking-bookings";
+import { useAccount } from "@/hooks/use-account";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { useServices } from "@/hooks/use-services";
+import { ERASURE_DELAY_DAYS } from "@/lib/account/erasure";
+import { ApiError } from "@/lib/api/errors";
+
+import { DeletionConsequences } from "./deletion-consequences";
+
+function isBlockedByBooking(error: unknown): boolean {
+  return error instanceof ApiError && error.code === "deletion_blocked";
+}
+
+export function DeletionScreen(): ReactNode {
+  const { t } = useTranslation(["account", "common"]);
+  const { session } = useServices();
+  const account = useAccount();
+  const isOffline = useIsOffline();
+  const bookings = useBlockingBookings();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const canRequest = bookings.data?.length === 0;
+
+  async function requestDeletion(): Promise<void> {
+    try {
+      await account.privacy.requestDeletion();
+    } catch (error) {
+      if (!isBlockedByBooking(error)) throw error;
+      // A booking was confirmed after the list loaded; the page now shows it.
+      await bookings.refetch({ throwOnError: true });
+      return;
+    }
+    await session.wipeAccount(account);
+    showToast(t("deletion.requested", { days: ERASURE_DELAY_DAYS }));
+  }
+
+  return (
+    <PageScreen
+      grouped={canRequest}
+      title={t("deletion.title")}
+      onRefresh={bookings.refetch}
+      footer={
+        <>
+          {isOffline && (
+            <Text variant="caption" tone="muted" align="center">
+              {t("common:offline.actionDisabled")}
+            </Text>
+          )}
+          <Button
+            tone="danger"
+            label={t("deletion.submit")}
+            disabled={isOffline || !canRequest}
+            onPress={() => setIsConfirming(true)}
+          />
+        </>
+      }
+    >
+      <QueryState
+        query={bookings}
+        skeleton={<SkeletonList thumbnailClassName="size-8" />}
+      >
+        {(items) => (
+          <>
+            {canRequest ? (
+              <DeletionConsequences />
+            ) : (
+              <Notice
+                tone="warning"
+                title={t("deletion.blocked.title")}
+                message={t("deletion.blocked.message")}
+              />
+            )}
+            <BookingStack bookings={items} />
+          </>
+        )}
+      </QueryState>
+      <ConfirmSheet
+        destructive
+        visible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={t("deletion.confirmation.title")}
+        message={t("deletion.confirmation.message", {
+          days: ERASURE_DELAY_DAYS,
+        })}
+        confirmLabel={t("deletion.confirmation.confirm")}
+        onConfirm={requestDeletion}
+      />
+    </PageScreen>
+  );
+}

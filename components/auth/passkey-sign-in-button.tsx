@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useErrorToast } from "@/components/account/use-error-toast";
+import { Button } from "@/components/ui/button";
+import { usePasskeyAvailability } from "@/hooks/account/use-passkeys";
+import { useServices } from "@/hooks/use-services";
+import { signInWithPasskey } from "@/services/passkeys/sign-in";
+
+export function PasskeySignInButton(): ReactNode {
+  const { t } = useTranslation("auth");
+  const services = useServices();
+  const showError = useErrorToast();
+  if (!usePasskeyAvailability()) return null;
+
+  return (
+    <Button
+      variant="tinted"
+      icon="finger-print"
+      label={t("signIn.passkey")}
+      onPress={() => signInWithPasskey(services).catch(showError)}
+    />
+  );
+}
