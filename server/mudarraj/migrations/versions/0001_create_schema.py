@@ -9,6 +9,15 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "administrators",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_administrators")),
+        sa.UniqueConstraint("email", name=op.f("uq_administrators_email")),
+    )
+    op.create_table(
         "media_assets",
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("retired_at", sa.DateTime(), nullable=True),
@@ -75,6 +84,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_vouchers")),
         sa.UniqueConstraint("code_hash", name=op.f("uq_vouchers_code_hash")),
     )
+    op.create_table(
+        "administrator_sessions",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("administrator_id", sa.String(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["administrator_id"],
+            ["administrators.id"],
+            name=op.f("fk_administrator_sessions_administrator_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_administrator_sessions")),
+    )
+    with op.batch_alter_table("administrator_sessions", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_administrator_sessions_administrator_id"),
+            ["administrator_id"],
+            unique=False,
+        )
+
     op.create_table(
         "colleges",
         sa.Column("university_id", sa.String(), nullable=False),
@@ -149,6 +177,29 @@ def upgrade() -> None:
         batch_op.create_index(
             batch_op.f("ix_users_deletion_requested_at"), ["deletion_requested_at"], unique=False
         )
+
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("administrator_id", sa.String(), nullable=True),
+        sa.Column("action", sa.String(), nullable=False),
+        sa.Column("kind", sa.String(), nullable=False),
+        sa.Column("reference", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=True),
+        sa.Column("changed_fields", sa.JSON(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["administrator_id"],
+            ["administrators.id"],
+            name=op.f("fk_audit_entries_administrator_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_audit_entries_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    with op.batch_alter_table("audit_entries", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_audit_entries_user_id"), ["user_id"], unique=False)
 
     op.create_table(
         "availability_exceptions",
