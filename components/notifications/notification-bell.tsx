@@ -21,7 +21,7 @@ export function NotificationBell(): ReactNode {
     >
       <Icon name="notifications-outline" size={26} />
       {badge ? (
-        <View className="absolute end-0 top-0 min-w-[22px] items-center rounded-full border-2 border-background bg-danger-solid px-1">
+        <View className="absolute -end-1 -top-0.5 min-w-[22px] items-center rounded-full border-2 border-background bg-danger-solid px-1">
           <Text
             variant="micro"
             weight="semibold"

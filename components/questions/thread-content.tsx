@@ -64,7 +64,7 @@ function ThreadHeader({ thread }: Readonly<{ thread: Thread }>): ReactNode {
           <QuestionImage url={imageUrl} contentFit="cover" />
         </Pressable>
       ) : null}
-      <View className="-my-1 min-h-11 flex-row flex-wrap items-center gap-x-2">
+      <View className="-my-1 min-h-11 flex-row flex-wrap content-center items-center gap-x-2">
         <StatusPill status={thread.status} />
         <LectureLink question={thread} />
       </View>
