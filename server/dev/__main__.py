@@ -6,6 +6,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from dev.clock import AdjustableClock
 from dev.context import create_dev_context, load_dev_settings
 from dev.demo.accounts import STAFF_EMAIL, STUDENT_EMAIL, THERAPIST_EMAIL
+from dev.demo.backoffice import ADMINISTRATOR_EMAIL
 from dev.demo.loader import load_demo_data
 from dev.mailer import CapturingMailer
 from dev.router import create_dev_router
@@ -33,6 +34,7 @@ def main() -> None:
         expose_headers=["*"],
     )
     print(f"API: http://localhost:{settings.port}")
+    print(f"Back office: http://localhost:{settings.port}/admin as {ADMINISTRATOR_EMAIL}")
     print(f"Demo accounts: {STUDENT_EMAIL}, {STAFF_EMAIL}, {THERAPIST_EMAIL}", flush=True)
     uvicorn.run(app, host=settings.host, port=settings.port, log_level="warning", **UVICORN_OPTIONS)
 
