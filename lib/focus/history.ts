@@ -17,7 +17,7 @@ export interface FocusHistory {
   completedDates: LocalDate[];
 }
 
-export const CHARTED_WEEK_COUNT = 8;
+export const CHARTED_WEEK_COUNT = 7;
 export const EMPTY_HISTORY: FocusHistory = {
   sessionsById: {},
   completedDates: [],

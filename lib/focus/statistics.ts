@@ -3,7 +3,12 @@ import {
   type FocusHistory,
   type FocusSession,
 } from "./history";
-import { getEpochDay, getWeekday, type LocalDate, shiftDate } from "./local-date";
+import {
+  getEpochDay,
+  getWeekday,
+  type LocalDate,
+  shiftDate,
+} from "./local-date";
 
 export type ChartPeriod = "daily" | "weekly";
 

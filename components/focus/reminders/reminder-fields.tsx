@@ -14,6 +14,7 @@ import {
 } from "@/lib/focus/reminder";
 
 import { Stepper } from "../stepper";
+import { WeekdayToggle } from "./weekday-toggle";
 
 export interface ReminderValues {
   id?: string;
@@ -114,16 +115,16 @@ export function WeekdaysField({ control }: Readonly<FieldProps>): ReactNode {
   }
 
   return (
-    <View className="gap-1">
+    <View className="gap-2">
       <Text variant="caption" weight="semibold">
         {t("reminders.days")}
       </Text>
-      <View className="flex-row flex-wrap gap-x-2">
+      <View className="flex-row flex-wrap gap-1">
         {format.weekdays.map((weekday) => (
-          <Chip
+          <WeekdayToggle
             key={weekday}
-            label={format.weekday(weekday, "short")}
-            selected={weekdays.includes(weekday)}
+            weekday={weekday}
+            isSelected={weekdays.includes(weekday)}
             onPress={() => toggleWeekday(weekday)}
           />
         ))}

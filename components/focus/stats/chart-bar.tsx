@@ -49,7 +49,8 @@ export function ChartBar({
         tone={isHighlighted ? "foreground" : "muted"}
         align="center"
         numberOfLines={1}
-        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+        className="-mx-4"
       >
         {axisLabel}
       </Text>

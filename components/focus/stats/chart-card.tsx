@@ -46,11 +46,11 @@ export function ChartCard({
     });
   }
 
-  function getAxisLabel({ firstDate }: FocusTotal): string {
+  function getAxisLabel({ firstDate }: FocusTotal, index: number): string {
     const date = parseISO(firstDate);
-    return isDaily
-      ? format.weekday(date.getDay(), "short")
-      : format.digits(`${date.getDate()}/${date.getMonth() + 1}`);
+    if (isDaily) return format.weekday(date.getDay(), "short");
+    // A date is wider than its bar.
+    return index % 2 === 0 ? format.shortDate(date) : "";
   }
 
   return (
@@ -76,11 +76,11 @@ export function ChartCard({
         />
       </View>
       <View className="-mx-1 flex-row">
-        {bars.map((bar) => (
+        {bars.map((bar, index) => (
           <ChartBar
             key={bar.firstDate}
             fraction={bar.durationSec / (maxSec || 1)}
-            axisLabel={getAxisLabel(bar)}
+            axisLabel={getAxisLabel(bar, index)}
             description={format.list([
               describeDates(bar),
               format.duration(bar.durationSec),

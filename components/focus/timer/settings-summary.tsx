@@ -27,7 +27,7 @@ export function SettingsSummary(): ReactNode {
         padded={false}
         accessibilityLabel={format.list([
           t("settings.title"),
-          ...items.flatMap(({ label, value }) => [label, value]),
+          ...items.map(({ label, value }) => `${value} ${label}`),
         ])}
         onPress={() => setIsEditing(true)}
         className="flex-row items-center gap-1 px-3 py-3"

@@ -60,8 +60,11 @@ function Countdown({
         direction="ltr"
         align="center"
         tone={run?.resumedAtMs === null ? "muted" : "foreground"}
-        // A full hour adds two characters.
-        style={{ fontSize: size / (remainingSec >= 3600 ? 5.6 : 4.5) }}
+        style={{
+          // A full hour adds two characters.
+          fontSize: size / (remainingSec >= 3600 ? 5.6 : 4.5),
+          fontVariant: ["tabular-nums"],
+        }}
       >
         {format.clock(remainingSec)}
       </Text>

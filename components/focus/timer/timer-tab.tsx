@@ -32,20 +32,19 @@ export function TimerTab(): ReactNode {
         <TimerDial />
         <TimerControls onStart={() => startFocus()} />
       </View>
+      <SettingsSummary />
       {/* Below the controls, which must not move when a start makes it appear. */}
       <PermissionNotice hasAlerts={run !== null} />
-      <View className="gap-1">
-        <SettingsSummary />
-        {run === null && (
-          <Button
-            variant="plain"
-            size="small"
-            tone="focus"
-            label={t("timer.trial")}
-            onPress={() => startFocus(TRIAL_FOCUS_MIN)}
-          />
-        )}
-      </View>
+      {run === null && (
+        <Button
+          variant="plain"
+          size="small"
+          tone="focus"
+          label={t("timer.trial")}
+          onPress={() => startFocus(TRIAL_FOCUS_MIN)}
+          className="-mb-4 -mt-3"
+        />
+      )}
     </>
   );
 }
