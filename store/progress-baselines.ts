@@ -1,14 +1,14 @@
 import type { StoreApi } from "zustand/vanilla";
 
 import type { KeyValueStorage } from "@/lib/device/key-value-storage";
-import type { IsoDate } from "@/lib/plans/calendar";
+import type { LocalDate } from "@/lib/focus/local-date";
 import type { BaselinesByLectureId } from "@/lib/plans/study-tasks";
 
 import { createPersistedStore } from "./persisted-store";
 
 /** For each lecture watched on `date`, its progress when that day began. */
 export interface BaselineState {
-  date: IsoDate | null;
+  date: LocalDate | null;
   byLectureId: BaselinesByLectureId;
 }
 
@@ -24,7 +24,7 @@ export function createBaselineStore(storage: KeyValueStorage): BaselineStore {
 
 export function selectBaselines(
   { date, byLectureId }: BaselineState,
-  today: IsoDate,
+  today: LocalDate,
 ): BaselinesByLectureId {
   return date === today ? byLectureId : {};
 }

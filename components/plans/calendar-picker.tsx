@@ -9,18 +9,16 @@ import { joinClasses } from "@/components/ui/class-names";
 import { IconButton } from "@/components/ui/icon-button";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
+import { useWeekRowStyle } from "@/hooks/plans/use-week-row-style";
 import { useFormat } from "@/hooks/use-format";
-import {
-  buildMonthGrid,
-  formatIsoDate,
-  type IsoDate,
-} from "@/lib/plans/calendar";
+import { getLocalDate, type LocalDate } from "@/lib/focus/local-date";
+import { buildMonthGrid } from "@/lib/plans/calendar";
 
 interface CalendarPickerProps {
-  value: IsoDate | null;
+  value: LocalDate | null;
   /** Only later days can be selected. */
-  today: IsoDate;
-  onChange: (value: IsoDate) => void;
+  today: LocalDate;
+  onChange: (value: LocalDate) => void;
 }
 
 const MAX_MONTH_OFFSET = 24;
@@ -34,9 +32,9 @@ function DayCell({
   onChange,
 }: Readonly<CalendarPickerProps & { date: Date }>): ReactNode {
   const format = useFormat();
-  const isoDate = formatIsoDate(date);
-  const isSelected = isoDate === value;
-  const isDisabled = isoDate <= today;
+  const localDate = getLocalDate(date.getTime());
+  const isSelected = localDate === value;
+  const isDisabled = localDate <= today;
   const restingTone = isDisabled ? "muted" : "foreground";
 
   return (
@@ -46,15 +44,15 @@ function DayCell({
       aria-label={format.weekdayDate(date)}
       aria-checked={isSelected}
       disabled={isDisabled}
-      onPress={() => onChange(isoDate)}
+      onPress={() => onChange(localDate)}
       className="h-11 flex-1 items-center justify-center"
     >
       <View
         className={joinClasses(
           "size-10 items-center justify-center rounded-full border-[1.5px]",
-          isoDate === today ? "border-accent" : "border-transparent",
+          localDate === today ? "border-accent" : "border-transparent",
           isSelected && "bg-primary",
-          isoDate < today && "opacity-50",
+          localDate < today && "opacity-50",
         )}
       >
         <Text
@@ -75,6 +73,7 @@ export function CalendarPicker(
 ): ReactNode {
   const { t } = useTranslation("plans");
   const format = useFormat();
+  const weekStyle = useWeekRowStyle();
   const todayDate = parseISO(props.today);
   const [monthOffset, setMonthOffset] = useState(() =>
     Math.max(
@@ -88,9 +87,8 @@ export function CalendarPicker(
   const month = addMonths(todayDate, monthOffset);
 
   return (
-    // The negative margin keeps each day 44 points wide on a 320-point screen.
-    <View className="-mx-[18px] gap-1">
-      <View className="flex-row items-center pe-1 ps-[18px]">
+    <View className="gap-1">
+      <View className="flex-row items-center">
         <Text
           role="heading"
           aria-live="polite"
@@ -119,7 +117,7 @@ export function CalendarPicker(
           onPress={() => setMonthOffset(monthOffset + 1)}
         />
       </View>
-      <View aria-hidden className="flex-row">
+      <View aria-hidden className="flex-row" style={weekStyle}>
         {format.weekdays.map((weekday) => (
           <Text
             key={weekday}
@@ -136,7 +134,7 @@ export function CalendarPicker(
       </View>
       <View role="radiogroup" aria-label={t("exam.title")}>
         {buildMonthGrid(month, format.firstWeekday).map((week, rowIndex) => (
-          <View key={rowIndex} className="flex-row">
+          <View key={rowIndex} className="flex-row" style={weekStyle}>
             {week.map((date, columnIndex) =>
               date ? (
                 <DayCell key={columnIndex} date={date} {...props} />

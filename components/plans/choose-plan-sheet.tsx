@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { showToast } from "@/components/ui/toast";
+import { useDeferredAction } from "@/hooks/plans/use-deferred-action";
 import { usePlans } from "@/hooks/plans/use-plans";
 import { useAccount } from "@/hooks/use-account";
 import type { Lecture } from "@/lib/catalogue/course";
@@ -31,12 +32,18 @@ export function ChoosePlanSheet({
 }: Readonly<ChoosePlanSheetProps>): ReactNode {
   const { t } = useTranslation(["plans", "common"]);
   const { plans } = useAccount();
+  const deferred = useDeferredAction();
   const existingPlans = usePlans();
   const [isCreating, setIsCreating] = useState(false);
 
   function confirmAddition({ name }: StudyPlan): void {
     showToast(t("add.success", { name }), "success");
     onAdded?.();
+  }
+
+  function createPlan(name: string): void {
+    const plan = plans.create({ name, lectures });
+    deferred.defer(() => confirmAddition(plan));
   }
 
   function findRefusalReason({ items }: StudyPlan): string | undefined {
@@ -85,7 +92,8 @@ export function ChoosePlanSheet({
         initialValue={suggestedName}
         visible={isCreating}
         onClose={() => setIsCreating(false)}
-        onSubmit={(name) => confirmAddition(plans.create({ name, lectures }))}
+        onSubmit={createPlan}
+        onDismissed={deferred.run}
       />
     </>
   );

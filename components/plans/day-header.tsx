@@ -8,7 +8,6 @@ import { Text } from "@/components/ui/text";
 import { useToday } from "@/hooks/plans/use-today";
 import { useFormat } from "@/hooks/use-format";
 import { countDaysBetween } from "@/lib/plans/calendar";
-import { isCompleted } from "@/lib/plans/entries";
 import type { StudyDay } from "@/lib/plans/schedule";
 import type { StudyTask } from "@/lib/plans/study-tasks";
 
@@ -25,7 +24,7 @@ export function DayHeader({
       <Text role="heading" variant="label">
         {relativeLabels.at(dayOffset) ?? format.weekdayDate(parseISO(date))}
       </Text>
-      {tasks.every(isCompleted) ? (
+      {tasks.every((task) => task.isFinishedToday) ? (
         <Pill tone="success" icon="checkmark" label={t("schedule.dayDone")} />
       ) : (
         <Text variant="caption" tone="muted">

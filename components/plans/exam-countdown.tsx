@@ -9,10 +9,10 @@ import { Text } from "@/components/ui/text";
 import { BRAND_GRADIENT } from "@/constants/theme";
 import { useCountdownLabel } from "@/hooks/plans/use-countdown-label";
 import { useFormat } from "@/hooks/use-format";
-import type { IsoDate } from "@/lib/plans/calendar";
+import type { LocalDate } from "@/lib/focus/local-date";
 
 interface ExamCountdownProps {
-  examDate: IsoDate;
+  examDate: LocalDate;
   subtitle: string;
   icon: IconName;
   onPress: () => void;
@@ -30,10 +30,7 @@ export function ExamCountdown({
   const dateStyle = { color: BRAND_GRADIENT[1] };
 
   return (
-    <Pressable
-      aria-label={format.list([countdownLabel, format.date(date), subtitle])}
-      onPress={() => onPress()}
-    >
+    <Pressable onPress={() => onPress()}>
       <GradientSurface className="flex-row items-center gap-3.5 p-4">
         <View className="min-w-16 items-center rounded-xl bg-on-color px-2 pt-1.5">
           <Text variant="micro" weight="semibold" style={dateStyle}>

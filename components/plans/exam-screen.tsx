@@ -9,12 +9,14 @@ import { Notice } from "@/components/ui/notice";
 import { PageScreen } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section-header";
 import { useCountdownLabel } from "@/hooks/plans/use-countdown-label";
+import { useDeferredAction } from "@/hooks/plans/use-deferred-action";
 import { usePlanEntries } from "@/hooks/plans/use-plan-entries";
 import { useStudyTasks } from "@/hooks/plans/use-study-tasks";
 import { useToday } from "@/hooks/plans/use-today";
 import { useAccount } from "@/hooks/use-account";
 import { useFormat } from "@/hooks/use-format";
 import { useGoBack } from "@/hooks/use-go-back";
+import type { LocalDate } from "@/lib/focus/local-date";
 import type { PlanEntry } from "@/lib/plans/entries";
 import { getPlanRoute } from "@/lib/plans/routes";
 import {
@@ -30,7 +32,7 @@ import { ScheduleNotice } from "./schedule-notice";
 import { WeekdayPicker } from "./weekday-picker";
 
 interface SchedulePreviewProps {
-  examDate: string;
+  examDate: LocalDate;
   entries: PlanEntry[];
   schedule: Schedule<Task>;
 }
@@ -63,6 +65,7 @@ export function ExamScreen({ plan }: Readonly<PlanProps>): ReactNode {
   const router = useRouter();
   const goBack = useGoBack();
   const { plans } = useAccount();
+  const deferred = useDeferredAction();
   const today = useToday();
   const entries = usePlanEntries(plan.items);
   const tasks = useStudyTasks(entries);
@@ -125,7 +128,8 @@ export function ExamScreen({ plan }: Readonly<PlanProps>): ReactNode {
         title={t("exam.removeTitle")}
         message={t("exam.removeMessage")}
         confirmLabel={t("common:actions.remove")}
-        onConfirm={removeExam}
+        onConfirm={() => deferred.defer(removeExam)}
+        onDismissed={deferred.run}
         onClose={() => setIsRemoving(false)}
       />
     </PageScreen>

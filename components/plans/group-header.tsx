@@ -7,6 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
+import { useDeferredAction } from "@/hooks/plans/use-deferred-action";
 import { useAccount } from "@/hooks/use-account";
 import { useFormat } from "@/hooks/use-format";
 import type { PlanGroup } from "@/lib/plans/plan";
@@ -29,6 +30,7 @@ export function GroupHeader({
   const { t } = useTranslation("plans");
   const format = useFormat();
   const { groups } = useAccount().plans;
+  const deferred = useDeferredAction();
   const [sheet, setSheet] = useState<GroupSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
 
@@ -109,7 +111,8 @@ export function GroupHeader({
         title={t("deleteTitle", { name })}
         message={t("group.deleteMessage")}
         confirmLabel={t("group.delete")}
-        onConfirm={() => groups.remove(id)}
+        onConfirm={() => deferred.defer(() => groups.remove(id))}
+        onDismissed={deferred.run}
         onClose={closeSheet}
       />
     </View>

@@ -1,10 +1,11 @@
-import { type ReactNode, useRef } from "react";
+import type { ReactNode } from "react";
 
 import { BottomSheet, type SheetProps } from "@/components/ui/bottom-sheet";
 import type { IconName } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import { RowGroup } from "@/components/ui/row-group";
 import type { TileColor } from "@/constants/theme";
+import { useDeferredAction } from "@/hooks/plans/use-deferred-action";
 
 export interface MenuAction {
   label: string;
@@ -25,15 +26,10 @@ export function MenuSheet({
   actions,
   ...sheetProps
 }: Readonly<MenuSheetProps>): ReactNode {
-  const pendingAction = useRef<(() => void) | null>(null);
-
-  function runPendingAction(): void {
-    pendingAction.current?.();
-    pendingAction.current = null;
-  }
+  const deferred = useDeferredAction();
 
   return (
-    <BottomSheet {...sheetProps} onDismissed={runPendingAction}>
+    <BottomSheet {...sheetProps} onDismissed={deferred.run}>
       <RowGroup>
         {actions.map(({ onSelect, ...rowProps }, index) => (
           <Row
@@ -41,7 +37,7 @@ export function MenuSheet({
             {...rowProps}
             showsChevron={false}
             onPress={() => {
-              pendingAction.current = onSelect;
+              deferred.defer(onSelect);
               sheetProps.onClose();
             }}
           />

@@ -10,6 +10,7 @@ interface NameSheetProps {
   initialValue?: string;
   visible: boolean;
   onClose: () => void;
+  onDismissed?: () => void;
   onSubmit: (name: string) => void;
 }
 

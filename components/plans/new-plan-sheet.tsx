@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
+import { useDeferredAction } from "@/hooks/plans/use-deferred-action";
 import { useAccount } from "@/hooks/use-account";
 import { getPlanRoute } from "@/lib/plans/routes";
 
@@ -19,15 +20,20 @@ export function NewPlanSheet({
 }: Readonly<NewPlanSheetProps>): ReactNode {
   const router = useRouter();
   const { plans } = useAccount();
+  const deferred = useDeferredAction();
+
+  function createPlan(name: string): void {
+    const { id } = plans.create({ name, groupId });
+    deferred.defer(() => router.push(getPlanRoute(id)));
+  }
 
   return (
     <NameSheet
       {...sheetProps}
       kind="plan"
       action="create"
-      onSubmit={(name) =>
-        router.push(getPlanRoute(plans.create({ name, groupId }).id))
-      }
+      onSubmit={createPlan}
+      onDismissed={deferred.run}
     />
   );
 }

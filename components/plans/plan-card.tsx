@@ -12,14 +12,14 @@ import { usePlanEntries } from "@/hooks/plans/use-plan-entries";
 import { useToday } from "@/hooks/plans/use-today";
 import { useFormat } from "@/hooks/use-format";
 import { getGradient } from "@/lib/gradient";
-import type { IsoDate } from "@/lib/plans/calendar";
+import type { LocalDate } from "@/lib/focus/local-date";
 import { listCourses } from "@/lib/plans/entries";
 import { getPlanRoute } from "@/lib/plans/routes";
 
 import type { PlanProps } from "./plan-boundary";
 import { PlanProgress } from "./plan-progress";
 
-function ExamPill({ examDate }: Readonly<{ examDate: IsoDate }>): ReactNode {
+function ExamPill({ examDate }: Readonly<{ examDate: LocalDate }>): ReactNode {
   const today = useToday();
   return (
     <Pill

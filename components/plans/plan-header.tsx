@@ -9,7 +9,7 @@ import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { usePlanGroups } from "@/hooks/plans/use-plans";
 import { useFormat } from "@/hooks/use-format";
-import { convertToIsoWeekday } from "@/lib/plans/calendar";
+import { toIsoWeekday } from "@/lib/therapy/schedule";
 import type { PlanEntry } from "@/lib/plans/entries";
 import { getPlanEditorRoute } from "@/lib/plans/routes";
 
@@ -26,7 +26,7 @@ export function PlanHeader({
   const router = useRouter();
   const group = usePlanGroups().find(({ id }) => id === plan.groupId);
   const weekdayNames = format.weekdays
-    .filter((day) => plan.studyWeekdays.includes(convertToIsoWeekday(day)))
+    .filter((day) => plan.studyWeekdays.includes(toIsoWeekday(day)))
     .map((day) => format.weekday(day, "short"));
   const editExam = (): void => router.push(getPlanEditorRoute(plan.id, "exam"));
 

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { IconButton } from "@/components/ui/icon-button";
+import { useDeferredAction } from "@/hooks/plans/use-deferred-action";
 import { useAccount } from "@/hooks/use-account";
 import { useGoBack } from "@/hooks/use-go-back";
 import { getPlanEditorRoute } from "@/lib/plans/routes";
@@ -20,6 +21,7 @@ export function PlanMenu({ plan }: Readonly<PlanProps>): ReactNode {
   const router = useRouter();
   const goBack = useGoBack();
   const { plans } = useAccount();
+  const deferred = useDeferredAction();
   const [sheet, setSheet] = useState<PlanSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
 
@@ -84,7 +86,8 @@ export function PlanMenu({ plan }: Readonly<PlanProps>): ReactNode {
         title={t("deleteTitle", { name: plan.name })}
         message={t("plan.deleteMessage")}
         confirmLabel={t("plan.delete")}
-        onConfirm={deletePlan}
+        onConfirm={() => deferred.defer(deletePlan)}
+        onDismissed={deferred.run}
         onClose={closeSheet}
       />
     </>

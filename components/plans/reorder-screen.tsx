@@ -58,6 +58,8 @@ export function ReorderScreen({ plan }: Readonly<PlanProps>): ReactNode {
           scrollableRef={scrollViewRef}
           activeItemScale={1.03}
           dragActivationDelay={0}
+          // By default a finger that moves 5 points within the first frame cancels the drag.
+          dragActivationFailOffset={Infinity}
           activationAnimationDuration={MOTION_DURATION_MS}
           dropAnimationDuration={MOTION_DURATION_MS}
           onDragStart={haptics.playSelection}

@@ -1,9 +1,13 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Chip } from "@/components/ui/chips";
+import { joinClasses } from "@/components/ui/class-names";
+import { Icon } from "@/components/ui/icon";
+import { Pressable } from "@/components/ui/pressable";
+import { Text } from "@/components/ui/text";
+import { useWeekRowStyle } from "@/hooks/plans/use-week-row-style";
 import { useFormat } from "@/hooks/use-format";
-import { convertToIsoWeekday } from "@/lib/plans/calendar";
+import { toggleItem, toIsoWeekday } from "@/lib/therapy/schedule";
 
 interface WeekdayPickerProps {
   /** 1 for Monday to 7 for Sunday. */
@@ -16,22 +20,45 @@ export function WeekdayPicker({
   onChange,
 }: Readonly<WeekdayPickerProps>): ReactNode {
   const format = useFormat();
+  const weekStyle = useWeekRowStyle();
 
   return (
-    <View className="flex-row flex-wrap gap-x-2">
+    <View className="flex-row" style={weekStyle}>
       {format.weekdays.map((weekday) => {
-        const isoWeekday = convertToIsoWeekday(weekday);
+        const isoWeekday = toIsoWeekday(weekday);
         const isSelected = value.includes(isoWeekday);
-        const others = value.filter((other) => other !== isoWeekday);
+        const tone = isSelected ? "accent" : "muted";
         return (
-          <Chip
+          <Pressable
             key={weekday}
-            label={format.weekday(weekday, "long")}
-            selected={isSelected}
-            onPress={() =>
-              onChange(isSelected ? others : [...others, isoWeekday])
-            }
-          />
+            haptic
+            role="checkbox"
+            aria-checked={isSelected}
+            onPress={() => onChange(toggleItem(value, isoWeekday))}
+            className="flex-1 px-0.5"
+          >
+            <View
+              className={joinClasses(
+                "items-center gap-1 rounded-xl py-2.5",
+                isSelected ? "bg-accent-soft" : "bg-fill",
+              )}
+            >
+              <Text
+                maxFontSizeMultiplier={1.1}
+                variant="micro"
+                weight="semibold"
+                tone={tone}
+                numberOfLines={1}
+              >
+                {format.weekday(weekday, "short")}
+              </Text>
+              <Icon
+                name={isSelected ? "checkmark-circle" : "ellipse-outline"}
+                size={20}
+                tone={tone}
+              />
+            </View>
+          </Pressable>
         );
       })}
     </View>

@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import { countDaysBetween, type IsoDate } from "@/lib/plans/calendar";
+import type { LocalDate } from "@/lib/focus/local-date";
+import { countDaysBetween } from "@/lib/plans/calendar";
 
 import { useToday } from "./use-today";
 
-export function useCountdownLabel(examDate: IsoDate): string {
+export function useCountdownLabel(examDate: LocalDate): string {
   const { t } = useTranslation("plans");
   const dayCount = countDaysBetween(useToday(), examDate);
   if (dayCount < 0) return t("countdown.passed");

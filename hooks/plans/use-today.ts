@@ -1,6 +1,6 @@
 import { useDeviceTimeMs } from "@/hooks/use-device-time";
-import { formatIsoDate, type IsoDate } from "@/lib/plans/calendar";
+import { getLocalDate, type LocalDate } from "@/lib/focus/local-date";
 
-export function useToday(): IsoDate {
-  return formatIsoDate(useDeviceTimeMs());
+export function useToday(): LocalDate {
+  return getLocalDate(useDeviceTimeMs());
 }

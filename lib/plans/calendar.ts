@@ -1,26 +1,13 @@
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
 import { endOfMonth } from "date-fns/endOfMonth";
-import { formatISO } from "date-fns/formatISO";
-import { parseISO } from "date-fns/parseISO";
 import { startOfMonth } from "date-fns/startOfMonth";
 
-/** A local calendar day as yyyy-MM-dd, so that string order is date order. */
-export type IsoDate = string;
+import { getEpochDay, type LocalDate } from "@/lib/focus/local-date";
 
 const WEEK_LENGTH = 7;
 
-export function formatIsoDate(date: Date | number): IsoDate {
-  return formatISO(date, { representation: "date" });
-}
-
-export function countDaysBetween(start: IsoDate, end: IsoDate): number {
-  return differenceInCalendarDays(parseISO(end), parseISO(start));
-}
-
-/** Converts from 0 for Sunday to the API's 1 for Monday to 7 for Sunday. */
-export function convertToIsoWeekday(weekday: number): number {
-  return weekday || WEEK_LENGTH;
+export function countDaysBetween(start: LocalDate, end: LocalDate): number {
+  return getEpochDay(end) - getEpochDay(start);
 }
 
 /** Rows of seven cells that start on `firstWeekday` (0 for Sunday); null is outside the month. */

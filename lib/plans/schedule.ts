@@ -1,21 +1,22 @@
-import { addDays } from "date-fns/addDays";
-import { getISODay } from "date-fns/getISODay";
-import { parseISO } from "date-fns/parseISO";
+import { getWeekday, type LocalDate, shiftDate } from "@/lib/focus/local-date";
+import { toIsoWeekday } from "@/lib/therapy/schedule";
 
-import { countDaysBetween, formatIsoDate, type IsoDate } from "./calendar";
+import { countDaysBetween } from "./calendar";
 
 export interface Exam {
-  examDate: IsoDate;
+  examDate: LocalDate;
   /** 1 for Monday to 7 for Sunday. */
   studyWeekdays: number[];
 }
 
 export interface Task {
+  /** As it was when today began. */
   remainingSec: number;
+  isFinishedToday: boolean;
 }
 
 export interface StudyDay<Item> {
-  date: IsoDate;
+  date: LocalDate;
   tasks: Item[];
   durationSec: number;
 }
@@ -32,13 +33,11 @@ export interface Schedule<Item> {
 /** From `today` to the day before the exam. */
 function listStudyDates(
   { examDate, studyWeekdays }: Exam,
-  today: IsoDate,
-): IsoDate[] {
+  today: LocalDate,
+): LocalDate[] {
   return Array.from({ length: countDaysBetween(today, examDate) }, (_, index) =>
-    addDays(parseISO(today), index),
-  )
-    .filter((date) => studyWeekdays.includes(getISODay(date)))
-    .map(formatIsoDate);
+    shiftDate(today, index),
+  ).filter((date) => studyWeekdays.includes(toIsoWeekday(getWeekday(date))));
 }
 
 function sumRemainingSec(tasks: Task[]): number {
@@ -63,7 +62,7 @@ function countTasksForTarget(tasks: Task[], targetSec: number): number {
  */
 function distributeTasks<Item extends Task>(
   tasks: Item[],
-  dates: IsoDate[],
+  dates: LocalDate[],
 ): StudyDay<Item>[] {
   const pendingTasks = [...tasks];
   const days: StudyDay<Item>[] = [];
@@ -86,14 +85,27 @@ function distributeTasks<Item extends Task>(
 export function buildSchedule<Item extends Task>(
   tasks: Item[],
   exam: Exam,
-  today: IsoDate,
+  today: LocalDate,
 ): Schedule<Item> {
   if (exam.examDate < today) return { status: "examPassed", days: [] };
   if (exam.examDate === today) return { status: "examToday", days: [] };
-  if (tasks.length === 0) return { status: "noTasks", days: [] };
+
+  // Today's share counts the tasks finished today, so it stays as it is. The later days omit them.
   const dates = listStudyDates(exam, today);
-  if (dates.length === 0) return { status: "noStudyDays", days: [] };
-  return { status: "scheduled", days: distributeTasks(tasks, dates) };
+  const currentDay = distributeTasks(tasks, dates).find(
+    ({ date }) => date === today,
+  );
+  const laterTasks = tasks
+    .slice(currentDay?.tasks.length ?? 0)
+    .filter((task) => !task.isFinishedToday);
+  const laterDays = distributeTasks(
+    laterTasks,
+    dates.filter((date) => date > today),
+  );
+  const days = currentDay ? [currentDay, ...laterDays] : laterDays;
+
+  if (days.length > 0) return { status: "scheduled", days };
+  return { status: laterTasks.length > 0 ? "noStudyDays" : "noTasks", days };
 }
 
 export function getAverageDurationSec(days: StudyDay<Task>[]): number {

@@ -1,6 +1,6 @@
 import type { Lecture } from "@/lib/catalogue/course";
+import type { LocalDate } from "@/lib/focus/local-date";
 
-import type { IsoDate } from "./calendar";
 import {
   getRemainingSec,
   isCompleted,
@@ -27,7 +27,7 @@ export function hasExam(plan: StudyPlan): plan is ExamPlan {
 /** The plans whose exam is today or later, nearest first. */
 export function selectUpcomingExams(
   plans: StudyPlan[],
-  today: IsoDate,
+  today: LocalDate,
 ): ExamPlan[] {
   return plans
     .filter(hasExam)
@@ -42,8 +42,12 @@ export function selectStudyTasks(
 ): StudyTask[] {
   return entries.filter(isPlayable).flatMap((entry) => {
     const progress = baselines[entry.lectureId] ?? entry.progress;
-    const remainingSec = getRemainingSec(entry.lecture, progress);
-    return progress?.completed ? [] : { ...entry, remainingSec };
+    if (progress?.completed) return [];
+    return {
+      ...entry,
+      remainingSec: getRemainingSec(entry.lecture, progress),
+      isFinishedToday: isCompleted(entry),
+    };
   });
 }
 
@@ -52,7 +56,7 @@ export function selectLecturesToSave({ days }: Schedule<StudyTask>): Lecture[] {
   return days
     .slice(0, SAVED_DAY_COUNT)
     .flatMap(({ tasks }) => tasks)
-    .filter((task) => !isCompleted(task))
+    .filter((task) => !task.isFinishedToday)
     .map(({ lecture }) => lecture);
 }
 
@@ -61,7 +65,7 @@ export function selectVisibleTasks(
   tasks: StudyTask[],
   maxCount: number,
 ): StudyTask[] {
-  const nextIndex = tasks.findIndex((task) => !isCompleted(task));
+  const nextIndex = tasks.findIndex((task) => !task.isFinishedToday);
   const startIndex = Math.max(nextIndex + 1 - maxCount, 0);
   return tasks.slice(startIndex, startIndex + maxCount);
 }

@@ -1,7 +1,7 @@
 import { isSameDay } from "date-fns/isSameDay";
 
 import type { Unsubscribe } from "@/lib/device/subscription";
-import { formatIsoDate } from "@/lib/plans/calendar";
+import { getLocalDate } from "@/lib/focus/local-date";
 import { UNWATCHED } from "@/lib/plans/study-tasks";
 import type { AccountContext } from "@/services/account/context";
 import type { ProgressStore } from "@/store/progress";
@@ -17,7 +17,7 @@ export function recordBaselines(
   baselineStore: BaselineStore,
 ): Unsubscribe {
   return progressStore.subscribe((current, previous) => {
-    const today = formatIsoDate(adapters.clock.getTimeMs());
+    const today = getLocalDate(adapters.clock.getTimeMs());
     const baselines = selectBaselines(baselineStore.getState(), today);
     const rows = Object.values(current.byLectureId).filter(
       (row) =>
