@@ -28,7 +28,7 @@ interface DownloadCardProps {
 function DownloadControl({
   download,
 }: Readonly<{ download: Download }>): ReactNode {
-  const { t } = useTranslation(["downloads", "common"]);
+  const { t } = useTranslation("downloads");
   const { downloads } = useAccount();
   const { lecture, status, failure } = download;
   const title = useFormat().localize(lecture, "title");
@@ -38,7 +38,7 @@ function DownloadControl({
       <Button
         variant="plain"
         size="small"
-        label={t("common:actions.retry")}
+        label={t("actions.retry")}
         accessibilityLabel={t("actions.retryLecture", { title })}
         onPress={() => downloads.resume([lecture.id])}
         className="-me-2 -ms-2 max-w-[40%]"

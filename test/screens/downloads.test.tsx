@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import * as KeepAwake from "expo-keep-awake";
 
 import * as TextModule from "@/components/ui/text";
 import { DOWNLOAD_LIMIT_BYTES } from "@/lib/downloads/space";
@@ -152,6 +153,19 @@ it("pauses and resumes a download", async () => {
   await pressControl(`Resume ${TITLE}`);
 
   expect(await screen.findByText(SAVED_SUMMARY)).toBeOnTheScreen();
+});
+
+it("keeps the screen on once a download runs", async () => {
+  const keepAwake = jest.spyOn(KeepAwake, "useKeepAwake");
+  const app = await launchEnrolled();
+  await app.goOnline({ isWifi: false });
+  await enqueueLectures(app.services, LECTURE_ID);
+  await screen.findByText("Waiting for Wi-Fi · 735 KB");
+  expect(keepAwake).not.toHaveBeenCalled();
+  void interceptParts().stallFrom(0);
+  await app.goOnline();
+
+  await waitFor(() => expect(keepAwake).toHaveBeenCalled());
 });
 
 it("offers Retry when the transfer ends 100 bytes short", async () => {

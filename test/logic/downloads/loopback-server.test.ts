@@ -9,18 +9,14 @@ import { setImmediate } from "node:timers/promises";
 import * as fc from "fast-check";
 
 import { CorruptFileError } from "@/lib/downloads/encrypted-file";
-import { SERVER_DIRECTORY } from "@/scripts/paths";
 import {
   createNodePlayback,
   encryptFile,
   runCommand,
+  VIDEO_PATH,
 } from "@/test/support/downloads/loopback";
 import { registerCleanup } from "@/test/support/jest/cleanup";
 
-const SOURCE_PATH = path.join(
-  SERVER_DIRECTORY,
-  "dev/demo/lectures/orientation/renditions/sd.mp4",
-);
 const HEADER_SIZE = 32;
 const CHUNK_SIZE = 262_144;
 const RECORD_SIZE = CHUNK_SIZE + 28;
@@ -33,8 +29,8 @@ let validKey: string;
 beforeAll(async () => {
   directory = await mkdtemp(path.join(tmpdir(), "mudarraj-loopback-"));
   const encryptedPath = path.join(directory, "lecture.enc");
-  validKey = await encryptFile(SOURCE_PATH, encryptedPath);
-  source = await readFile(SOURCE_PATH);
+  validKey = await encryptFile(VIDEO_PATH, encryptedPath);
+  source = await readFile(VIDEO_PATH);
   encrypted = await readFile(encryptedPath);
 });
 

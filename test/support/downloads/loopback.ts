@@ -2,12 +2,19 @@ import { execFile } from "node:child_process";
 import { createDecipheriv, randomUUID } from "node:crypto";
 import { open } from "node:fs/promises";
 import { createServer } from "node:net";
+import { join } from "node:path";
 import { promisify } from "node:util";
 
 import type { DecryptionKey } from "@/lib/device/decryption";
 import type { RandomAccessReader } from "@/lib/device/download-files";
 import { createLoopbackPlayback } from "@/lib/downloads/loopback-server";
 import { PYTHON_PATH, SERVER_DIRECTORY } from "@/scripts/paths";
+
+/** Ten minutes of H.264 and AAC, in three chunks. */
+export const VIDEO_PATH = join(
+  SERVER_DIRECTORY,
+  "dev/demo/lectures/orientation/renditions/sd.mp4",
+);
 
 const ENCRYPT_SCRIPT = `
 import base64, pathlib, sys
