@@ -11,7 +11,7 @@ export function useBlockingBookings(): UseQueryResult<
 > {
   const { api } = useAccount();
   return useQuery({
-    queryKey: [...THERAPY_KEY, "blockingDeletion"],
+    queryKey: [THERAPY_KEY, "blockingDeletion"],
     queryFn: async () =>
       (await readData(api.GET("/me/deletion/blocking-bookings"))).items,
     staleTime: 0,
