@@ -110,9 +110,6 @@ export function createNotificationService(
       isStopped = true;
       disconnectSocket?.();
     },
-    async wipe() {
-      await adapters.localNotifications.dismissAll();
-      await adapters.backgroundTask.unregister();
-    },
+    wipe: () => adapters.backgroundTask.unregister(),
   };
 }
