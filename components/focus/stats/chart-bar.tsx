@@ -43,17 +43,19 @@ export function ChartBar({
           style={{ height: `${fraction * 100}%` }}
         />
       </View>
-      <Text
-        variant="micro"
-        weight={isHighlighted ? "bold" : "regular"}
-        tone={isHighlighted ? "foreground" : "muted"}
-        align="center"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-        className="-mx-4"
-      >
-        {axisLabel}
-      </Text>
+      {/* A label may be wider than its bar. */}
+      <View className="-mx-4">
+        <Text
+          variant="micro"
+          weight={isHighlighted ? "bold" : "regular"}
+          tone={isHighlighted ? "foreground" : "muted"}
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+        >
+          {axisLabel}
+        </Text>
+      </View>
     </Pressable>
   );
 }

@@ -24,7 +24,7 @@ interface CountdownProps {
   below: ReactNode;
 }
 
-const MIN_SIZE = 208;
+const MIN_SIZE = 196;
 const MAX_SIZE = 320;
 const WINDOW_HEIGHT_FRACTION = 0.32;
 
