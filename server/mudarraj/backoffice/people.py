@@ -24,7 +24,7 @@ def change_role(session: Session, editor: Editor, user: User, role: Role) -> Non
         memberships = select(CourseStaff).where(CourseStaff.user_id == user.id)
         for membership in session.scalars(memberships).all():
             remove_staff(session, editor, membership)
-    if user.role == "therapist" and session.get(Therapist, user.id):
+    if user.role == "therapist" and session.get(Therapist, user.id) is not None:
         withdraw_verification(session, user.id, editor.now)
     user.role = role
     record_change(session, editor, f"made_{role}", "user", user_id=user.id)

@@ -1,6 +1,7 @@
 """Reads prices without guessing: 12,500 is twelve and a half in Amman, but not in Baghdad."""
 
 import re
+from decimal import Decimal
 from typing import Literal
 
 from mudarraj.backoffice.values import InvalidValueError, normalize_token
@@ -13,6 +14,7 @@ NO_CURRENCY = "XXX"
 """ISO 4217's code for no currency, stored for a free course that names none."""
 
 AMBIGUOUS_PATTERN = re.compile(r"[1-9][0-9]{0,2}[.,][0-9]{3}")
+SCIENTIFIC_PATTERN = re.compile(r"[0-9](\.[0-9]+)?[eE][+-][0-9]{2}")
 NUMBER_PATTERNS: dict[DecimalSeparator, re.Pattern[str]] = {
     "point": re.compile(r"(\d+|[1-9]\d{0,2}(?:[, ٬]\d{3})+)(?:[.٫](\d+))?"),
     "comma": re.compile(r"(\d+|[1-9]\d{0,2}(?:[. ٬]\d{3})+)(?:[,٫](\d+))?"),
@@ -29,6 +31,8 @@ def parse_currency(text: str) -> str:
 def parse_price(text: str, currency: str, separator: DecimalSeparator | None = None) -> int:
     """Return minor units. Without `separator`, refuse a number that has two readings."""
     number = normalize_token(text)
+    if SCIENTIFIC_PATTERN.fullmatch(number):
+        number, separator = f"{Decimal(number):f}", "point"
     if separator is None and AMBIGUOUS_PATTERN.fullmatch(number):
         whole, fraction = re.split("[.,]", number)
         decimal = format_unambiguously(f"{whole}.{fraction}")

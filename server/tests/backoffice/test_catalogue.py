@@ -124,6 +124,16 @@ def test_moving_a_lecture_changes_the_order_for_students(admin, factory, student
     assert list_lecture_ids(student, course) == [first, third, second]
 
 
+def test_renaming_a_lecture_keeps_its_position(admin, factory, student):
+    course = factory.create_course()
+    first, second = (factory.create_lecture(course, order=order) for order in (10, 20))
+    values = {"code": first.code, "title_en": "Renamed", "course_id": course.id, "order": "10"}
+
+    admin.post(f"/lecture/edit/{first.id}", data=values)
+
+    assert list_lecture_ids(student, course) == [first.id, second.id]
+
+
 def test_lecture_cannot_move_to_another_course(admin, context, factory):
     lecture = factory.create_lecture(factory.create_course())
     values = {"code": lecture.code, "title_en": "Moved", "course_id": factory.create_course().id}

@@ -14,6 +14,7 @@ from mudarraj.core.schemas import MAX_INTEGER
         ("12,5", "JOD", None, 12_500),
         ("١٢٫٥٠٠", "JOD", None, 12_500),
         ("١٢٬٥٠٠", "IQD", None, 12_500_000),
+        ("1.25E+01", "JOD", None, 12_500),
         ("0,500", "JOD", None, 500),
         ("1,250.50", "EGP", None, 125_050),
         ("1.250,50", "EGP", None, 125_050),

@@ -1,6 +1,7 @@
 from collections import defaultdict
-from collections.abc import Mapping
+from collections.abc import Iterator, Mapping
 from dataclasses import dataclass, field
+from itertools import groupby, islice
 
 from sqlalchemy import insert, update
 from sqlalchemy.exc import IntegrityError
@@ -9,7 +10,7 @@ from sqlalchemy.orm.exc import StaleDataError
 
 from mudarraj.backoffice.audit import Editor, record_change
 from mudarraj.backoffice.importing.layout import LEVELS
-from mudarraj.backoffice.importing.plan import LevelPlan, plan_import
+from mudarraj.backoffice.importing.plan import LevelPlan, Values, plan_import
 from mudarraj.backoffice.importing.rows import Problems, Row, RowParser
 from mudarraj.backoffice.importing.table import read_table
 from mudarraj.backoffice.prices import DecimalSeparator
@@ -70,12 +71,18 @@ def parse_file(
 def apply_plans(session: Session, editor: Editor, plans: Mapping[str, LevelPlan]) -> None:
     for kind, plan in plans.items():
         model = LEVELS[kind].model
-        for statement, rows in ((insert(model), plan.inserts), (update(model), plan.updates)):
-            # SQLAlchemy sends consecutive rows with the same keys as one statement.
-            rows.sort(key=tuple)
-            for start in range(0, len(rows), BATCH_SIZE):
-                session.execute(statement, rows[start : start + BATCH_SIZE])
+        for batch in split_batches(plan.inserts):
+            session.connection().execute(insert(model), batch)
+        for batch in split_batches(plan.updates):
+            session.execute(update(model), batch)
     if plans["major"].updates or plans["course"].inserts or plans["course"].updates:
         refresh_search_text(session)
     changed_count = sum(len(plan.inserts) + len(plan.updates) for plan in plans.values())
     record_change(session, editor, "imported", "catalogue", str(changed_count))
+
+
+def split_batches(rows: list[Values]) -> Iterator[list[Values]]:
+    """Yield rows that have the same keys, which one statement can write."""
+    for _, group in groupby(sorted(rows, key=tuple), key=tuple):
+        while batch := list(islice(group, BATCH_SIZE)):
+            yield batch

@@ -69,10 +69,10 @@ def build_workbook(rows: Iterable[Iterable[object]]) -> bytes:
             dimension.number_format = TEXT_FORMAT
 
     def build_cell(value: object) -> object:
-        if not isinstance(value, str):
+        # openpyxl would store such text as a formula or an error.
+        if not (isinstance(value, str) and value.startswith(("=", "#"))):
             return value
         cell = WriteOnlyCell(sheet, value)
-        # openpyxl would store text that starts with "=" as a formula.
         cell.data_type = "s"
         cell.number_format = TEXT_FORMAT
         return cell

@@ -235,6 +235,9 @@ a.task:hover {
   letter-spacing: 0;
   text-transform: none;
 }
+.table tbody tr:last-child td {
+  border-bottom: 0;
+}
 .table th a {
   color: inherit;
 }
@@ -395,6 +398,9 @@ a.task:hover {
   line-height: 1.6;
   white-space: nowrap;
   vertical-align: middle;
+}
+h1 .pill {
+  border: 1px solid color-mix(in srgb, var(--tone) 30%, white);
 }
 .notice {
   display: flex;

@@ -31,7 +31,7 @@ class EntryView(DeletableView):
     category = "catalogue"
     can_create = can_edit = True
     column_default_sort: ClassVar[Any] = "code"
-    column_sortable_list = ("code",)
+    column_sortable_list: ClassVar[Any] = ("code",)
     column_searchable_list: ClassVar[Any] = ("code", "name_ar", "name_en")
 
     def save_row(self, session: Session, editor: Editor, pk: str | None, data: Any) -> Any:

@@ -70,8 +70,11 @@ class LectureView(EntryView, model=Lecture):
 
     def write_entry(self, session: Session, entry: Any, data: dict[str, Any]) -> None:
         course_id = entry.course_id or data["course_id"]
+        # An import can leave gaps, so an unchanged order is not necessarily the position.
+        is_moved = data["order"] != entry.order
         save_entry(session, entry, data | {"course_id": course_id, "order": entry.order or 0})
-        move_lecture(session, entry, data["order"] or None)
+        if is_moved:
+            move_lecture(session, entry, data["order"] or None)
 
     def get_parent_url(self, row: Lecture) -> str:
         return build_row_url(row.course)
