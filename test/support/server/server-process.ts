@@ -16,7 +16,7 @@ export interface ServerProcess {
   stop(): Promise<void>;
 }
 
-async function findFreePort(): Promise<number> {
+export async function findFreePort(): Promise<number> {
   const listener = createServer().listen(0, HOST);
   await once(listener, "listening");
   const { port } = listener.address() as AddressInfo;
@@ -24,7 +24,7 @@ async function findFreePort(): Promise<number> {
   return port;
 }
 
-function isHealthy(url: string): Promise<boolean> {
+export function isHealthy(url: string): Promise<boolean> {
   return sendRequest(new Request(`${url}/health`)).then(
     (response) => response.ok,
     () => false,
