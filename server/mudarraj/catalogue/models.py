@@ -83,6 +83,15 @@ class Course(Base):
     """Derived by `search.refresh_search_text`."""
 
 
+class CatalogueVersion(Base):
+    """One row, which `version.py` maintains."""
+
+    __tablename__ = "catalogue_version"
+
+    id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
+    value: Mapped[str]
+
+
 class CourseStaff(Base):
     __tablename__ = "course_staff"
 
@@ -97,7 +106,8 @@ class CourseStaff(Base):
 
 class Lecture(Base):
     __tablename__ = "lectures"
-    __table_args__ = (Index(None, "course_id", "media_id"),)
+    # Covers the count of a course's lectures and the number of one lecture among them.
+    __table_args__ = (Index(None, "course_id", "order", "media_id"),)
 
     id: Mapped[PrimaryKey]
     code: Mapped[str] = mapped_column(unique=True)

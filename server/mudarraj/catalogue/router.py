@@ -1,30 +1,27 @@
-import hashlib
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Request, Response
 from fastapi.responses import FileResponse
 
 from mudarraj.auth.caller import CallerDependency
-from mudarraj.catalogue import search, service
+from mudarraj.catalogue import search
+from mudarraj.catalogue.document import CatalogueCache
 from mudarraj.catalogue.schemas import Catalogue, CourseCard, CourseFilter
 from mudarraj.core.context import ContextDependency
 from mudarraj.core.errors import NotFoundError
 from mudarraj.core.schemas import Id, Page
 
 router = APIRouter(tags=["catalogue"])
+catalogue_cache = CatalogueCache()
 
 
 @router.get("/catalogue", response_model=Catalogue, responses={304: {"description": "Unchanged"}})
 async def get_catalogue(request: Request, caller: CallerDependency) -> Response:
-    catalogue = await caller.run_read(service.get_catalogue)
-    body = catalogue.model_dump_json(by_alias=True).encode()
-    headers = {
-        "ETag": f'W/"{hashlib.sha256(body).hexdigest()[:32]}"',
-        "Cache-Control": "private, no-cache",
-    }
-    if request.headers.get("if-none-match") == headers["ETag"]:
+    document = await caller.run_read(catalogue_cache.get_document)
+    headers = {"ETag": document.etag, "Cache-Control": "private, no-cache"}
+    if request.headers.get("if-none-match") == document.etag:
         return Response(status_code=304, headers=headers)
-    return Response(body, media_type="application/json", headers=headers)
+    return Response(document.body, media_type="application/json", headers=headers)
 
 
 @router.get("/courses")

@@ -1,40 +1,12 @@
-from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from mudarraj.accounts.actor import Actor
-from mudarraj.catalogue.models import College, Course, Lecture, Major, University
-from mudarraj.catalogue.schemas import Catalogue
+from mudarraj.catalogue.models import Course, Lecture
 from mudarraj.core.errors import NotFoundError
-
-COURSE_COUNTS = (
-    select(Course.major_id, func.count().label("course_count"))
-    .where(Course.published)
-    .group_by(Course.major_id)
-    .subquery()
-)
-SELECT_UNIVERSITIES = select(University.__table__).order_by(University.code)
-SELECT_COLLEGES = select(College.__table__).order_by(College.code)
-SELECT_MAJORS = (
-    select(Major.__table__, func.coalesce(COURSE_COUNTS.c.course_count, 0).label("course_count"))
-    .outerjoin(COURSE_COUNTS, COURSE_COUNTS.c.major_id == Major.id)
-    .order_by(Major.code)
-)
 
 
 class CourseNotFoundError(NotFoundError):
     def __init__(self, course_id: str) -> None:
         super().__init__("course_not_found", f"course {course_id!r} does not exist")
-
-
-def get_catalogue(session: Session, _actor: Actor) -> Catalogue:
-    connection = session.connection()
-    return Catalogue.model_validate(
-        {
-            "universities": [row._asdict() for row in connection.execute(SELECT_UNIVERSITIES)],
-            "colleges": [row._asdict() for row in connection.execute(SELECT_COLLEGES)],
-            "majors": [row._asdict() for row in connection.execute(SELECT_MAJORS)],
-        }
-    )
 
 
 def get_published_course(session: Session, course_id: str) -> Course:

@@ -1,3 +1,6 @@
+from sqlalchemy import update
+
+from mudarraj.catalogue.models import Course
 from tests.support.assertions import assert_error
 
 
@@ -28,3 +31,17 @@ def test_cover_is_served(client, settings):
 
 def test_unknown_cover_returns_404(client):
     assert_error(client.get("/covers/anatomy"), 404, "cover_not_found")
+
+
+def test_course_count_follows_a_bulk_update(factory, student, context):
+    factory.create_course()
+    student.get("/catalogue")
+    context.database.write(lambda session: session.execute(update(Course).values(published=False)))
+    assert student.get("/catalogue").json()["majors"][0]["courseCount"] == 0
+
+
+def test_deleted_university_leaves_the_catalogue(factory, student, context):
+    university = factory.create_university()
+    student.get("/catalogue")
+    context.database.write(lambda session: session.delete(session.merge(university)))
+    assert student.get("/catalogue").json()["universities"] == []
