@@ -37,4 +37,4 @@ class Device(Base):
     refresh_generation: Mapped[int] = mapped_column(default=0)
     """The newest refresh token generation that the device has presented."""
     created_at: Mapped[datetime]
-    last_used_at: Mapped[datetime]
+    last_used_at: Mapped[datetime] = mapped_column(index=True)

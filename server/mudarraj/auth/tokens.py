@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from typing import Literal
 
 import jwt
@@ -13,6 +13,7 @@ from mudarraj.core.keys import derive_key
 ALGORITHM = "HS256"
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=180)
+VERIFIED_TOKEN_CACHE_SIZE = 16_384
 
 TokenKind = Literal["access", "refresh"]
 
@@ -39,7 +40,9 @@ def issue_tokens(secret_key: SecretStr, claims: TokenClaims, now: datetime) -> T
     )
 
 
-def decode_token(secret_key: SecretStr, kind: TokenKind, token: str, now: datetime) -> TokenClaims:
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def verify_signature(secret_key: SecretStr, kind: TokenKind, token: str) -> tuple[TokenClaims, int]:
+    """Return the claims and the expiry timestamp. A viewer sends one token about 60 times."""
     try:
         # PyJWT would compare `exp` with the system time instead of the injected clock.
         payload = jwt.decode(
@@ -47,6 +50,11 @@ def decode_token(secret_key: SecretStr, kind: TokenKind, token: str, now: dateti
         )
     except jwt.InvalidTokenError:
         raise UnauthorizedError("token_invalid", f"the {kind} token is invalid") from None
-    if payload["exp"] <= now.timestamp():
+    return TokenClaims(device_id=payload["sub"], generation=payload["gen"]), payload["exp"]
+
+
+def decode_token(secret_key: SecretStr, kind: TokenKind, token: str, now: datetime) -> TokenClaims:
+    claims, expiry_timestamp = verify_signature(secret_key, kind, token)
+    if expiry_timestamp <= now.timestamp():
         raise UnauthorizedError("token_expired", f"the {kind} token has expired")
-    return TokenClaims(device_id=payload["sub"], generation=payload["gen"])
+    return claims

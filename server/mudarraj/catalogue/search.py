@@ -5,6 +5,7 @@ from mudarraj.accounts.actor import Actor
 from mudarraj.catalogue.models import Course, Major
 from mudarraj.catalogue.queries import SELECT_COURSE_CARDS
 from mudarraj.catalogue.schemas import CourseCard, CourseFilter
+from mudarraj.core.rows import fetch_models
 from mudarraj.core.schemas import Page, build_page
 from mudarraj.core.text import normalize_search_text, split_search_terms
 
@@ -41,8 +42,7 @@ def list_courses(session: Session, _actor: Actor, filters: CourseFilter) -> Page
     if filters.cursor:
         conditions.append(Course.code > filters.cursor)
     rows = session.connection().execute(SELECT_PUBLISHED_COURSES.where(*conditions))
-    cards = [CourseCard.model_validate(row._asdict()) for row in rows]
-    return build_page(cards, PAGE_SIZE, lambda card: card.code)
+    return build_page(fetch_models(CourseCard, rows), PAGE_SIZE, lambda card: card.code)
 
 
 def refresh_search_text(session: Session, *conditions: ColumnElement[bool]) -> None:

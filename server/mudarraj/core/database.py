@@ -26,11 +26,12 @@ class Database:
     def __init__(self, settings: StorageSettings) -> None:
         # Threads contend for the GIL, so SQLite is fastest with one reader and one writer.
         thread_count = settings.database_pool_size if settings.database_url else 1
-        self.read_engine = create_read_engine(settings, thread_count)
+        self.read_engine = create_read_engine(settings, thread_count + 1)
         self.write_engine = create_write_engine(settings, thread_count)
         self._read_sessions = sessionmaker(self.read_engine, autoflush=False)
         self._write_sessions = sessionmaker(self.write_engine, expire_on_commit=False)
         self._read_limiter = CapacityLimiter(thread_count)
+        self._slow_read_limiter = CapacityLimiter(1)
         self._write_limiter = CapacityLimiter(thread_count)
 
     def read(
@@ -59,6 +60,16 @@ class Database:
     ) -> Result:
         call = partial(self.read, operation, *args, **kwargs)
         return await to_thread.run_sync(call, limiter=self._read_limiter)
+
+    async def run_slow_read(
+        self,
+        operation: Operation[Parameters, Result],
+        *args: Parameters.args,
+        **kwargs: Parameters.kwargs,
+    ) -> Result:
+        """Run a read that scans many rows on its own thread, so that no `run_read` waits for it."""
+        call = partial(self.read, operation, *args, **kwargs)
+        return await to_thread.run_sync(call, limiter=self._slow_read_limiter)
 
     async def run_write(
         self,

@@ -1,6 +1,6 @@
 """Who may use a course: its enrolled students and its staff."""
 
-from sqlalchemy import ColumnElement, ColumnExpressionArgument, exists, select
+from sqlalchemy import ColumnElement, ColumnExpressionArgument, bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from mudarraj.catalogue.models import CourseStaff
@@ -22,8 +22,12 @@ def build_access_condition(user_id: IdExpression, course_id: IdExpression) -> Co
     return build_enrolled_condition(user_id, course_id) | build_staff_condition(user_id, course_id)
 
 
+SELECT_HAS_ACCESS = select(build_access_condition(bindparam("user_id"), bindparam("course_id")))
+
+
 def has_course_access(session: Session, user_id: str, course_id: str) -> bool:
-    return bool(session.scalar(select(build_access_condition(user_id, course_id))))
+    parameters = {"user_id": user_id, "course_id": course_id}
+    return bool(session.connection().scalar(SELECT_HAS_ACCESS, parameters))
 
 
 class EnrolmentRequiredError(ForbiddenError):

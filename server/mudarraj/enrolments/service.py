@@ -9,6 +9,7 @@ from mudarraj.catalogue.queries import SELECT_COURSE_CARDS, SELECT_COURSE_LECTUR
 from mudarraj.catalogue.service import CourseNotFoundError, get_published_course
 from mudarraj.core.database import build_insert
 from mudarraj.core.errors import ForbiddenError
+from mudarraj.core.rows import fetch_dicts, fetch_models
 from mudarraj.enrolments.access import build_enrolled_condition, build_staff_condition
 from mudarraj.enrolments.models import Enrolment, EnrolmentSource
 from mudarraj.enrolments.schemas import CourseDetail, EnrolledCourse
@@ -31,7 +32,7 @@ SELECT_COURSE_DETAIL = SELECT_COURSE_CARDS.add_columns(
 
 def list_enrolled_courses(session: Session, actor: Actor) -> list[EnrolledCourse]:
     rows = session.connection().execute(SELECT_ENROLLED_COURSES, {"user_id": actor.user_id})
-    return [EnrolledCourse.model_validate(row._asdict()) for row in rows]
+    return fetch_models(EnrolledCourse, rows)
 
 
 def get_course_detail(session: Session, actor: Actor, course_id: str) -> CourseDetail:
@@ -40,7 +41,7 @@ def get_course_detail(session: Session, actor: Actor, course_id: str) -> CourseD
     course = connection.execute(SELECT_COURSE_DETAIL, parameters).first()
     if course is None or not (course.published or course.is_enrolled or course.is_staff):
         raise CourseNotFoundError(course_id)
-    lectures = [row._asdict() for row in connection.execute(SELECT_COURSE_LECTURES, parameters)]
+    lectures = fetch_dicts(connection.execute(SELECT_COURSE_LECTURES, parameters))
     return CourseDetail.model_validate({**course._asdict(), "lectures": lectures})
 
 

@@ -14,6 +14,7 @@ from mudarraj.auth.devices import load_actors
 from mudarraj.catalogue.models import Lecture
 from mudarraj.catalogue.queries import IS_LECTURE_READY
 from mudarraj.core.database import is_postgresql
+from mudarraj.core.rows import fetch_dicts, fetch_models
 from mudarraj.core.schemas import Page, build_page
 from mudarraj.enrolments.access import build_access_condition
 from mudarraj.progress.models import LectureProgress
@@ -57,8 +58,9 @@ class Submission:
 
 def list_progress(session: Session, actor: Actor, cursor: str) -> Page[ProgressRecord]:
     rows = session.connection().execute(SELECT_PAGE, {"user_id": actor.user_id, "cursor": cursor})
-    records = [ProgressRecord.model_validate(row._asdict()) for row in rows]
-    return build_page(records, PAGE_SIZE, lambda record: record.lecture_id)
+    return build_page(
+        fetch_models(ProgressRecord, rows), PAGE_SIZE, lambda record: record.lecture_id
+    )
 
 
 def save_submissions(
@@ -93,9 +95,9 @@ def save_submissions(
         rows.sort(key=lambda row: (row["user_id"], row["lecture_id"]))
         connection.execute(build_upsert(is_postgresql(session)), rows)
     records = {
-        (row.user_id, row.lecture_id): ProgressRecord.model_validate(row._asdict())
-        for row in connection.execute(SELECT_MERGED_RECORDS, parameters)
-        if (row.user_id, row.lecture_id) in durations
+        key: ProgressRecord.model_validate(values)
+        for values in fetch_dicts(connection.execute(SELECT_MERGED_RECORDS, parameters))
+        if (key := (values["user_id"], values["lecture_id"])) in durations
     }
     return [
         build_result(actors[submission.device_id].user_id, submission.reports, records)

@@ -1,14 +1,16 @@
 from collections.abc import Mapping
 from dataclasses import dataclass, field
 from datetime import datetime
-from typing import Annotated, Generic
+from functools import cached_property
+from typing import Annotated, Any, Generic
 
 from pydantic import StringConstraints
-from sqlalchemy import func, select
+from sqlalchemy import Select, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from mudarraj.accounts.actor import Actor
 from mudarraj.core.database import lock_key
+from mudarraj.core.rows import fetch_dicts
 from mudarraj.sync.models import SyncedRecord
 from mudarraj.sync.schemas import Item, SyncBatch, SyncPage
 
@@ -57,18 +59,24 @@ class SyncedCollection(Generic[Item]):
                 setattr(record, name, value)
         return SyncBatch(items=[self.schema.model_validate(record) for record in records.values()])
 
-    def list_changes(self, session: Session, actor: Actor, cursor: str) -> SyncPage[Item]:
+    @cached_property
+    def _select_changes(self) -> Select[*tuple[Any, ...]]:
         model = self.model
-        rows = session.execute(
-            select(model.__table__)
-            .where(model.user_id == actor.user_id, model.revision > int(cursor or 0))
+        columns = (model.__table__.columns[name] for name in self.schema.model_fields)
+        return (
+            select(*columns, model.revision)
+            .where(model.user_id == bindparam("user_id"), model.revision > bindparam("revision"))
             .order_by(model.revision)
             .limit(PAGE_SIZE + 1)
-        ).all()
+        )
+
+    def list_changes(self, session: Session, actor: Actor, cursor: str) -> SyncPage[Item]:
+        parameters = {"user_id": actor.user_id, "revision": int(cursor or 0)}
+        rows = fetch_dicts(session.connection().execute(self._select_changes, parameters))
         page_rows = rows[:PAGE_SIZE]
-        sync_cursor = str(page_rows[-1].revision) if page_rows else cursor
+        sync_cursor = str(page_rows[-1]["revision"]) if page_rows else cursor
         return SyncPage(
-            items=[self.schema.model_validate(row._asdict()) for row in page_rows],
+            items=[self.schema.model_validate(values) for values in page_rows],
             next_cursor=sync_cursor if len(rows) > PAGE_SIZE else None,
             sync_cursor=sync_cursor,
         )

@@ -1,13 +1,16 @@
 from collections.abc import Sequence
 from itertools import groupby
+from operator import itemgetter
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import bindparam, delete, insert, select
 from sqlalchemy.orm import Session
 
 from mudarraj.accounts.actor import Actor
 from mudarraj.catalogue.models import Lecture
+from mudarraj.catalogue.queries import IS_LECTURE_READY
 from mudarraj.catalogue.service import get_ready_lecture
 from mudarraj.core.database import lock_key
+from mudarraj.core.rows import fetch_dicts, fetch_models
 from mudarraj.core.schemas import Locale, Page, build_page
 from mudarraj.core.text import normalize_search_text, split_search_terms
 from mudarraj.enrolments.access import require_course_access
@@ -15,6 +18,27 @@ from mudarraj.transcripts.models import TranscriptCue
 from mudarraj.transcripts.schemas import Cue, Transcript, TranscriptMatch, TranscriptQuery
 
 PAGE_SIZE = 50
+
+SELECT_CUES = (
+    select(TranscriptCue.language, TranscriptCue.start_ms, TranscriptCue.end_ms, TranscriptCue.text)
+    .where(TranscriptCue.lecture_id == bindparam("lecture_id"))
+    .order_by(TranscriptCue.language, TranscriptCue.cue_index)
+)
+SELECT_MATCHES = (
+    select(
+        TranscriptCue.lecture_id, TranscriptCue.language, TranscriptCue.start_ms, TranscriptCue.text
+    )
+    .join_from(Lecture, TranscriptCue)
+    .where(Lecture.course_id == bindparam("course_id"), IS_LECTURE_READY)
+    .order_by(
+        Lecture.order,
+        Lecture.id,
+        TranscriptCue.start_ms,
+        TranscriptCue.language,
+        TranscriptCue.cue_index,
+    )
+    .limit(PAGE_SIZE + 1)
+)
 
 
 def save_transcript(
@@ -52,19 +76,10 @@ def list_transcript_languages(session: Session, lecture_id: str) -> Sequence[Loc
 
 def list_transcripts(session: Session, actor: Actor, lecture_id: str) -> list[Transcript]:
     require_course_access(session, actor.user_id, get_ready_lecture(session, lecture_id).course_id)
-    rows = session.connection().execute(
-        select(
-            TranscriptCue.language, TranscriptCue.start_ms, TranscriptCue.end_ms, TranscriptCue.text
-        )
-        .where(TranscriptCue.lecture_id == lecture_id)
-        .order_by(TranscriptCue.language, TranscriptCue.cue_index)
-    )
+    rows = fetch_dicts(session.connection().execute(SELECT_CUES, {"lecture_id": lecture_id}))
     return [
-        Transcript(
-            language=language,
-            cues=[Cue(start_ms=start, end_ms=end, text=text) for _, start, end, text in cue_rows],
-        )
-        for language, cue_rows in groupby(rows, key=lambda row: row[0])
+        Transcript.model_validate({"language": language, "cues": list(cues)})
+        for language, cues in groupby(rows, key=itemgetter("language"))
     ]
 
 
@@ -78,25 +93,9 @@ def search_transcripts(
         return Page(items=[])
     # The cursor is an offset: every page sorts the course's matches, so a key would save nothing.
     offset = int(request.cursor or 0)
+    conditions = [TranscriptCue.search_text.contains(term, autoescape=True) for term in terms]
     rows = session.connection().execute(
-        select(
-            TranscriptCue.lecture_id,
-            TranscriptCue.language,
-            TranscriptCue.start_ms,
-            TranscriptCue.text,
-        )
-        .join_from(Lecture, TranscriptCue)
-        .where(Lecture.course_id == course_id, Lecture.media_id.is_not(None))
-        .where(*(TranscriptCue.search_text.contains(term, autoescape=True) for term in terms))
-        .order_by(
-            Lecture.order,
-            Lecture.id,
-            TranscriptCue.start_ms,
-            TranscriptCue.language,
-            TranscriptCue.cue_index,
-        )
-        .offset(offset)
-        .limit(PAGE_SIZE + 1)
+        SELECT_MATCHES.where(*conditions).offset(offset), {"course_id": course_id}
     )
-    matches = [TranscriptMatch.model_validate(row._asdict()) for row in rows]
+    matches = fetch_models(TranscriptMatch, rows)
     return build_page(matches, PAGE_SIZE, lambda _match: str(offset + PAGE_SIZE))
