@@ -18,6 +18,12 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_administrators_email")),
     )
     op.create_table(
+        "catalogue_version",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("value", sa.String(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_catalogue_version")),
+    )
+    op.create_table(
         "media_assets",
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("retired_at", sa.DateTime(), nullable=True),
@@ -286,6 +292,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
     )
     with op.batch_alter_table("devices", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_devices_last_used_at"), ["last_used_at"], unique=False)
         batch_op.create_index(batch_op.f("ix_devices_user_id"), ["user_id"], unique=False)
 
     op.create_table(
@@ -602,7 +609,9 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("lectures", schema=None) as batch_op:
         batch_op.create_index(
-            batch_op.f("ix_lectures_course_id_media_id"), ["course_id", "media_id"], unique=False
+            batch_op.f("ix_lectures_course_id_order_media_id"),
+            ["course_id", "order", "media_id"],
+            unique=False,
         )
 
     op.create_table(
