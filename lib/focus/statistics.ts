@@ -26,17 +26,25 @@ export interface CourseTotal {
 
 const CHARTED_DAY_COUNT = 7;
 
+function sumSessions(
+  allSessions: FocusSession[],
+  firstDate: LocalDate,
+  lastDate: LocalDate,
+): FocusTotal {
+  const sessions = allSessions.filter(
+    ({ localDate }) => localDate >= firstDate && localDate <= lastDate,
+  );
+  const durationSec = sessions.reduce((sum, item) => sum + item.durationSec, 0);
+  return { firstDate, lastDate, durationSec, sessions };
+}
+
 /** Both dates are included. */
 export function computeTotal(
   history: FocusHistory,
   firstDate: LocalDate,
   lastDate: LocalDate,
 ): FocusTotal {
-  const sessions = Object.values(history.sessionsById).filter(
-    ({ localDate }) => localDate >= firstDate && localDate <= lastDate,
-  );
-  const durationSec = sessions.reduce((sum, item) => sum + item.durationSec, 0);
-  return { firstDate, lastDate, durationSec, sessions };
+  return sumSessions(Object.values(history.sessionsById), firstDate, lastDate);
 }
 
 /** Oldest first; the last bar contains `today`. `firstWeekday` is 0 for Sunday. */
@@ -46,6 +54,7 @@ export function computeBars(
   today: LocalDate,
   firstWeekday: number,
 ): FocusTotal[] {
+  const sessions = Object.values(history.sessionsById);
   const weekStart = shiftDate(
     today,
     -((getWeekday(today) - firstWeekday + 7) % 7),
@@ -61,7 +70,7 @@ export function computeBars(
 
   return Array.from({ length: barCount }, (_, index) => {
     const start = shiftDate(lastBarStart, (index + 1 - barCount) * daysPerBar);
-    return computeTotal(history, start, shiftDate(start, daysPerBar - 1));
+    return sumSessions(sessions, start, shiftDate(start, daysPerBar - 1));
   });
 }
 
