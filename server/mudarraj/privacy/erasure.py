@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from mudarraj.accounts.models import User
 from mudarraj.auth.models import SignInCode
-from mudarraj.catalogue.models import Course
+from mudarraj.catalogue.models import Course, CourseStaff
 from mudarraj.catalogue.search import refresh_search_text
 from mudarraj.therapy.administration import close_user_bookings
 from mudarraj.therapy.locking import lock_bookings
@@ -47,7 +47,9 @@ def clear_meeting_urls(session: Session, user_id: str) -> None:
 
 
 def clear_lecturer_names(session: Session, user_id: str) -> None:
-    is_lecturer = Course.lecturer_id == user_id
+    """The names are free text, so a course with several lecturers loses all of them."""
+    course_ids = select(CourseStaff.course_id).filter_by(user_id=user_id, role="lecturer")
+    is_lecturer = (Course.lecturer_id == user_id) | Course.id.in_(course_ids)
     session.execute(
         update(Course).where(is_lecturer).values(lecturer_name_ar="", lecturer_name_en="")
     )

@@ -4,6 +4,8 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from mudarraj.auth.models import SignInCode
+from mudarraj.backoffice.audit import Editor
+from mudarraj.backoffice.people import assign_staff
 from mudarraj.catalogue.models import Course
 from mudarraj.catalogue.search import refresh_search_text
 from mudarraj.core.models import Base
@@ -40,7 +42,7 @@ def create_people(factory, clock):
     lecture = factory.create_lecture(course)
     people = {
         "student": Person(factory.create_user(), "zubaida"),
-        "staff": Person(factory.create_staff(course), "qasimi"),
+        "staff": Person(factory.create_user(), "qasimi"),
         "therapist": Person(create_therapist(factory), "yaqoub"),
     }
     for person in people.values():
@@ -120,8 +122,10 @@ def add_study_records(factory, person, lecture):
 
 def add_lecturer(factory, staff, course):
     names = {"lecturer_name_ar": f"د. {staff.name}", "lecturer_name_en": f"Dr {staff.name}"}
-    update_row(factory, "courses", {"id": course.id}, lecturer_id=staff.user.id, **names)
-    factory.context.database.write(refresh_search_text, Course.id == course.id)
+    update_row(factory, "courses", {"id": course.id}, **names)
+    database, editor = factory.context.database, Editor(None, factory.context.clock.now())
+    database.write(assign_staff, editor, course.id, staff.user.id, "lecturer")
+    database.write(refresh_search_text, Course.id == course.id)
 
 
 def add_question(student, staff, course):
