@@ -30,7 +30,7 @@ export function DeletionScreen(): ReactNode {
   const isOffline = useIsOffline();
   const bookings = useBlockingBookings();
   const [isConfirming, setIsConfirming] = useState(false);
-  const canRequest = bookings.data?.length === 0;
+  const isBlocked = Boolean(bookings.data?.length);
 
   async function requestDeletion(): Promise<void> {
     try {
@@ -47,7 +47,7 @@ export function DeletionScreen(): ReactNode {
 
   return (
     <PageScreen
-      grouped={canRequest}
+      grouped={!isBlocked}
       title={t("deletion.title")}
       onRefresh={bookings.refetch}
       footer={
@@ -60,7 +60,7 @@ export function DeletionScreen(): ReactNode {
           <Button
             tone="danger"
             label={t("deletion.submit")}
-            disabled={isOffline || !canRequest}
+            disabled={isOffline || !bookings.data || isBlocked}
             onPress={() => setIsConfirming(true)}
           />
         </>
@@ -72,14 +72,14 @@ export function DeletionScreen(): ReactNode {
       >
         {(items) => (
           <>
-            {canRequest ? (
-              <DeletionConsequences />
-            ) : (
+            {isBlocked ? (
               <Notice
                 tone="warning"
                 title={t("deletion.blocked.title")}
                 message={t("deletion.blocked.message")}
               />
+            ) : (
+              <DeletionConsequences />
             )}
             <BookingStack bookings={items} />
           </>
