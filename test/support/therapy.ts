@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { readData } from "@/lib/api/client";
+import type { Clock } from "@/lib/device/clock";
 
 import { TEST_CARDS } from "./payments/test-card-method";
 import type { Account } from "./server/account";
@@ -68,4 +69,8 @@ export async function bookSession(account: Account, options?: SlotOptions) {
 export async function listPaymentStatuses(account: Account) {
   const { items } = await readData(account.api.GET("/payments"));
   return items.map(({ status }) => status);
+}
+
+export function getSecondsUntil(time: string, clock: Clock) {
+  return Math.ceil((Date.parse(time) - clock.getTimeMs()) / 1000);
 }

@@ -1,0 +1,154 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { readData } from "@/lib/api/client";
+import { pressControl } from "@/test/support/payments/screen";
+import {
+  createAccount,
+  launchApp,
+  server,
+  type TestApp,
+} from "@/test/support/screens";
+import {
+  bookSession,
+  findSlot,
+  getBooking,
+  getSecondsUntil,
+  listPaymentStatuses,
+  listSlots,
+} from "@/test/support/therapy";
+
+async function openSection(name: string) {
+  const app = await launchApp({ as: "therapist", path: "/schedule" });
+  await pressControl("tab", name);
+  return app;
+}
+
+function getSchedule(app: TestApp) {
+  return readData(app.account.api.GET("/schedule"));
+}
+
+async function launchWithBooking() {
+  await server.reset();
+  const student = await createAccount();
+  const booking = await bookSession(student, { hoursAhead: 1 });
+  const app = await launchApp({ as: "therapist", path: "/schedule" });
+  return { app, booking, student };
+}
+
+describe("availability", () => {
+  it("adds a weekly slot on each chosen day", async () => {
+    const app = await openSection("Slots");
+    await pressControl("button", "Add a weekly slot");
+    await pressControl("checkbox", "Sun");
+    await pressControl("checkbox", "Tue");
+    await pressControl("radio", "PM");
+    await pressControl("radio", "7");
+    await pressControl("radio", "7:30 PM");
+    await pressControl("button", "Add slot");
+
+    await screen.findByRole("button", { name: "Remove Sunday at 7:30 PM" });
+    const { rules } = await getSchedule(app);
+    const addedRules = rules.filter(({ localTime }) => localTime === "19:30");
+    expect(addedRules.map(({ weekday }) => weekday).sort()).toEqual([2, 7]);
+  });
+
+  it("says that a slot overlaps another", async () => {
+    await openSection("Slots");
+    await pressControl("button", "Add a weekly slot");
+    await pressControl("checkbox", "Mon");
+    await pressControl("button", "Add slot");
+    expect(await screen.findByText(/This overlaps a slot/)).toBeOnTheScreen();
+  });
+
+  it("removes a weekly slot after confirmation", async () => {
+    await openSection("Slots");
+    const name = "Remove Friday at 5:00 PM";
+    await pressControl("button", name);
+    await pressControl("button", "Remove");
+    await waitFor(() =>
+      expect(screen.queryByRole("button", { name })).toBeNull(),
+    );
+  });
+
+  it("closes the slots of a day off", async () => {
+    const student = await createAccount();
+    const slot = await findSlot(student);
+    const app = await openSection("Days off");
+    const name = app.format.weekdayDate(slot.startAt);
+    await screen.findByText("Choose your days off");
+    if (!screen.queryByRole("checkbox", { name }))
+      await pressControl("button", "Next month");
+
+    await pressControl("checkbox", name);
+
+    await screen.findByRole("checkbox", { name, checked: true });
+    expect((await listSlots(student)).slots).not.toContainEqual(slot);
+  });
+});
+
+describe("profile", () => {
+  it("saves a fee typed in Arabic-Indic digits", async () => {
+    const app = await openSection("About you");
+    await fireEvent.changeText(
+      await screen.findByDisplayValue(/^\d+\.\d{3}$/),
+      "٢٢٫٥",
+    );
+    await pressControl("button", "Save");
+    await screen.findByText("Your details are saved.");
+    expect((await getSchedule(app)).profile?.feeMinor).toBe(22_500);
+  });
+
+  it("keeps a draft through a failed save and a visit to another section", async () => {
+    const app = await openSection("About you");
+    app.requests.abort("PUT /schedule/profile");
+    await fireEvent.changeText(
+      await screen.findByDisplayValue(/clinical psychologist/),
+      "A new bio",
+    );
+    await pressControl("button", "Save");
+    await screen.findByText(/We couldn’t reach Mudarraj/);
+    await pressControl("tab", "Slots");
+    await pressControl("tab", "About you");
+    expect(await screen.findByDisplayValue("A new bio")).toBeOnTheScreen();
+  });
+});
+
+describe("bookings", () => {
+  it("confirms a booking only with an HTTPS link", async () => {
+    const { booking, student } = await launchWithBooking();
+    await pressControl("button", "Confirm");
+    const field = await screen.findByLabelText("Join link");
+    await fireEvent.changeText(field, "http://clinic.mudarraj.example/rana");
+    await pressControl("button", "Confirm booking");
+    await screen.findByText(/Enter a secure link/);
+
+    await fireEvent.changeText(field, "https://clinic.mudarraj.example/rana");
+    await pressControl("button", "Confirm booking");
+
+    await screen.findByText("Confirmed");
+    expect((await getBooking(student, booking.id)).meetingUrl).toBe(
+      "https://clinic.mudarraj.example/rana",
+    );
+  });
+
+  it("refunds the student when the therapist cancels at short notice", async () => {
+    const { student } = await launchWithBooking();
+    await pressControl("button", "Cancel booking");
+    await screen.findByText(/The student gets JOD\s20\.000 back/);
+    await pressControl("button", "Yes, cancel booking");
+    await screen.findByText("No upcoming sessions");
+    expect(await listPaymentStatuses(student)).toEqual(["refunded"]);
+  });
+
+  it("marks a no-show once the session is 15 minutes old", async () => {
+    const { app, booking } = await launchWithBooking();
+    await screen.findByRole("button", { name: "Confirm" });
+    await app.advanceClock(
+      getSecondsUntil(booking.startAt, app.services.clock) + 16 * 60,
+    );
+    await pressControl("button", "Mark no-show");
+    await pressControl("button", "Yes, mark no-show");
+    await pressControl("radio", "Past");
+    expect(await screen.findByText("No-show")).toBeOnTheScreen();
+  });
+});
