@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { PaginatedList } from "@/components/ui/paginated-list";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { useSheetSubject } from "@/hooks/therapy/use-sheet-subject";
+import { useTimedRefetch } from "@/hooks/therapy/use-timed-refetch";
 import { useAccount } from "@/hooks/use-account";
 import type { BookingPeriod } from "@/lib/therapy/types";
 import {
@@ -32,6 +33,7 @@ export function BookingList({
     getBookingListQuery(useAccount().api, path, period),
   );
   const sheet = useSheetSubject<BookingAction>();
+  useTimedRefetch(query, query.data ?? []);
 
   return (
     <>

@@ -13,6 +13,7 @@ import { Button } from "@/components/ui/button";
 import { PageScreen } from "@/components/ui/screen";
 import { useBookingParty } from "@/hooks/therapy/use-booking-party";
 import { useSheetSubject } from "@/hooks/therapy/use-sheet-subject";
+import { useTimedRefetch } from "@/hooks/therapy/use-timed-refetch";
 import { useAccount } from "@/hooks/use-account";
 import { useRefreshAccount } from "@/hooks/use-refresh-account";
 import { getJoinUrl } from "@/lib/therapy/booking";
@@ -68,6 +69,7 @@ export function BookingScreen({
   const query = useQuery(getBookingQuery(useAccount().api, bookingId));
   const sheet = useSheetSubject<BookingAction>();
   const booking = query.data;
+  useTimedRefetch(query, booking ? [booking] : []);
 
   if (!booking) return <BookingFallback query={query} />;
   if (booking.status === "pending_payment")

@@ -16,11 +16,10 @@ import { PageScreen } from "@/components/ui/screen";
 import { usePaymentState } from "@/hooks/payments/use-payment-state";
 import { useServerTimeMs } from "@/hooks/therapy/use-server-time";
 import { useAccount } from "@/hooks/use-account";
-import { useGoBack } from "@/hooks/use-go-back";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { isPaymentUnresolved, type PaymentItem } from "@/lib/payments/payment";
 import { getHoldRemainingSec } from "@/lib/therapy/booking";
-import { getBookingRoute } from "@/lib/therapy/routes";
+import { getBookingRoute, getTherapistRoute } from "@/lib/therapy/routes";
 import type { Booking } from "@/lib/therapy/types";
 import { getBookingQuery } from "@/services/therapy/queries";
 
@@ -37,7 +36,6 @@ interface CheckoutProps {
 function Checkout({ booking, slotId }: Readonly<CheckoutProps>): ReactNode {
   const { t } = useTranslation(["therapy", "payments"]);
   const router = useRouter();
-  const goBack = useGoBack();
   const { bookings } = useAccount();
   const isOffline = useIsOffline();
   const showError = useErrorToast();
@@ -59,6 +57,14 @@ function Checkout({ booking, slotId }: Readonly<CheckoutProps>): ReactNode {
     const hold = await bookings.holdSlot(slotId);
     router.setParams({ id: hold.id });
     return hold;
+  }
+
+  async function releaseSlot(): Promise<void> {
+    await bookings.releaseSlot(slotId);
+    const { therapist } = booking;
+    router.dismissTo(
+      therapist ? getTherapistRoute(therapist.userId) : "/therapists",
+    );
   }
 
   function renderPrimaryButton(): ReactNode {
@@ -122,7 +128,7 @@ function Checkout({ booking, slotId }: Readonly<CheckoutProps>): ReactNode {
           tone="therapy"
           label={t("hold.release")}
           disabled={isOffline}
-          onPress={() => bookings.releaseSlot(slotId).then(goBack, showError)}
+          onPress={() => releaseSlot().catch(showError)}
         />
       )}
       <SessionPaymentSheet

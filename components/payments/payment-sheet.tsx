@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { BottomSheet, type SheetProps } from "@/components/ui/bottom-sheet";
@@ -12,13 +12,14 @@ import {
 import { usePaymentState } from "@/hooks/payments/use-payment-state";
 import { useAccount } from "@/hooks/use-account";
 import { useErrorMessage } from "@/hooks/use-error-message";
-import { useHaptics } from "@/hooks/use-haptics";
 import { useIsOffline } from "@/hooks/use-is-offline";
+import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 import type { PaymentItem } from "@/lib/payments/payment";
 
 import { type Order, OrderSummary } from "./order-summary";
 import { PaymentFields } from "./payment-fields";
 import { StatusPanel } from "./status-panel";
+import { useOutcomeFeedback } from "./use-outcome-feedback";
 
 interface PaymentSheetProps extends Omit<SheetProps, "title" | "message"> {
   item: PaymentItem;
@@ -47,19 +48,14 @@ export function PaymentSheet({
   const { t } = useTranslation(["payments", "common"]);
   const { payments } = useAccount();
   const getErrorMessage = useErrorMessage();
-  const { playError, playSuccess } = useHaptics();
+  const isKeyboardOpen = useKeyboardHeight() > 0;
   const isOffline = useIsOffline();
   const form = usePaymentForm(onPay);
   const state = usePaymentState(item);
   const { status } = state;
   const showsForm =
     status === "idle" || status === "submitting" || status === "failed";
-
-  useEffect(() => {
-    if (!sheetProps.visible) return;
-    if (status === "succeeded") playSuccess();
-    if (status === "failed") playError();
-  }, [playError, playSuccess, sheetProps.visible, status]);
+  useOutcomeFeedback(state, sheetProps.visible);
 
   const footer = showsForm ? (
     <Button
@@ -105,7 +101,8 @@ export function PaymentSheet({
           message={t(`states.${status}.${item.kind}`)}
         />
       )}
-      <OrderSummary {...order} />
+      {/* Above the keyboard, a small phone has room for the field only. */}
+      {!isKeyboardOpen && <OrderSummary {...order} />}
       {state.status === "failed" && (
         <Notice
           tone="danger"

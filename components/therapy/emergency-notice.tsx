@@ -16,8 +16,8 @@ function CallButton({
 }: Readonly<{ phoneNumber: string }>): ReactNode {
   const { t } = useTranslation("therapy");
   const format = useFormat();
-  // The embedding marks keep the groups of a long number in order within Arabic text.
-  const number = `\u202D${format.digits(phoneNumber)}\u202C`;
+  // Arabic text would reverse the groups of a number such as 0800 123 456.
+  const number = format.digits(phoneNumber).replace(/[ -]/g, "");
 
   function startCall(): void {
     const dialString = normalizeDigits(phoneNumber).replace(/[^\d+]/g, "");

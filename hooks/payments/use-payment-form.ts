@@ -1,4 +1,5 @@
 import { type Control, useForm, useWatch } from "react-hook-form";
+import { Keyboard } from "react-native";
 
 import { useAccount } from "@/hooks/use-account";
 import { useLocalization } from "@/hooks/use-localization";
@@ -39,6 +40,7 @@ export function usePaymentForm(
         const message = method.getText(localization).invalidMessage;
         return setError("input", { message });
       }
+      Keyboard.dismiss();
       await onPay({ method: method.name, token }).catch((error) =>
         setError("input", { message: localization.getErrorMessage(error) }),
       );

@@ -1,8 +1,9 @@
-import type { Booking } from "./types";
+import { type Booking, SESSION_DURATION_SEC } from "./types";
 
 export type RefundTerms = "free" | "refundable" | "nonRefundable";
 
 export const HOLD_DURATION_SEC = 10 * 60;
+const NO_SHOW_DELAY_SEC = 15 * 60;
 
 export function getHoldRemainingSec(booking: Booking, nowMs: number): number {
   if (booking.status !== "pending_payment") return 0;
@@ -19,6 +20,22 @@ export function getRefundTerms(
 ): RefundTerms {
   if (feeMinor === 0) return "free";
   return nowMs <= Date.parse(refundDeadline) ? "refundable" : "nonRefundable";
+}
+
+/** The next time at which a confirmed booking starts, can be marked a no-show, or ends. */
+export function getNextChangeMs(
+  bookings: readonly Booking[],
+  nowMs: number,
+): number | null {
+  const timesMs = bookings
+    .filter(({ status }) => status === "confirmed")
+    .flatMap(({ startAt }) =>
+      [0, NO_SHOW_DELAY_SEC, SESSION_DURATION_SEC].map(
+        (offsetSec) => Date.parse(startAt) + offsetSec * 1000,
+      ),
+    )
+    .filter((timeMs) => timeMs > nowMs);
+  return timesMs.length > 0 ? Math.min(...timesMs) : null;
 }
 
 /** Any other scheme could start another app or run a script. */

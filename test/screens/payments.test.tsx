@@ -92,6 +92,16 @@ it("unlocks the course when a payment that was pending at a force-quit succeeds"
   ).toBeOnTheScreen();
 });
 
+it("announces a decline that arrives after the sheet was closed", async () => {
+  const app = await openPaymentSheet();
+  await payWithCard(TEST_CARDS.declinedAfterOneMinute);
+  await pressControl("button", "Check later");
+  await app.advanceClock(60);
+  expect(
+    await screen.findByText("Payment didn’t go through"),
+  ).toBeOnTheScreen();
+});
+
 it("disables paying with a reason when the connection drops", async () => {
   const app = await openPaymentSheet();
   await app.goOffline();

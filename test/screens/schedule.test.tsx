@@ -43,7 +43,7 @@ describe("availability", () => {
     await pressControl("checkbox", "Tue");
     await pressControl("radio", "PM");
     await pressControl("radio", "7");
-    await pressControl("radio", "7:30 PM");
+    await pressControl("radio", "7:30");
     await pressControl("button", "Add slot");
 
     await screen.findByRole("button", { name: "Remove Sunday at 7:30 PM" });

@@ -78,6 +78,8 @@ test("managing bookings", async ({ app, page, t, createAccount, capture }) => {
   await account.api.POST("/slots/{id}/hold", {
     params: { path: { id: slot.id } },
   });
+  await app.advanceClock(90);
+  await app.relaunch("/bookings");
   await expect(getButton(t("therapy:cancel.open"))).toHaveCount(2);
   await capture("bookings");
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { IconLine } from "@/components/therapy/icon-line";
 import { BottomSheet } from "@/components/ui/bottom-sheet";
@@ -53,7 +54,11 @@ export function AddRuleSheet({
       title={t("rules.add")}
       footer={
         <>
-          {requestError ? <FieldError message={requestError} /> : null}
+          {requestError ? (
+            <View className="pb-2">
+              <FieldError message={requestError} />
+            </View>
+          ) : null}
           <Button
             tone="therapy"
             label={t("rules.submit")}

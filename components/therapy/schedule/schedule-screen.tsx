@@ -47,6 +47,8 @@ export function ScheduleScreen(): ReactNode {
 
   return (
     <TabScreen
+      // Each section starts at the top.
+      key={section}
       title={t("common:tabs.schedule")}
       scroll={section !== "bookings"}
       onRefresh={refreshAccount}

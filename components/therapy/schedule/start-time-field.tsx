@@ -6,7 +6,7 @@ import { ChoiceTile } from "@/components/therapy/choice-tile";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/use-format";
-import { parseLocalTime, toLocalTime } from "@/lib/therapy/schedule";
+import { toLocalTime } from "@/lib/therapy/schedule";
 
 interface StartTimeFieldProps {
   /** HH:mm */
@@ -59,7 +59,9 @@ export function StartTimeField({
       <SegmentedControl
         options={MINUTES.map((option) => ({
           value: option,
-          label: format.time(parseLocalTime(toLocalTime(hour, option))),
+          label: format.digits(
+            `${hour % 12 || 12}:${String(option).padStart(2, "0")}`,
+          ),
         }))}
         value={minute}
         onChange={(option) => onChange(toLocalTime(hour, option))}

@@ -39,15 +39,11 @@ function WeekdayRow({
   const day = format.weekday(weekday);
 
   return (
-    <View className="min-h-14 flex-row gap-2 px-4 py-1.5">
-      <Text
-        weight="semibold"
-        tone={rules.length > 0 ? "foreground" : "muted"}
-        className="min-w-14 pt-2.5"
-      >
-        {format.weekday(weekday, "short")}
+    <View className="px-3.5 pb-2 pt-3">
+      <Text weight="semibold" tone={rules.length > 0 ? "foreground" : "muted"}>
+        {day}
       </Text>
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5">
+      <View className="flex-row flex-wrap items-center gap-x-1.5">
         {rules.length === 0 && (
           <Text variant="caption" tone="muted">
             {t("rules.none")}
@@ -63,7 +59,7 @@ function WeekdayRow({
               onPress={() => onRemove(rule)}
               className="min-h-11 justify-center"
             >
-              <View className="flex-row items-center gap-1 rounded-full bg-therapy-soft py-1.5 pe-2 ps-3">
+              <View className="flex-row items-center gap-0.5 rounded-full bg-therapy-soft py-1.5 pe-2 ps-2.5">
                 <Text variant="caption" weight="semibold" tone="therapy">
                   {format.details([
                     time,
