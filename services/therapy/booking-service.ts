@@ -98,9 +98,10 @@ export function createBookingService(
     },
     // The emergency number and the upcoming sessions must open offline.
     async sync() {
-      const { upcomingBookings } = await queryClient.query(
-        getOverviewQuery(api),
-      );
+      const { upcomingBookings } = await queryClient.query({
+        ...getOverviewQuery(api),
+        staleTime: 0,
+      });
       if (upcomingBookings.length === 0) return;
       upcomingBookings.forEach(cacheBooking);
       await queryClient.infiniteQuery(

@@ -49,7 +49,7 @@ export function ScheduleScreen(): ReactNode {
     <TabScreen
       // Each section starts at the top.
       key={section}
-      title={t("common:tabs.schedule")}
+      title={t("schedule.title")}
       scroll={section !== "bookings"}
       onRefresh={refreshAccount}
       header={
