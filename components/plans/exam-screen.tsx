@@ -92,20 +92,11 @@ export function ExamScreen({ plan }: Readonly<PlanProps>): ReactNode {
     <PageScreen
       title={t("exam.title")}
       footer={
-        <>
-          {examDate && schedule && (
-            <SchedulePreview
-              examDate={examDate}
-              entries={entries}
-              schedule={schedule}
-            />
-          )}
-          <Button
-            label={examDate ? t("common:actions.save") : t("exam.selectDate")}
-            disabled={!isValid}
-            onPress={saveExam}
-          />
-        </>
+        <Button
+          label={examDate ? t("common:actions.save") : t("exam.selectDate")}
+          disabled={!isValid}
+          onPress={saveExam}
+        />
       }
     >
       <CalendarPicker value={examDate} today={today} onChange={setExamDate} />
@@ -113,6 +104,13 @@ export function ExamScreen({ plan }: Readonly<PlanProps>): ReactNode {
         <SectionHeader title={t("exam.studyDays")} />
         <WeekdayPicker value={studyWeekdays} onChange={setStudyWeekdays} />
       </View>
+      {examDate && schedule && (
+        <SchedulePreview
+          examDate={examDate}
+          entries={entries}
+          schedule={schedule}
+        />
+      )}
       {plan.examDate && (
         <Button
           variant="plain"

@@ -1,7 +1,7 @@
 from datetime import date
 from typing import Annotated, Self
 
-from pydantic import Field, field_validator, model_validator
+from pydantic import ConfigDict, Field, field_validator, model_validator
 
 from mudarraj.core.schemas import Id, NonNegativeInteger, Schema, limit_text
 from mudarraj.sync.schemas import SyncedItem
@@ -28,6 +28,9 @@ class PlanGroupItem(NamedItem):
 
 
 class PlanLecture(Schema):
+    # The data export copies the JSON column as stored, so its keys are camelCase there too.
+    model_config = ConfigDict(serialize_by_alias=True)
+
     lecture_id: Id
     course_id: Id
     order: NonNegativeInteger

@@ -61,6 +61,12 @@ def test_lectures_are_returned_by_order(student, plan):
     assert list_items(student, "/plans")[0]["items"] == build_lectures(2, 5, 7)
 
 
+def test_export_lists_the_lectures_as_the_api_does(student, plan):
+    save_item(student, "/plans", plan)
+    [exported] = student.get("/me/export").json()["records"]["studyPlans"]
+    assert exported["items"] == plan["items"]
+
+
 def test_deletion_erases_the_content_of_a_plan(student, plan):
     save_item(student, "/plans", plan | {"deleted": True})
     [stored] = list_items(student, "/plans")
