@@ -6,28 +6,32 @@ from mudarraj.progress.schemas import ProgressBatchResult
 from mudarraj.progress.service import Submission, save_submissions
 
 COMMIT_WINDOW_SEC = 0.02
-# Bounds the parameters of one statement, given the limit on reports per submission.
-MAX_GROUP_SIZE = 100
+# The access check and the read of the merged rows grow with users times lectures.
+MAX_GROUP_REPORT_COUNT = 100
 
 
 class GroupCommit:
     """Saves the submissions that arrive within a short window in one transaction.
 
-    A durable commit costs far more than a row, and every viewer reports every 15 seconds.
+    A durable commit costs far more than a row, and every viewer reports every 15 seconds. A group
+    stays open until the previous one has committed, so a slow disk enlarges groups, not a queue.
     """
 
     def __init__(self, database: Database) -> None:
         self._database = database
+        self._commit_lock = asyncio.Lock()
         self._group: list[Submission] = []
+        self._report_count = 0
         self._commit: asyncio.Task[list[ProgressBatchResult | None]] | None = None
 
     async def submit(self, submission: Submission) -> ProgressBatchResult:
         """Return once the transaction that holds `submission` has committed."""
-        if self._commit is None or len(self._group) == MAX_GROUP_SIZE:
-            self._group = []
+        if self._commit is None or self._report_count >= MAX_GROUP_REPORT_COUNT:
+            self._group, self._report_count = [], 0
             self._commit = asyncio.create_task(self._commit_group(self._group))
         index = len(self._group)
         self._group.append(submission)
+        self._report_count += max(len(submission.reports), 1)
         # A cancelled request must not cancel the commit that it shares with others.
         result = (await asyncio.shield(self._commit))[index]
         if result is None:
@@ -36,6 +40,7 @@ class GroupCommit:
 
     async def _commit_group(self, group: list[Submission]) -> list[ProgressBatchResult | None]:
         await asyncio.sleep(COMMIT_WINDOW_SEC)
-        if self._group is group:
-            self._commit = None
-        return await self._database.run_write(save_submissions, group)
+        async with self._commit_lock:
+            if self._group is group:
+                self._commit = None
+            return await self._database.run_write(save_submissions, group)
