@@ -1,10 +1,14 @@
-from sqlalchemy import ColumnElement, func, select, tuple_
+from collections.abc import Sequence
+from typing import Any
+
+from sqlalchemy import ColumnElement, bindparam, func, select, tuple_
 from sqlalchemy.orm import Session, aliased
 
 from mudarraj.accounts.actor import Actor
 from mudarraj.accounts.models import User
 from mudarraj.catalogue.models import Course, CourseStaff, Lecture, StaffRole
 from mudarraj.core.errors import NotFoundError
+from mudarraj.core.rows import fetch_dicts, fetch_models
 from mudarraj.core.schemas import Page, build_page
 from mudarraj.enrolments.access import build_access_condition, require_course_access
 from mudarraj.notifications.cursors import format_cursor, parse_cursor
@@ -16,12 +20,10 @@ from mudarraj.questions.schemas import (
     InboxSummary,
     QuestionCourse,
     QuestionFilter,
-    QuestionLecture,
     QuestionPage,
     QuestionSummary,
     QuestionThread,
     ReplyItem,
-    UploadSummary,
 )
 
 PAGE_SIZE = 20
@@ -37,42 +39,68 @@ LECTURE_NUMBER = (
     .scalar_subquery()
 )
 SELECT_SUMMARIES = (
-    select(Question, User.display_name, Lecture, LECTURE_NUMBER, Upload)
+    select(
+        Question.__table__,
+        User.display_name.label("author_name"),
+        LECTURE_NUMBER.label("number"),
+        Lecture.title_ar,
+        Lecture.title_en,
+        Upload.width,
+        Upload.height,
+    )
     .join(User, User.id == Question.author_id)
     .outerjoin(Lecture, Lecture.id == Question.lecture_id)
     .outerjoin(Upload, Upload.id == Question.upload_id)
+    .where(Question.id.in_(bindparam("question_ids", expanding=True)))
+)
+SELECT_VISIBLE_QUESTION = select(Question).where(
+    Question.id == bindparam("question_id"),
+    build_access_condition(bindparam("user_id"), Question.course_id),
+)
+SELECT_STAFF_ROLE = select(CourseStaff.role).filter_by(
+    course_id=bindparam("course_id"), user_id=bindparam("user_id")
+)
+SELECT_REPLIES = (
+    select(Reply.__table__, User.display_name.label("author_name"))
+    .outerjoin(User, User.id == Reply.author_id)
+    .where(Reply.question_id == bindparam("question_id"))
+    .order_by(Reply.order)
+)
+OPEN_COUNT = (
+    select(func.count())
+    .where(Question.course_id == Course.id, Question.status == "open")
+    .scalar_subquery()
+)
+SELECT_INBOX_COURSES = (
+    select(Course.id, Course.title_ar, Course.title_en, OPEN_COUNT.label("open_count"))
+    .join(CourseStaff)
+    .where(CourseStaff.user_id == bindparam("user_id"))
+    .order_by(Course.code)
 )
 
 
-def build_lecture(lecture: Lecture, number: int) -> QuestionLecture:
-    return QuestionLecture(
-        id=lecture.id, number=number, title_ar=lecture.title_ar, title_en=lecture.title_en
+def build_summary(row: dict[str, Any], signer: ImageUrlSigner) -> QuestionSummary:
+    """Nest the columns of SELECT_SUMMARIES. Each schema takes those that it has fields for."""
+    lecture_id, upload_id = row["lecture_id"], row["upload_id"]
+    return QuestionSummary.model_validate(
+        {
+            **row,
+            "lecture": {**row, "id": lecture_id} if lecture_id else None,
+            "position_sec": row["position_sec"] if lecture_id else None,
+            "author_name": row["author_name"] or "",
+            "image": {**row, "id": upload_id} if upload_id else None,
+            "image_url": signer.sign_url(upload_id) if upload_id else None,
+        }
     )
 
 
-def build_summary(
-    question: Question,
-    author_name: str | None,
-    lecture: Lecture | None,
-    lecture_number: int,
-    upload: Upload | None,
-    signer: ImageUrlSigner,
-) -> QuestionSummary:
-    return QuestionSummary(
-        id=question.id,
-        course_id=question.course_id,
-        lecture_id=question.lecture_id,
-        lecture=build_lecture(lecture, lecture_number) if lecture else None,
-        position_sec=question.position_sec if lecture else None,
-        author_id=question.author_id,
-        author_name=author_name or "",
-        body=question.body,
-        image=UploadSummary.model_validate(upload) if upload else None,
-        image_url=signer.sign_url(upload.id) if upload else None,
-        status=question.status,
-        reply_count=question.reply_count,
-        created_at=question.created_at,
-    )
+def load_summaries(
+    session: Session, question_ids: Sequence[str], signer: ImageUrlSigner
+) -> list[QuestionSummary]:
+    """Return the questions that still exist, in the order of `question_ids`."""
+    rows = fetch_dicts(session.execute(SELECT_SUMMARIES, {"question_ids": question_ids}))
+    rows.sort(key=lambda row: question_ids.index(row["id"]))
+    return [build_summary(row, signer) for row in rows]
 
 
 def load_page(
@@ -90,8 +118,8 @@ def load_page(
     if cursor:
         key, boundary = tuple_(*columns), parse_cursor(cursor)
         page_ids = page_ids.where(key > boundary if is_oldest_first else key < boundary)
-    rows = session.execute(SELECT_SUMMARIES.where(Question.id.in_(page_ids)).order_by(*ordering))
-    return build_page([build_summary(*row, signer) for row in rows], PAGE_SIZE, format_cursor)
+    summaries = load_summaries(session, session.scalars(page_ids).all(), signer)
+    return build_page(summaries, PAGE_SIZE, format_cursor)
 
 
 def list_questions(
@@ -122,59 +150,42 @@ def list_inbox(
 
 def get_inbox_summary(session: Session, actor: Actor) -> InboxSummary:
     actor.require_role("staff")
-    open_count = (
-        select(func.count())
-        .where(Question.course_id == Course.id, Question.status == "open")
-        .scalar_subquery()
-    )
-    rows = session.execute(
-        select(Course.id, Course.title_ar, Course.title_en, open_count.label("open_count"))
-        .join(CourseStaff)
-        .where(CourseStaff.user_id == actor.user_id)
-        .order_by(Course.code)
-    )
-    courses = [InboxCourse.model_validate(row) for row in rows]
+    rows = session.execute(SELECT_INBOX_COURSES, {"user_id": actor.user_id})
+    courses = fetch_models(InboxCourse, rows)
     return InboxSummary(open_count=sum(course.open_count for course in courses), courses=courses)
 
 
 def get_visible_question(
     session: Session, actor: Actor, question_id: str, *, for_update: bool = False
 ) -> Question:
-    query = select(Question).where(
-        Question.id == question_id, build_access_condition(actor.user_id, Question.course_id)
+    query = SELECT_VISIBLE_QUESTION
+    question = session.scalar(
+        query.with_for_update(of=Question) if for_update else query,
+        {"question_id": question_id, "user_id": actor.user_id},
     )
-    question = session.scalar(query.with_for_update(of=Question) if for_update else query)
     if question is None:
         raise NotFoundError("question_not_found", f"question {question_id!r} does not exist")
     return question
 
 
 def get_staff_role(session: Session, actor: Actor, course_id: str) -> StaffRole | None:
-    return session.scalar(
-        select(CourseStaff.role).filter_by(course_id=course_id, user_id=actor.user_id)
-    )
+    return session.scalar(SELECT_STAFF_ROLE, {"course_id": course_id, "user_id": actor.user_id})
 
 
 def list_replies(session: Session, question_id: str) -> list[ReplyItem]:
-    rows = session.execute(
-        select(Reply.__table__, User.display_name.label("author_name"))
-        .outerjoin(User, User.id == Reply.author_id)
-        .where(Reply.question_id == question_id)
-        .order_by(Reply.order)
-    )
-    return [ReplyItem.model_validate(row) for row in rows]
+    return fetch_models(ReplyItem, session.execute(SELECT_REPLIES, {"question_id": question_id}))
 
 
 def get_thread(
     session: Session, actor: Actor, question_id: str, signer: ImageUrlSigner
 ) -> QuestionThread:
     question = get_visible_question(session, actor, question_id)
-    row = session.execute(SELECT_SUMMARIES.where(Question.id == question_id)).one()
+    [summary] = load_summaries(session, [question_id], signer)
     is_staff = get_staff_role(session, actor, question.course_id) is not None
     is_author = question.author_id == actor.user_id
     is_closed = question.status == "closed"
     return QuestionThread(
-        **build_summary(*row, signer).model_dump(),
+        **summary.model_dump(),
         course=QuestionCourse.model_validate(session.get_one(Course, question.course_id)),
         replies=list_replies(session, question_id),
         can_reply=(is_staff or is_author) and not is_closed,

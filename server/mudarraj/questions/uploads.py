@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 
 from sqlalchemy import delete, exists, func, select
@@ -57,7 +58,14 @@ def require_image_access(session: Session, upload_id: str, device_id: str) -> No
         raise NotFoundError("image_not_found", f"image {upload_id!r} does not exist")
 
 
-def delete_unused_rows(session: Session, now: datetime) -> set[str]:
-    """Return the ids of the uploads that remain."""
-    session.execute(delete(Upload).where(Upload.created_at <= now - UNUSED_LIFETIME, IS_UNUSED))
+def list_unused_ids(session: Session, now: datetime) -> Sequence[str]:
+    is_expired = Upload.created_at <= now - UNUSED_LIFETIME
+    return session.scalars(select(Upload.id).where(is_expired, IS_UNUSED)).all()
+
+
+def delete_if_unused(session: Session, upload_id: str) -> None:
+    session.execute(delete(Upload).where(Upload.id == upload_id, IS_UNUSED))
+
+
+def list_upload_ids(session: Session) -> set[str]:
     return set(session.scalars(select(Upload.id)))
