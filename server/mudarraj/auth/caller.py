@@ -23,7 +23,7 @@ ActorOperation = Callable[Concatenate[Session, Actor, Parameters], Result]
 class Caller:
     """A request with a valid access token.
 
-    `run_read` and `run_write` check that its device is not revoked, in the operation's own
+    Its `run_*` methods check that its device is not revoked, in the operation's own
     transaction, so every authenticated handler calls one of them before any other work.
     """
 
@@ -38,6 +38,16 @@ class Caller:
         **kwargs: Parameters.kwargs,
     ) -> Result:
         return await self.context.database.run_read(
+            lambda session: operation(session, load_actor(session, self.device_id), *args, **kwargs)
+        )
+
+    async def run_slow_read(
+        self,
+        operation: ActorOperation[Parameters, Result],
+        *args: Parameters.args,
+        **kwargs: Parameters.kwargs,
+    ) -> Result:
+        return await self.context.database.run_slow_read(
             lambda session: operation(session, load_actor(session, self.device_id), *args, **kwargs)
         )
 

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 from mudarraj.accounts.actor import Actor
 from mudarraj.accounts.models import User
 from mudarraj.core.errors import NotFoundError
+from mudarraj.core.rows import fetch_models
 from mudarraj.core.schemas import Page, build_page
 from mudarraj.therapy.models import Booking, Slot, Therapist
 from mudarraj.therapy.policy import BOOKING_WINDOW, get_refund_deadline
@@ -56,7 +57,7 @@ def find_cards(
         .order_by(Therapist.user_id)
         .limit(PAGE_SIZE + 1)
     )
-    return [TherapistCard.model_validate(row._asdict()) for row in rows]
+    return fetch_models(TherapistCard, rows)
 
 
 def list_therapists(

@@ -19,4 +19,4 @@ async def list_transcripts(id: Id, caller: CallerDependency) -> Page[Transcript]
 async def search_transcripts(
     id: Id, query: Annotated[TranscriptQuery, Query()], caller: CallerDependency
 ) -> Page[TranscriptMatch]:
-    return await caller.run_read(service.search_transcripts, id, query)
+    return await caller.run_slow_read(service.search_transcripts, id, query)
