@@ -2,7 +2,13 @@ import type { PlaywrightTestConfig } from "@playwright/test";
 import { existsSync } from "node:fs";
 import path from "node:path";
 
-const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell opens no browser window for each test, which saves much CPU.
+const CHROMIUM_COMMANDS = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+];
 
 // Playwright's own Chromium build lacks H.264, so the tests use the system's browser.
 function findChromium(): string {
