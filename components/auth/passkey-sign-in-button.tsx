@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useErrorToast } from "@/components/account/use-error-toast";
 import { Button } from "@/components/ui/button";
 import { usePasskeyAvailability } from "@/hooks/account/use-passkeys";
+import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 import { useServices } from "@/hooks/use-services";
 import { signInWithPasskey } from "@/services/passkeys/sign-in";
 
@@ -11,7 +12,10 @@ export function PasskeySignInButton(): ReactNode {
   const { t } = useTranslation("auth");
   const services = useServices();
   const showError = useErrorToast();
-  if (!usePasskeyAvailability()) return null;
+  const isAvailable = usePasskeyAvailability();
+  // Above the keyboard of a small phone, a second button would cover the address field.
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+  if (!isAvailable || isKeyboardOpen) return null;
 
   return (
     <Button
