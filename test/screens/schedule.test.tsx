@@ -88,7 +88,7 @@ describe("availability", () => {
 
 describe("profile", () => {
   it("saves a fee typed in Arabic-Indic digits", async () => {
-    const app = await openSection("About you");
+    const app = await openSection("About");
     await fireEvent.changeText(
       await screen.findByDisplayValue(/^\d+\.\d{3}$/),
       "٢٢٫٥",
@@ -99,7 +99,7 @@ describe("profile", () => {
   });
 
   it("keeps a draft through a failed save and a visit to another section", async () => {
-    const app = await openSection("About you");
+    const app = await openSection("About");
     app.requests.abort("PUT /schedule/profile");
     await fireEvent.changeText(
       await screen.findByDisplayValue(/clinical psychologist/),
@@ -108,7 +108,7 @@ describe("profile", () => {
     await pressControl("button", "Save");
     await screen.findByText(/We couldn’t reach Mudarraj/);
     await pressControl("tab", "Slots");
-    await pressControl("tab", "About you");
+    await pressControl("tab", "About");
     expect(await screen.findByDisplayValue("A new bio")).toBeOnTheScreen();
   });
 });

@@ -13,16 +13,15 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Pressable } from "@/components/ui/pressable";
 import { SectionHeader } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
+import { useWeekRowStyle } from "@/hooks/plans/use-week-row-style";
 import { useScheduleActions } from "@/hooks/therapy/use-schedule";
 import { useServerTimeMs } from "@/hooks/therapy/use-server-time";
 import { useFormat } from "@/hooks/use-format";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { usePendingAction } from "@/hooks/use-pending-action";
-import {
-  getLastExceptionDate,
-  getMonthWeeks,
-  toIsoDate,
-} from "@/lib/therapy/schedule";
+import { getLocalDate } from "@/lib/focus/local-date";
+import { buildMonthGrid } from "@/lib/plans/calendar";
+import { getLastExceptionDate } from "@/lib/therapy/schedule";
 
 interface DayCellProps {
   date: Date;
@@ -30,6 +29,9 @@ interface DayCellProps {
   isToday: boolean;
   isInRange: boolean;
 }
+
+// Seven columns cannot grow with the text.
+const MAX_TEXT_SCALE = 1.3;
 
 function DayCell({
   date,
@@ -42,9 +44,9 @@ function DayCell({
   const showError = useErrorToast();
   const { addException, removeException } = useScheduleActions();
   const toggle = usePendingAction(() =>
-    (isDayOff ? removeException : addException)(toIsoDate(date)).catch(
-      showError,
-    ),
+    (isDayOff ? removeException : addException)(
+      getLocalDate(date.getTime()),
+    ).catch(showError),
   );
 
   return (
@@ -71,6 +73,7 @@ function DayCell({
           <ActivityIndicator aria-hidden />
         ) : (
           <Text
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
             weight={isDayOff ? "semibold" : "regular"}
             tone={isDayOff ? "on-color" : "foreground"}
           >
@@ -85,6 +88,7 @@ function DayCell({
 export function DaysOff({ dates }: Readonly<{ dates: string[] }>): ReactNode {
   const { t } = useTranslation("therapy");
   const format = useFormat();
+  const weekStyle = useWeekRowStyle();
   const today = startOfDay(useServerTimeMs());
   const lastDate = getLastExceptionDate(today);
   const [monthOffset, setMonthOffset] = useState(0);
@@ -98,65 +102,68 @@ export function DaysOff({ dates }: Readonly<{ dates: string[] }>): ReactNode {
           {t("daysOff.message")}
         </Text>
       </View>
-      <Card padded={false} className="p-2">
-        <View className="flex-row items-center">
-          <IconButton
-            icon="chevron-back"
-            size={20}
-            label={t("daysOff.previousMonth")}
-            disabled={monthOffset === 0}
-            onPress={() => setMonthOffset(monthOffset - 1)}
-          />
-          <Text
-            aria-live="polite"
-            variant="label"
-            align="center"
-            className="flex-1"
-          >
-            {t("daysOff.month", {
-              month: format.month(month),
-              year: format.digits(String(month.getFullYear())),
-            })}
-          </Text>
-          <IconButton
-            icon="chevron-forward"
-            size={20}
-            label={t("daysOff.nextMonth")}
-            disabled={isSameMonth(month, lastDate)}
-            onPress={() => setMonthOffset(monthOffset + 1)}
-          />
-        </View>
-        <View aria-hidden className="flex-row">
-          {format.weekdays.map((weekday) => (
+      <View style={weekStyle}>
+        <Card padded={false} className="py-2">
+          <View className="flex-row items-center">
+            <IconButton
+              icon="chevron-back"
+              size={20}
+              label={t("daysOff.previousMonth")}
+              disabled={monthOffset === 0}
+              onPress={() => setMonthOffset(monthOffset - 1)}
+            />
             <Text
-              key={weekday}
-              variant="micro"
-              tone="muted"
+              aria-live="polite"
+              variant="label"
               align="center"
-              numberOfLines={1}
               className="flex-1"
             >
-              {format.weekday(weekday, "short")}
+              {t("daysOff.month", {
+                month: format.month(month),
+                year: format.digits(String(month.getFullYear())),
+              })}
             </Text>
-          ))}
-        </View>
-        {getMonthWeeks(month, format.firstWeekday).map((week, weekIndex) => (
-          <View key={weekIndex} className="flex-row">
-            {week.map((date, dayIndex) => (
-              <View key={date?.getTime() ?? dayIndex} className="flex-1">
-                {date && (
-                  <DayCell
-                    date={date}
-                    isDayOff={dates.includes(toIsoDate(date))}
-                    isToday={date.getTime() === today.getTime()}
-                    isInRange={date >= today && date <= lastDate}
-                  />
-                )}
-              </View>
+            <IconButton
+              icon="chevron-forward"
+              size={20}
+              label={t("daysOff.nextMonth")}
+              disabled={isSameMonth(month, lastDate)}
+              onPress={() => setMonthOffset(monthOffset + 1)}
+            />
+          </View>
+          <View aria-hidden className="flex-row">
+            {format.weekdays.map((weekday) => (
+              <Text
+                maxFontSizeMultiplier={MAX_TEXT_SCALE}
+                key={weekday}
+                variant="micro"
+                tone="muted"
+                align="center"
+                numberOfLines={1}
+                className="flex-1"
+              >
+                {format.weekday(weekday, "short")}
+              </Text>
             ))}
           </View>
-        ))}
-      </Card>
+          {buildMonthGrid(month, format.firstWeekday).map((week, weekIndex) => (
+            <View key={weekIndex} className="flex-row">
+              {week.map((date, dayIndex) => (
+                <View key={date?.getTime() ?? dayIndex} className="flex-1">
+                  {date && (
+                    <DayCell
+                      date={date}
+                      isDayOff={dates.includes(getLocalDate(date.getTime()))}
+                      isToday={date.getTime() === today.getTime()}
+                      isInRange={date >= today && date <= lastDate}
+                    />
+                  )}
+                </View>
+              ))}
+            </View>
+          ))}
+        </Card>
+      </View>
       <IconLine
         icon="information-circle-outline"
         text={t("daysOff.bookingsStay")}

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { ChoiceTile } from "@/components/therapy/choice-tile";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
+import { useWeekRowStyle } from "@/hooks/plans/use-week-row-style";
 import { useFormat } from "@/hooks/use-format";
 import { toLocalTime } from "@/lib/therapy/schedule";
 
@@ -23,6 +24,7 @@ export function StartTimeField({
 }: Readonly<StartTimeFieldProps>): ReactNode {
   const { t } = useTranslation("therapy");
   const format = useFormat();
+  const rowStyle = useWeekRowStyle();
   const [hour, minute] = value.split(":").map(Number);
   const periodStart = hour < 12 ? 0 : 12;
 
@@ -42,7 +44,8 @@ export function StartTimeField({
       <View
         role="radiogroup"
         aria-label={t("rules.hour")}
-        className="-m-0.5 flex-row flex-wrap"
+        className="-my-0.5 flex-row flex-wrap"
+        style={rowStyle}
       >
         {HOURS.map((offset) => (
           <View key={offset} className="w-[16.66%] p-0.5">

@@ -94,7 +94,7 @@ export function TherapistProfileFields({
         control={control}
         name="fee"
         label={t("profile.fee")}
-        hint={t("profile.feeHint", { zero: 0 })}
+        hint={t("profile.feeHint")}
         inputMode="decimal"
         maxLength={MAX_FEE_LENGTH}
       />
