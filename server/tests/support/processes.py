@@ -57,15 +57,16 @@ def run_server(
         stderr=stderr,
     )
 
-    def is_serving():
+    def is_serving(client):
         assert process.poll() is None, f"the server exited with status {process.returncode}"
         try:
-            return httpx2.get(f"{url}/health").is_success
+            return client.get("/health").is_success
         except httpx2.TransportError:
             return False
 
     try:
-        wait_until(is_serving)
+        with httpx2.Client(base_url=url) as client:
+            wait_until(lambda: is_serving(client))
         yield ServerProcess(url, process)
     finally:
         process.terminate()
