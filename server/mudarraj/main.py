@@ -1,5 +1,6 @@
 """The production entry point."""
 
+import gc
 from typing import Any
 
 from fastapi import FastAPI
@@ -42,5 +43,13 @@ def create_production_context() -> Context:
     )
 
 
+def tune_interpreter() -> None:
+    # A full collection stops every request. This removes the 200,000 objects of start-up from it.
+    gc.collect()
+    gc.freeze()
+
+
 def create_production_app() -> FastAPI:
-    return create_app(create_production_context(), JOBS)
+    app = create_app(create_production_context(), JOBS)
+    tune_interpreter()
+    return app

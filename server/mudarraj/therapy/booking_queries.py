@@ -120,9 +120,8 @@ def list_therapist_bookings(
 
 def list_future_bookings(session: Session, user_id: str, now: datetime) -> list[BookingDetail]:
     """Return the confirmed bookings, as student or therapist, that block a deletion request."""
-    # As a subquery, it makes SQLite start from the user instead of from every confirmed booking.
-    own_ids = select(Booking.id).where(build_visible_condition(user_id), Booking.start_at > now)
-    bookings = find_details(session, user_id, now, Booking.id.in_(own_ids))
+    # Given a status condition, SQLite would read every user's confirmed bookings through its index.
+    bookings = find_details(session, user_id, now, Booking.start_at > now)
     return [booking for booking in bookings if booking.status == "confirmed"]
 
 
