@@ -1,11 +1,22 @@
-import { BottomSheet as NativeBottomSheet } from "@expo/ui/community/bottom-sheet";
-import { useState, type PropsWithChildren, type ReactNode } from "react";
+import {
+  BottomSheet as NativeBottomSheet,
+  type BottomSheetMethods,
+} from "@expo/ui/community/bottom-sheet";
+import {
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { LANGUAGE_DIRECTIONS } from "@/constants/preferences";
 import { useFormat } from "@/hooks/use-format";
 import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
+import { useScrollToFocusedInput } from "@/hooks/use-scroll-to-focused-input";
 import { useThemeColors } from "@/hooks/use-theme-colors";
 
 import { DirectionView } from "./direction-view";
@@ -28,6 +39,19 @@ interface BottomSheetProps extends SheetProps, PropsWithChildren {
 }
 
 const MAX_HEIGHT_FRACTION = 0.82;
+/** Android's drag handle, which is taller than that of iOS. */
+const HANDLE_HEIGHT = 48;
+
+/** The system lifts a sheet above the keyboard, but clips content that no longer fits. */
+function useMaxContentHeight(): number {
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  return Math.min(
+    height * MAX_HEIGHT_FRACTION,
+    height - insets.top - insets.bottom - keyboardHeight - HANDLE_HEIGHT,
+  );
+}
 
 function SheetContent({
   visible,
@@ -39,15 +63,15 @@ function SheetContent({
 }: Readonly<BottomSheetProps>): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
-  // The system lifts the sheet above the keyboard, but does not shrink content that sizes it.
-  const availableHeight = useWindowDimensions().height - useKeyboardHeight();
+  const maxHeight = useMaxContentHeight();
+  const scrollViewProps = useScrollToFocusedInput();
 
   return (
     <DirectionView
       aria-hidden={!visible}
       direction={LANGUAGE_DIRECTIONS[language]}
       className="pb-4"
-      style={{ maxHeight: availableHeight * MAX_HEIGHT_FRACTION }}
+      style={{ maxHeight }}
     >
       <View className="flex-row items-center gap-2 pe-3 ps-6">
         <Text role="heading" variant="section" className="flex-1">
@@ -61,6 +85,7 @@ function SheetContent({
         />
       </View>
       <ScrollView
+        {...scrollViewProps}
         nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
         className="shrink grow-0"
@@ -79,6 +104,13 @@ export function BottomSheet(props: Readonly<BottomSheetProps>): ReactNode {
   const colors = useThemeColors();
   // The content stays mounted during the closing animation.
   const [isMounted, setIsMounted] = useState(visible);
+  const sheetRef = useRef<BottomSheetMethods>(null);
+
+  // Not through `index`, which on Android removes the sheet without an animation.
+  useEffect(() => {
+    if (!visible) sheetRef.current?.close();
+  }, [visible]);
+
   if (visible && !isMounted) setIsMounted(true);
   if (!isMounted) return null;
 
@@ -91,7 +123,7 @@ export function BottomSheet(props: Readonly<BottomSheetProps>): ReactNode {
   return (
     <NativeBottomSheet
       enablePanDownToClose
-      index={visible ? 0 : -1}
+      ref={sheetRef}
       onClose={handleDismissal}
       backgroundStyle={{
         backgroundColor: colors.sheet,

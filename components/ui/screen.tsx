@@ -61,7 +61,7 @@ export function Screen({
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
   const refresh = usePendingAction(onRefresh);
-  const scrollViewRef = useScrollToFocusedInput();
+  const scrollViewProps = useScrollToFocusedInput();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
 
   return (
@@ -85,7 +85,7 @@ export function Screen({
         </View>
         {scroll ? (
           <ScrollView
-            ref={scrollViewRef}
+            {...scrollViewProps}
             className="flex-1"
             contentContainerClassName={joinClasses(
               "grow pb-6",

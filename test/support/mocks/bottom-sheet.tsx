@@ -1,16 +1,17 @@
-import { useEffect, useEffectEvent, type PropsWithChildren } from "react";
+import { useImperativeHandle, type PropsWithChildren, type Ref } from "react";
+
+interface BottomSheetProps extends PropsWithChildren {
+  ref: Ref<{ close(): void }>;
+  onClose: () => void;
+}
 
 /** Stands in for the native sheet, whose host view ignores presses and never reports a dismissal under Jest. */
 export function BottomSheet({
-  index,
+  ref,
   onClose,
   children,
-}: Readonly<PropsWithChildren<{ index: number; onClose: () => void }>>) {
-  const reportDismissal = useEffectEvent(onClose);
+}: Readonly<BottomSheetProps>) {
+  useImperativeHandle(ref, () => ({ close: onClose }));
 
-  useEffect(() => {
-    if (index < 0) reportDismissal();
-  }, [index]);
-
-  return index < 0 ? null : children;
+  return children;
 }
