@@ -39,7 +39,8 @@ export function TextInput({
           fontSize: 16,
           direction: textDirection,
           writingDirection: textDirection,
-          textAlign: "start",
+          // iOS resolves "start" to the left in an input, which it gives no layout direction.
+          textAlign: textDirection === "rtl" ? "right" : "left",
           // The surrounding field draws the focus state.
           outlineStyle: "solid",
           outlineWidth: 0,

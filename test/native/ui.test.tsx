@@ -1,14 +1,16 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import type { ComponentProps, ReactNode } from "react";
-import { View } from "react-native";
+import { DeviceEventEmitter, Dimensions, StyleSheet, View } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 
+import { BottomSheet } from "@/components/ui/bottom-sheet";
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { PromptSheet } from "@/components/ui/prompt-sheet";
 import { QueryState } from "@/components/ui/query-state";
 import { SwitchRow } from "@/components/ui/row";
 import { Text, UserText } from "@/components/ui/text";
+import { TextInput } from "@/components/ui/text-input";
 import { UiProvider } from "@/components/ui/ui-provider";
 import { THEME_COLORS } from "@/constants/theme";
 import "@/global.css";
@@ -69,6 +71,14 @@ describe("Text", () => {
       textAlign: "start",
     });
   });
+});
+
+it("aligns an input to a physical edge in an Arabic layout", async () => {
+  await render(
+    withProvider(<TextInput aria-label="Name" />, { language: "ar" }),
+  );
+
+  expect(screen.getByLabelText("Name")).toHaveStyle({ textAlign: "right" });
 });
 
 it("ignores a second tap on a button until its action settles", async () => {
@@ -135,6 +145,25 @@ describe("QueryState", () => {
 });
 
 describe("sheets", () => {
+  it("leaves no content under the keyboard", async () => {
+    const keyboardHeight = Dimensions.get("window").height * 0.6;
+    await render(
+      withProvider(<BottomSheet visible title="Note" onClose={jest.fn()} />),
+    );
+
+    await act(() =>
+      DeviceEventEmitter.emit("keyboardDidShow", {
+        endCoordinates: { height: keyboardHeight },
+      }),
+    );
+
+    const content = screen.getByRole("heading").parent?.parent;
+    const { maxHeight } = StyleSheet.flatten(content?.props.style);
+    expect(maxHeight + keyboardHeight).toBeLessThan(
+      Dimensions.get("window").height,
+    );
+  });
+
   it("keeps a confirmation open and shows the error when its action fails", async () => {
     const onClose = jest.fn();
     await render(
