@@ -62,16 +62,19 @@ export function TabButton({
           tone={currentTone}
         />
         {badge !== undefined && (
-          <View className="absolute start-3.5 -top-1 min-w-4.5 items-center rounded-full bg-danger-solid px-1">
-            <Text
-              weight="semibold"
-              tone="on-color"
-              allowFontScaling={false}
-              numberOfLines={1}
-              style={LABEL_STYLE}
-            >
-              {badge}
-            </Text>
+          // Without a width of its own, Yoga limits an absolute view to the icon's width.
+          <View className="absolute start-3.5 -top-1 w-10 items-start">
+            <View className="min-w-4.5 items-center rounded-full bg-danger-solid px-1">
+              <Text
+                weight="semibold"
+                tone="on-color"
+                allowFontScaling={false}
+                numberOfLines={1}
+                style={LABEL_STYLE}
+              >
+                {badge}
+              </Text>
+            </View>
           </View>
         )}
       </View>
