@@ -1,6 +1,8 @@
 import NetInfo, { type NetInfoState } from "@react-native-community/netinfo";
+import { AppState, type AppStateStatus } from "react-native";
 
 import { createMemoryStorage } from "@/dev/fakes/fake-storage";
+import { nativeAppState } from "@/lib/device/native/app-state";
 import { createNativeNetwork } from "@/lib/device/native/network";
 import { createNativeSecureStorage } from "@/lib/device/native/secure-storage";
 
@@ -12,6 +14,33 @@ jest.mock("expo-secure-store", () => {
       keychain.set(name, value),
     deleteItemAsync: async (name: string) => keychain.delete(name),
   };
+});
+
+function emitAppStates(...states: AppStateStatus[]) {
+  const [, listener] = jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.at(-1)!;
+  for (const state of states) listener(state);
+}
+
+describe("app state", () => {
+  it("stays in the foreground under a system overlay", () => {
+    const listener = jest.fn();
+    nativeAppState.subscribe(listener);
+
+    emitAppStates("inactive", "active");
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  it("reports a trip to the background once in each direction", () => {
+    const listener = jest.fn();
+    nativeAppState.subscribe(listener);
+
+    emitAppStates("inactive", "background", "inactive", "active");
+
+    expect(listener.mock.calls).toEqual([[false], [true]]);
+  });
 });
 
 describe("secure storage", () => {
@@ -45,6 +74,14 @@ describe("network", () => {
         reachabilityUrl: "https://api.example.edu/health",
       }),
     );
+  });
+
+  it("reads the status again on return to the foreground", () => {
+    createNativeNetwork("https://api.example.edu");
+
+    emitAppStates("background", "active");
+
+    expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
   });
 
   it.each([

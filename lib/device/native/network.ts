@@ -3,6 +3,8 @@ import { createStore } from "zustand/vanilla";
 
 import type { Network, NetworkStatus } from "../network";
 
+import { nativeAppState } from "./app-state";
+
 function toNetworkStatus(state: NetInfoState): NetworkStatus {
   return {
     // Both fields are null until the first probe ends; a request settles it sooner.
@@ -34,6 +36,11 @@ export function createNativeNetwork(apiBaseUrl: string): Network {
     ) {
       store.setState(next);
     }
+  });
+
+  // iOS reports no change that happens during a suspension, and a probe that it interrupts fails.
+  nativeAppState.subscribe((isActive) => {
+    if (isActive) void NetInfo.refresh();
   });
 
   return { getStatus: store.getState, subscribe: store.subscribe };
