@@ -64,9 +64,10 @@ const config: ExpoConfig = {
     "expo-localization",
     "expo-background-task",
     ["expo-screen-orientation", { initialOrientation: "PORTRAIT_UP" }],
+    // Its backup rules also keep files out of Android's device-to-device transfer, which ignores allowBackup.
     [
       "expo-secure-store",
-      { faceIDPermission: false, configureAndroidBackup: false },
+      { faceIDPermission: false, configureAndroidBackup: true },
     ],
     [
       "expo-splash-screen",
