@@ -1,3 +1,4 @@
+import type { FlashListProps } from "@shopify/flash-list";
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,7 +11,10 @@ import { List } from "./list";
 import { Notice } from "./notice";
 import { QueryState } from "./query-state";
 
-interface PaginatedListProps<Item> {
+interface PaginatedListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  "ItemSeparatorComponent" | "contentContainerStyle"
+> {
   /** An infinite query whose `select` flattens the pages. */
   query: UseInfiniteQueryResult<Item[]>;
   renderItem: (item: Item) => ReactNode;
@@ -30,6 +34,7 @@ export function PaginatedList<Item extends { id: string }>({
   header,
   gap,
   onRefresh = () => query.refetch(),
+  ...listProps
 }: Readonly<PaginatedListProps<Item>>): ReactNode {
   const { t } = useTranslation();
   const colors = useThemeColors();
@@ -43,6 +48,8 @@ export function PaginatedList<Item extends { id: string }>({
 
   return (
     <List
+      {...listProps}
+      keyboardDismissMode="on-drag"
       data={query.data}
       gap={gap}
       keyExtractor={({ id }) => id}
