@@ -24,6 +24,7 @@ export function createDownloadsStore(storage: KeyValueStorage): DownloadsStore {
     name: "downloads",
     version: 1,
     initialState: { byLectureId: {} },
+    partitionedField: "byLectureId",
   });
 }
 

@@ -16,5 +16,6 @@ export function createProgressStore(storage: KeyValueStorage): ProgressStore {
     name: "progress",
     version: 1,
     initialState: { byLectureId: {} },
+    partitionedField: "byLectureId",
   });
 }

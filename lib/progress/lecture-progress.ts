@@ -40,6 +40,20 @@ export function applyPlaybackReport(
   };
 }
 
+export function isSameProgress(
+  first: LectureProgress,
+  second: LectureProgress | undefined,
+): boolean {
+  return (
+    first.courseId === second?.courseId &&
+    first.positionSec === second.positionSec &&
+    first.watchedSec === second.watchedSec &&
+    first.completed === second.completed &&
+    // The server writes microseconds, and the device milliseconds.
+    Date.parse(first.updatedAt) === Date.parse(second.updatedAt)
+  );
+}
+
 /** Gives the same result in any order and when a row is repeated. */
 export function mergeProgress(
   first: LectureProgress,

@@ -1,23 +1,14 @@
-import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import {
-  dehydrate,
-  type DehydrateOptions,
-  QueryClient,
-} from "@tanstack/react-query";
-import {
-  type PersistedClient,
-  persistQueryClient,
-} from "@tanstack/react-query-persist-client";
+import { type DehydrateOptions, QueryClient } from "@tanstack/react-query";
+import { persistQueryClient } from "@tanstack/react-query-persist-client";
 
 import { ApiError } from "@/lib/api/errors";
 import type { KeyValueStorage } from "@/lib/device/key-value-storage";
 
-const STORAGE_KEY = "queryCache";
+import { createQueryPersister } from "./query-persister";
+
 // Raise it in a release that cannot read the stored responses.
 const CACHE_VERSION = "1";
 const STALE_TIME_MS = 30_000;
-const SAVE_INTERVAL_MS = 250;
-export const MAX_STORED_QUERY_COUNT = 500;
 
 declare module "@tanstack/react-query" {
   interface Register {
@@ -53,25 +44,6 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-/** Keeps the most recently fetched queries, without their errors. */
-function serializeCache(client: PersistedClient): string {
-  const queries = [...client.clientState.queries]
-    .sort(
-      (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
-    )
-    .slice(0, MAX_STORED_QUERY_COUNT)
-    .map((query) => ({
-      ...query,
-      state: {
-        ...query.state,
-        status: "success",
-        error: null,
-        fetchFailureReason: null,
-      },
-    }));
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
-}
-
 /** Restores the stored responses and saves new ones, until the result is called. */
 export async function persistQueryCache(
   queryClient: QueryClient,
@@ -80,28 +52,11 @@ export async function persistQueryCache(
 ): Promise<() => void> {
   const [unsubscribe, restored] = persistQueryClient({
     queryClient,
-    persister: createAsyncStoragePersister({
-      storage,
-      key: STORAGE_KEY,
-      throttleTime: SAVE_INTERVAL_MS,
-      serialize: serializeCache,
-    }),
+    persister: createQueryPersister(storage),
     buster: CACHE_VERSION,
     maxAge: Infinity,
     dehydrateOptions: DEHYDRATE_OPTIONS,
   });
   await restored.catch(onRestoreError);
-
-  return () => {
-    unsubscribe();
-    // The throttled save would arrive after the storage has closed.
-    storage.setItem(
-      STORAGE_KEY,
-      serializeCache({
-        buster: CACHE_VERSION,
-        timestamp: Date.now(),
-        clientState: dehydrate(queryClient, DEHYDRATE_OPTIONS),
-      }),
-    );
-  };
+  return unsubscribe;
 }

@@ -2,6 +2,7 @@ import { readData } from "@/lib/api/client";
 import { fetchAllPages } from "@/lib/api/pagination";
 import {
   applyPlaybackReport,
+  isSameProgress,
   type LectureProgress,
   mergeProgress,
   type PlaybackReport,
@@ -35,8 +36,12 @@ export function createProgressService({
   }
 
   function storeRows(rows: LectureProgress[]): void {
+    const changedRows = rows.filter(
+      (row) => !isSameProgress(row, getProgress(row.lectureId)),
+    );
+    if (changedRows.length === 0) return;
     const byLectureId = { ...store.getState().byLectureId };
-    for (const row of rows) byLectureId[row.lectureId] = row;
+    for (const row of changedRows) byLectureId[row.lectureId] = row;
     store.setState({ byLectureId });
   }
 

@@ -6,6 +6,9 @@ import { createPersistedStore } from "@/store/persisted-store";
 
 import { coalesceCalls } from "./coalesce-calls";
 
+// A batch of the longest notes must cross a slow uplink within the request timeout.
+const PUSH_BATCH_SIZE = 20;
+
 export interface SyncedRecord {
   id: string;
   updatedAt: string;
@@ -39,6 +42,7 @@ interface SyncedCollectionOptions<Item> {
 export interface SyncedCollection<Item> {
   store: StoreApi<CollectionState<Item>>;
   get(id: string): Item | undefined;
+  /** In no particular order. */
   list(): Item[];
   save(draft: RecordDraft<Item>): Item;
   remove(id: string): void;
@@ -65,8 +69,10 @@ export function createSyncedCollection<Item extends SyncedRecord>(
   const store = createPersistedStore<CollectionState<Item>>(storage, {
     ...storeOptions,
     initialState: { recordsById: {} },
+    partitionedField: "recordsById",
   });
   const queue = outbox.register<Item>(storeOptions.name, {
+    batchSize: PUSH_BATCH_SIZE,
     async send(items) {
       await push(items);
     },

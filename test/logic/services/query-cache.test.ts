@@ -1,9 +1,9 @@
 import { createMemoryStorage } from "@/dev/fakes/fake-storage";
 import {
   createQueryClient,
-  MAX_STORED_QUERY_COUNT,
   persistQueryCache,
 } from "@/services/account/query-cache";
+import { MAX_STORED_QUERY_COUNT } from "@/services/account/query-persister";
 
 const MONTH_MS = 31 * 24 * 60 * 60 * 1000;
 
@@ -13,7 +13,6 @@ async function openCache(storage = createMemoryStorage()) {
   const stop = await persistQueryCache(queryClient, storage, onRestoreError);
   return {
     queryClient,
-    onRestoreError,
     async reopen() {
       stop();
       return (await openCache(storage)).queryClient;
@@ -71,4 +70,35 @@ it("evicts the least recently fetched query past the limit", async () => {
 
   expect(restored.getQueryData([0])).toBeUndefined();
   expect(restored.getQueryData([1])).toBe("course");
+});
+
+it("writes no other query when one changes", async () => {
+  const storage = createMemoryStorage();
+  const { queryClient } = await openCache(storage);
+  queryClient.setQueryData(["first"], "unchanged response");
+  const setItem = jest.spyOn(storage, "setItem");
+
+  queryClient.setQueryData(["second"], "new response");
+
+  expect(setItem.mock.calls.join()).not.toContain("unchanged response");
+});
+
+it("does not restore a query that was removed", async () => {
+  const { queryClient, reopen } = await openCache();
+  queryClient.setQueryData(["question"], "removed by staff");
+
+  queryClient.removeQueries({ queryKey: ["question"] });
+
+  expect((await reopen()).getQueryData(["question"])).toBeUndefined();
+});
+
+it("restores an invalidated query as invalidated", async () => {
+  const { queryClient, reopen } = await openCache();
+  queryClient.setQueryData(["enrolments"], "outdated");
+
+  await queryClient.invalidateQueries();
+
+  expect((await reopen()).getQueryState(["enrolments"])).toMatchObject({
+    isInvalidated: true,
+  });
 });

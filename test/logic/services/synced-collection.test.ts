@@ -94,7 +94,12 @@ it("follows every page and resumes from the last cursor after a restart", async 
   await restarted.notes.sync();
 
   expect(restarted.pull.mock.calls).toEqual([["2"]]);
-  expect(restarted.notes.list().map(({ id }) => id)).toEqual(["a", "b"]);
+  expect(
+    restarted.notes
+      .list()
+      .map(({ id }) => id)
+      .sort(),
+  ).toEqual(["a", "b"]);
 });
 
 it.each([
