@@ -8,6 +8,8 @@ export interface OutboxEntry {
   /** Tells an entry from one that replaced it during a send. */
   revision: number;
   payload: unknown;
+  /** The server refused it for a reason that a prompt retry would not change. */
+  isRefused?: boolean;
 }
 
 export interface OutboxState {
@@ -56,6 +58,24 @@ export function removeEntries(
   };
 }
 
+/** Leaves an entry that was replaced since unmarked. */
+export function markEntryRefused(
+  state: OutboxState,
+  type: string,
+  { revision }: OutboxEntry,
+): OutboxState {
+  const entries = Object.entries(state.entries[type] ?? {}).map(
+    ([key, entry]) => [
+      key,
+      entry.revision === revision ? { ...entry, isRefused: true } : entry,
+    ],
+  );
+  return {
+    ...state,
+    entries: { ...state.entries, [type]: Object.fromEntries(entries) },
+  };
+}
+
 /** Oldest change first. */
 export function selectEntries(state: OutboxState, type: string): OutboxEntry[] {
   return Object.values(state.entries[type] ?? {}).sort(
@@ -63,9 +83,15 @@ export function selectEntries(state: OutboxState, type: string): OutboxEntry[] {
   );
 }
 
+function selectAllEntries({ entries }: OutboxState): OutboxEntry[] {
+  return Object.values(entries).flatMap((byKey) => Object.values(byKey ?? {}));
+}
+
+/** Includes the refused entries, which a sign-out would lose too. */
 export function selectPendingCount(state: OutboxState): number {
-  return Object.values(state.entries).reduce(
-    (count, entries) => count + Object.keys(entries ?? {}).length,
-    0,
-  );
+  return selectAllEntries(state).length;
+}
+
+export function selectRefusedCount(state: OutboxState): number {
+  return selectAllEntries(state).filter(({ isRefused }) => isRefused).length;
 }

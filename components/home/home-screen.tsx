@@ -15,6 +15,7 @@ import { useRefreshAccount } from "@/hooks/use-refresh-account";
 import { getDayPeriod, getGivenName } from "@/lib/home/greeting";
 
 import { ContinueWatching } from "./continue-watching";
+import { RefusedChangesNotice } from "./refused-changes-notice";
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation("home");
@@ -30,6 +31,7 @@ export function HomeScreen(): ReactNode {
       action={<NotificationBell />}
       onRefresh={refreshAccount}
     >
+      <RefusedChangesNotice />
       <ContinueWatching />
       <UpcomingExams />
       <View className="gap-2.5">

@@ -5,10 +5,10 @@ import type { Unsubscribe } from "@/lib/device/subscription";
 import { reportUnexpectedError } from "@/services/background-errors";
 import type { DeviceContext } from "@/services/device-context";
 import { createOutbox } from "@/services/outbox/outbox";
-import { coalesceCalls } from "@/services/sync/coalesce-calls";
 import { createOutboxStore } from "@/store/outbox";
 
 import { deleteAccountStorage, openAccountStorage } from "./account-storage";
+import { createAccountSync } from "./account-sync";
 import type { AccountContext, AccountService } from "./context";
 import { createFeatures, type Features } from "./features";
 import { createQueryClient, persistQueryCache } from "./query-cache";
@@ -50,17 +50,12 @@ export async function openAccount(
   };
   const features = createFeatures(context, user);
   const services: AccountService[] = Object.values(features);
+  const { syncAll: sync, stop: stopSync } = createAccountSync(
+    context,
+    services,
+  );
   let subscriptions: Unsubscribe[] = [];
   let isStopped = false;
-
-  const sync = coalesceCalls(async () => {
-    if (!network.getStatus().isOnline) return;
-    await outbox.flush();
-    if (isStopped) return;
-    await Promise.all(
-      services.map((service) => service.sync?.().catch(reportError)),
-    );
-  });
 
   function start(): void {
     subscriptions = [
@@ -78,6 +73,7 @@ export async function openAccount(
     isStopped = true;
     for (const unsubscribe of subscriptions) unsubscribe();
     for (const service of services) service.stop?.();
+    stopSync();
     outbox.stop();
     stopQueryCache();
     storage.close();

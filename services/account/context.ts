@@ -28,7 +28,7 @@ export interface AccountContext {
 export interface AccountService {
   /** At launch and sign-in, online or not: add listeners and timers. */
   start?(): void;
-  /** At launch, foreground and reconnect while online, after the outbox was sent. */
+  /** At launch, foreground and reconnect while online, after the outbox was sent. Repeated if a request fails. */
   sync?(): Promise<void>;
   /** At any sign-out, forced ones included: undo `start` and keep the data. */
   stop?(): void;

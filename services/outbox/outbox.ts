@@ -1,9 +1,10 @@
-import { type ApiError, isPermanentRefusal } from "@/lib/api/errors";
+import { isPermanentRefusal } from "@/lib/api/errors";
 import type { DeviceAdapters } from "@/lib/device/adapters";
-import type { CancelTimer } from "@/lib/device/clock";
 import { reportUnexpectedError } from "@/services/background-errors";
 import { coalesceCalls } from "@/services/sync/coalesce-calls";
+import { createRetryTimer } from "@/services/sync/retry-timer";
 import {
+  markEntryRefused,
   type OutboxEntry,
   type OutboxStore,
   putEntry,
@@ -13,14 +14,11 @@ import {
 
 const DEFAULT_BATCH_SIZE = 100;
 export const FIRST_RETRY_DELAY_MS = 2_000;
-export const MAX_RETRY_DELAY_MS = 300_000;
 
 export interface OutboxHandler<Payload> {
   batchSize?: number;
   /** Must be idempotent: a batch whose response is lost is sent again. */
   send(payloads: Payload[]): Promise<void>;
-  /** Called for a payload that the server refused for good, once it is dropped. */
-  onRefused?(payload: Payload, error: ApiError): void;
 }
 
 export interface OutboxQueue<Payload> {
@@ -39,6 +37,8 @@ export interface Outbox {
   ): OutboxQueue<Payload>;
   /** Tries every entry once. Never rejects: what remains is retried with backoff. */
   flush(): Promise<void>;
+  /** Gives up the changes that the server refused, which are otherwise tried once per launch. */
+  discardRefused(): void;
   stop(): void;
 }
 
@@ -51,8 +51,8 @@ export function createOutbox(
   }: Pick<DeviceAdapters, "clock" | "errorReporter" | "network">,
 ): Outbox {
   const handlers = new Map<string, OutboxHandler<unknown>>();
-  let retryDelayMs = FIRST_RETRY_DELAY_MS;
-  let cancelRetry: CancelTimer | null = null;
+  const retryTimer = createRetryTimer(clock, FIRST_RETRY_DELAY_MS);
+  const refusedRevisions = new Set<number>();
   let isStopped = false;
 
   async function sendBatch(
@@ -73,7 +73,9 @@ export function createOutbox(
         return;
       }
       errorReporter.report(error);
-      handler.onRefused?.(batch[0].payload, error);
+      refusedRevisions.add(batch[0].revision);
+      store.setState((state) => markEntryRefused(state, type, batch[0]));
+      return;
     }
     store.setState((state) => removeEntries(state, type, batch));
   }
@@ -82,20 +84,17 @@ export function createOutbox(
     type: string,
     handler: OutboxHandler<unknown>,
   ): Promise<void> {
-    const entries = selectEntries(store.getState(), type);
+    const entries = selectEntries(store.getState(), type).filter(
+      ({ revision }) => !refusedRevisions.has(revision),
+    );
     const batchSize = handler.batchSize ?? DEFAULT_BATCH_SIZE;
     for (let index = 0; index < entries.length; index += batchSize) {
       await sendBatch(type, handler, entries.slice(index, index + batchSize));
     }
   }
 
-  function clearRetry(): void {
-    cancelRetry?.();
-    cancelRetry = null;
-  }
-
   const flush = coalesceCalls(async () => {
-    clearRetry();
+    retryTimer.cancel();
     if (!network.getStatus().isOnline) return;
 
     let hasFailed = false;
@@ -108,17 +107,21 @@ export function createOutbox(
       }
     }
 
-    if (hasFailed && !isStopped) {
-      cancelRetry = clock.startTimer(flush, retryDelayMs);
-      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-    } else {
-      retryDelayMs = FIRST_RETRY_DELAY_MS;
-    }
+    if (hasFailed && !isStopped) retryTimer.schedule(flush);
+    else retryTimer.resetDelay();
   });
 
   return {
     store,
     flush,
+    discardRefused() {
+      for (const type of handlers.keys()) {
+        const refused = selectEntries(store.getState(), type).filter(
+          ({ isRefused }) => isRefused,
+        );
+        store.setState((state) => removeEntries(state, type, refused));
+      }
+    },
     register(type, handler) {
       if (handlers.has(type)) {
         throw new Error(`Outbox type "${type}" is already registered`);
@@ -128,14 +131,14 @@ export function createOutbox(
         enqueue(key, payload) {
           store.setState((state) => putEntry(state, type, key, payload));
           // Deferred, so that the changes of one user action share a batch.
-          if (!cancelRetry) queueMicrotask(flush);
+          if (!retryTimer.isScheduled()) queueMicrotask(flush);
         },
         getPendingKeys: () => Object.keys(store.getState().entries[type] ?? {}),
       };
     },
     stop() {
       isStopped = true;
-      clearRetry();
+      retryTimer.cancel();
     },
   };
 }

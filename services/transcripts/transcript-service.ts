@@ -1,8 +1,9 @@
 import { readData } from "@/lib/api/client";
+import { isPermanentRefusal } from "@/lib/api/errors";
+import { splitSearchTerms } from "@/lib/i18n/search-text";
 import {
   findMatches,
   indexTranscript,
-  splitSearchTerms,
   type TranscriptMatch,
 } from "@/lib/transcripts/search";
 import type { Transcript } from "@/lib/transcripts/transcript";
@@ -44,18 +45,14 @@ export function createTranscriptService({
     return items;
   }
 
-  async function saveTranscripts(lectureId: string): Promise<void> {
-    await fetchTranscripts(lectureId).catch((error) =>
-      reportUnexpectedError(adapters.errorReporter, error),
-    );
-  }
-
   return {
     fetch: fetchTranscripts,
     getSaved: saved.read,
-    keep(lectureId) {
+    async keep(lectureId) {
       saved.add(lectureId);
-      return saveTranscripts(lectureId);
+      await fetchTranscripts(lectureId).catch((error) =>
+        reportUnexpectedError(adapters.errorReporter, error),
+      );
     },
     remove: saved.remove,
     searchSaved(lectureIds, query) {
@@ -65,8 +62,11 @@ export function createTranscriptService({
       );
     },
     sync: coalesceCalls(async () => {
-      for (const lectureId of saved.listPendingLectureIds())
-        await saveTranscripts(lectureId);
+      for (const lectureId of saved.listPendingLectureIds()) {
+        await fetchTranscripts(lectureId).catch((error: unknown) => {
+          if (!isPermanentRefusal(error)) throw error;
+        });
+      }
     }),
   };
 }
