@@ -2,12 +2,12 @@ import type { Clock } from "@/lib/device/clock";
 import type { KeyValueStorage } from "@/lib/device/key-value-storage";
 import { createPersistedStore } from "@/store/persisted-store";
 
-// The Date header has a resolution of 1 s and arrives late; smaller changes are noise.
+// The Date header has a resolution of 1 s; smaller changes are noise.
 const OFFSET_TOLERANCE_MS = 3_000;
 
 /** The device's clock, with `getTimeMs` corrected to the server's time. */
 export interface ServerClock extends Clock {
-  observeServerTime(serverTimeMs: number): void;
+  observeServerTime(serverTimeMs: number, maxAgeMs: number): void;
   /** The current time in ISO 8601, and later than `previous` in any case. */
   createTimestamp(previous?: string): string;
 }
@@ -30,8 +30,12 @@ export function createServerClock(
     getTimeMs,
     getMonotonicMs: deviceClock.getMonotonicMs,
     startTimer: deviceClock.startTimer,
-    observeServerTime(serverTimeMs) {
-      if (Math.abs(serverTimeMs - getTimeMs()) > OFFSET_TOLERANCE_MS) {
+    observeServerTime(serverTimeMs, maxAgeMs) {
+      const leadMs = getTimeMs() - serverTimeMs;
+      if (
+        leadMs < -OFFSET_TOLERANCE_MS ||
+        leadMs > maxAgeMs + OFFSET_TOLERANCE_MS
+      ) {
         store.setState({ offsetMs: serverTimeMs - deviceClock.getTimeMs() });
       }
     },

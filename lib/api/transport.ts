@@ -9,7 +9,8 @@ export type Transport = (request: Request) => Promise<Response>;
 
 interface TransportOptions {
   clock: Clock;
-  onServerTime(serverTimeMs: number): void;
+  /** The server read its clock at most `maxAgeMs` ago. */
+  onServerTime(serverTimeMs: number, maxAgeMs: number): void;
 }
 
 export function createTransport({
@@ -21,10 +22,12 @@ export function createTransport({
     const abortRequest = (): void => controller.abort();
     const cancelTimeout = clock.startTimer(abortRequest, REQUEST_TIMEOUT_MS);
     request.signal.addEventListener("abort", abortRequest);
+    const startMs = clock.getMonotonicMs();
     try {
       const response = await fetch(request, { signal: controller.signal });
       const serverTimeMs = Date.parse(response.headers.get("Date") ?? "");
-      if (!Number.isNaN(serverTimeMs)) onServerTime(serverTimeMs);
+      if (!Number.isNaN(serverTimeMs))
+        onServerTime(serverTimeMs, clock.getMonotonicMs() - startMs);
       // Reading the body here puts a transfer that stalls halfway under the timeout.
       const body = await response.text();
       return new Response(body || null, {

@@ -14,7 +14,9 @@ import {
   getEnrolledCoursesQuery,
 } from "./queries";
 
-const PREFETCH_STALE_TIME_MS = 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
+// A new lecture, or opening the course, fetches it sooner.
+const COURSE_STALE_TIME_MS = 7 * DAY_MS;
 
 export interface CatalogueService extends AccountService {
   /** The cached course however old, or the server's when none is cached. */
@@ -43,7 +45,7 @@ export function createCatalogueService(
       cached?.isEnrolled && cached.lectureCount === lectureCount;
     return queryClient.query({
       ...query,
-      staleTime: isCurrent ? PREFETCH_STALE_TIME_MS : 0,
+      staleTime: isCurrent ? COURSE_STALE_TIME_MS : 0,
     });
   }
 
@@ -54,7 +56,7 @@ export function createCatalogueService(
   }
 
   async function prefetchCatalogue(): Promise<void> {
-    const staleTime = PREFETCH_STALE_TIME_MS;
+    const staleTime = DAY_MS;
     await queryClient.query({ ...getCatalogueQuery(api), staleTime });
     const { majorId } = profile.getUser();
     if (!majorId) return;

@@ -15,7 +15,7 @@ function createClock(storage = createMemoryStorage()) {
 
 it("applies the stored offset at the next launch", () => {
   const storage = createMemoryStorage();
-  createClock(storage).observeServerTime(DEVICE_TIME_MS + HOUR_MS);
+  createClock(storage).observeServerTime(DEVICE_TIME_MS + HOUR_MS, 0);
 
   expect(createClock(storage).createTimestamp()).toBe(
     "2027-03-01T11:00:00.000Z",
@@ -25,7 +25,23 @@ it("applies the stored offset at the next launch", () => {
 it("ignores a difference within the Date header's resolution", () => {
   const clock = createClock();
 
-  clock.observeServerTime(DEVICE_TIME_MS - 999);
+  clock.observeServerTime(DEVICE_TIME_MS - 999, 0);
 
   expect(clock.getTimeMs()).toBe(DEVICE_TIME_MS);
+});
+
+it("is not set back by a response that was slow to arrive", () => {
+  const clock = createClock();
+
+  clock.observeServerTime(DEVICE_TIME_MS - 12_000, 13_000);
+
+  expect(clock.getTimeMs()).toBe(DEVICE_TIME_MS);
+});
+
+it("corrects a device clock that is ahead", () => {
+  const clock = createClock();
+
+  clock.observeServerTime(DEVICE_TIME_MS - HOUR_MS, 13_000);
+
+  expect(clock.getTimeMs()).toBe(DEVICE_TIME_MS - HOUR_MS);
 });
