@@ -11,6 +11,7 @@ import type { Fullscreen } from "@/hooks/player/use-fullscreen";
 import { usePlayback } from "@/hooks/player/use-playback";
 import { useTranscripts } from "@/hooks/transcripts/use-transcripts";
 import type { Lecture } from "@/lib/catalogue/course";
+import { selectHasMedia } from "@/store/playback";
 
 import { EndedPanel } from "./ended-panel";
 import { FailurePanel } from "./failure-panel";
@@ -36,7 +37,9 @@ export function PlayerOverlay({
   const insets = useSafeAreaInsets();
   const failure = usePlayback((state) => state.failure);
   const hasEnded = usePlayback((state) => state.status === "ended");
-  const { query, transcript } = useTranscripts(course, lecture.id);
+  // A long lecture's transcripts would delay its first frame on a slow link.
+  const hasMedia = usePlayback(selectHasMedia);
+  const { query, transcript } = useTranscripts(course, lecture.id, hasMedia);
   const [openSheet, setOpenSheet] = useState<PlayerSheetName | null>(null);
   const [isScrubbing, setIsScrubbing] = useState(false);
   const controls = useControlsVisibility(openSheet !== null || isScrubbing);

@@ -15,8 +15,8 @@ import type { LectureActionProps } from "./lecture-action-props";
 import { PlayerOverlay } from "./player-overlay";
 
 const ASPECT_RATIO = 16 / 9;
-// Three rows of controls need this much, more than 16:9 gives on the narrowest phones.
-const MIN_HEIGHT = 200;
+// Three rows of controls and two lines of captions need more than 16:9 gives on a narrow phone.
+const MIN_HEIGHT = 220;
 const MAX_HEIGHT_FRACTION = 0.5;
 const VIDEO_STYLE = { width: "100%", height: "100%" } as const;
 

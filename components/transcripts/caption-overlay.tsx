@@ -46,7 +46,7 @@ export function CaptionOverlay({
         tone="on-color"
         align="center"
         direction={LANGUAGE_DIRECTIONS[transcript.language]}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={isAboveControls ? 1 : 1.5}
         numberOfLines={isAboveControls ? 2 : undefined}
       >
         {text}

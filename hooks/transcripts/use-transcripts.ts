@@ -9,6 +9,9 @@ import {
   type Transcript,
 } from "@/lib/transcripts/transcript";
 
+// Each foreground and reconnect would otherwise download them again.
+const STALE_TIME_MS = 24 * 60 * 60 * 1000;
+
 export interface LectureTranscripts {
   query: UseQueryResult<Transcript[]>;
   /** The one in the user's language, or in the other if that is missing. */
@@ -18,6 +21,7 @@ export interface LectureTranscripts {
 export function useTranscripts(
   course: Course,
   lectureId: string,
+  isEnabled = true,
 ): LectureTranscripts {
   const { transcripts } = useAccount();
   const { language } = useFormat();
@@ -25,7 +29,8 @@ export function useTranscripts(
   const query = useQuery({
     queryKey: ["transcripts", lectureId],
     queryFn: () => transcripts.fetch(lectureId),
-    enabled: hasCourseAccess(course),
+    enabled: isEnabled && hasCourseAccess(course),
+    staleTime: STALE_TIME_MS,
     initialData: () => transcripts.getSaved(lectureId),
     initialDataUpdatedAt: 0,
     // Too large for the stored cache; those of saved lectures are stored separately.

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { Platform } from "react-native";
 
 import * as TextModule from "@/components/ui/text";
+import { PORTRAIT_LOCK_MS } from "@/hooks/player/use-fullscreen";
 import { readData } from "@/lib/api/client";
 import {
   COURSE_ID,
@@ -13,6 +14,7 @@ import {
   LOCKED_LECTURE_PATH,
 } from "@/test/support/player/demo-lecture";
 import {
+  createEnrolledAccount,
   dragSeekBar,
   launchPlayer,
   pressControl,
@@ -124,6 +126,29 @@ it("rotates for fullscreen, and back on leaving it", async () => {
   else await pressControl("Exit full screen");
   await screen.findByRole("button", { name: "Full screen" });
   expect(app.adapters.orientation.getLock()).toBe("portrait");
+});
+
+it("follows rotation again after leaving fullscreen", async () => {
+  const app = await launchPlayer();
+  await pressControl("Full screen");
+  await pressControl("Exit full screen");
+  await act(() => app.adapters.clock.advance(PORTRAIT_LOCK_MS));
+  expect(app.adapters.orientation.getLock()).toBe("any");
+});
+
+it("requests the transcripts only after the video has loaded", async () => {
+  const app = await launchApp({
+    path: getLecturePath(),
+    as: await createEnrolledAccount(),
+  });
+  const isRequested = () =>
+    app.requests.log.some((entry) => entry.endsWith("/transcripts"));
+  await screen.findByText(/Lecture 1 of 12/);
+  await app.requests.waitUntilIdle();
+  expect(isRequested()).toBe(false);
+
+  await app.video.load(LECTURE_DURATION_SEC);
+  await waitFor(() => expect(isRequested()).toBe(true));
 });
 
 it("applies a seek, a skip and a speed to the video", async () => {
