@@ -1,12 +1,11 @@
 import { useState } from "react";
 
+import { parseSearchQuery } from "@/lib/i18n/search-text";
 import type { CourseFilter } from "@/services/catalogue/queries";
 
 import { useAndroidBack } from "./use-android-back";
 import { useDebouncedValue } from "./use-debounced-value";
 
-export const MIN_QUERY_LENGTH = 2;
-export const MAX_QUERY_LENGTH = 100;
 const SEARCH_DEBOUNCE_MS = 300;
 
 export type CourseRefinement = Pick<CourseFilter, "free" | "language">;
@@ -24,16 +23,11 @@ interface BrowseState {
   setRefinement(refinement: CourseRefinement): void;
 }
 
-function getSearchQuery(searchText: string): string | undefined {
-  const query = searchText.trim();
-  return [...query].length >= MIN_QUERY_LENGTH ? query : undefined;
-}
-
 export function useBrowse(): BrowseState {
   const [searchText, setSearchText] = useState("");
   const [path, setPath] = useState<string[]>([]);
   const [refinement, setRefinement] = useState<CourseRefinement>({});
-  const typedQuery = getSearchQuery(searchText);
+  const typedQuery = parseSearchQuery(searchText);
   const debouncedQuery = useDebouncedValue(typedQuery, SEARCH_DEBOUNCE_MS);
 
   function openPath(nextPath: string[]): void {

@@ -8,13 +8,10 @@ import { TabScreen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import {
-  MAX_QUERY_LENGTH,
-  MIN_QUERY_LENGTH,
-  useBrowse,
-} from "@/hooks/use-browse";
+import { useBrowse } from "@/hooks/use-browse";
 import { useCatalogueTree } from "@/hooks/use-catalogue";
 import { resolvePath } from "@/lib/catalogue/tree";
+import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from "@/lib/i18n/search-text";
 
 import { Breadcrumb } from "./breadcrumb";
 import { CourseFilters } from "./course-filters";

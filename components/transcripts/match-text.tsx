@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { DirectionView } from "@/components/ui/direction-view";
 import { Text } from "@/components/ui/text";
 import { LANGUAGE_DIRECTIONS } from "@/constants/preferences";
+import { splitSearchTerms } from "@/lib/i18n/search-text";
 import {
   markMatchingWords,
-  splitSearchTerms,
   type TranscriptMatch,
 } from "@/lib/transcripts/search";
 

@@ -10,7 +10,7 @@ import { GRADIENTS } from "@/constants/theme";
 import { useCourse } from "@/hooks/use-course";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { useIsOffline } from "@/hooks/use-is-offline";
-import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from "@/lib/transcripts/search";
+import { MAX_QUERY_LENGTH, parseSearchQuery } from "@/lib/i18n/search-text";
 
 import { MatchList, MatchListSkeleton } from "./match-list";
 
@@ -23,13 +23,12 @@ export function TranscriptSearchScreen({
   const isOffline = useIsOffline();
   const courseQuery = useCourse(courseId);
   const [input, setInput] = useState("");
-  const query = useDebouncedValue(input.trim(), SEARCH_DELAY_MS);
-  const hasQuery = [...query].length >= MIN_QUERY_LENGTH;
+  const query = useDebouncedValue(parseSearchQuery(input), SEARCH_DELAY_MS);
 
   return (
     <PageScreen
       title={t("search.title")}
-      scroll={!hasQuery}
+      scroll={!query}
       header={
         <>
           <SearchField
@@ -47,7 +46,7 @@ export function TranscriptSearchScreen({
         </>
       }
     >
-      {hasQuery ? (
+      {query ? (
         <QueryState query={courseQuery} skeleton={<MatchListSkeleton />}>
           {(course) => <MatchList course={course} query={query} />}
         </QueryState>

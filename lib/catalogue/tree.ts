@@ -1,5 +1,5 @@
 import type { Schemas } from "@/lib/api/types";
-import { normalizeSearchText } from "@/lib/i18n/search-text";
+import { normalizeSearchText, splitSearchTerms } from "@/lib/i18n/search-text";
 
 export type CatalogueLevel = "university" | "college" | "major";
 
@@ -72,8 +72,8 @@ export function searchCatalogueTree(
   tree: CatalogueTree,
   query: string,
 ): CatalogueNode[] {
-  const terms = normalizeSearchText(query).match(/\S+/g);
-  if (!terms) return [];
+  const terms = splitSearchTerms(query);
+  if (terms.length === 0) return [];
   return [...tree.nodesById.values()].filter(({ nameAr, nameEn }) => {
     const names = normalizeSearchText(`${nameAr} ${nameEn}`);
     return terms.every((term) => names.includes(term));

@@ -1,5 +1,10 @@
 import { normalizeDigits } from "@/lib/format/digits";
 
+export const MIN_QUERY_LENGTH = 2;
+export const MAX_QUERY_LENGTH = 100;
+
+const DEFINITE_ARTICLE = /^ال(?=..)/;
+
 /** Folds case, diacritics, Arabic letter variants and digits, for matching on the device. */
 export function normalizeSearchText(text: string): string {
   return (
@@ -14,4 +19,18 @@ export function normalizeSearchText(text: string): string {
       .toLowerCase()
       .trim()
   );
+}
+
+/** The substrings that a matching text contains, as the server derives them. */
+export function splitSearchTerms(query: string): string[] {
+  return normalizeSearchText(query)
+    .split(/\s+/)
+    .filter(Boolean)
+    .map((word) => word.replace(DEFINITE_ARTICLE, ""));
+}
+
+/** The trimmed `text`, if it is long enough to search for. */
+export function parseSearchQuery(text: string): string | undefined {
+  const query = text.trim();
+  return [...query].length >= MIN_QUERY_LENGTH ? query : undefined;
 }

@@ -9,19 +9,6 @@ export interface IndexedTranscript extends Transcript {
   cues: (Cue & { searchText: string })[];
 }
 
-export const MIN_QUERY_LENGTH = 2;
-export const MAX_QUERY_LENGTH = 100;
-
-const DEFINITE_ARTICLE = /^ال(?=..)/;
-
-/** The substrings that a matching text contains, as the server derives them. */
-export function splitSearchTerms(query: string): string[] {
-  return normalizeSearchText(query)
-    .split(/\s+/)
-    .filter(Boolean)
-    .map((word) => word.replace(DEFINITE_ARTICLE, ""));
-}
-
 /** Normalising takes far longer than matching, so it is done once, before saving. */
 export function indexTranscript({
   language,

@@ -1,8 +1,8 @@
+import { splitSearchTerms } from "@/lib/i18n/search-text";
 import {
   findMatches,
   indexTranscript,
   markMatchingWords,
-  splitSearchTerms,
 } from "@/lib/transcripts/search";
 import {
   findCurrentCueIndex,
