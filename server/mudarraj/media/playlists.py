@@ -59,4 +59,4 @@ def _measure_bandwidth(playlist: str) -> tuple[int, int]:
     minimum_sec = max(sec for sec, _ in segments) / 2
     peak_bps = max(bits / sec for sec, bits in segments if sec >= minimum_sec)
     average_bps = sum(bits for _, bits in segments) / sum(sec for sec, _ in segments)
-    return round(peak_bps), round(average_bps)
+    return round(max(peak_bps, average_bps)), round(average_bps)
