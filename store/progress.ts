@@ -7,6 +7,8 @@ import { createPersistedStore } from "./persisted-store";
 
 export interface ProgressState {
   byLectureId: Record<string, LectureProgress>;
+  /** Limits the next pull to the rows that have changed. */
+  receivedSince?: string;
 }
 
 export type ProgressStore = StoreApi<ProgressState>;

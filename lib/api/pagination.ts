@@ -2,17 +2,3 @@ export interface Page<Item> {
   items: Item[];
   nextCursor?: string | null;
 }
-
-/** Follows `nextCursor` to the last page. */
-export async function fetchAllPages<Item>(
-  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
-): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await fetchPage(cursor);
-    items.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return items;
-}

@@ -1,5 +1,4 @@
 import { readData } from "@/lib/api/client";
-import { fetchAllPages } from "@/lib/api/pagination";
 import {
   applyPlaybackReport,
   isSameProgress,
@@ -67,6 +66,21 @@ export function createProgressService({
     },
   });
 
+  async function pullChanges(): Promise<void> {
+    const { receivedSince } = store.getState();
+    let nextReceivedSince: string | undefined;
+    let cursor: string | undefined;
+    do {
+      const query = { cursor, receivedSince };
+      const page = await readData(api.GET("/progress", { params: { query } }));
+      storeRows(page.items.map(mergeWithStored));
+      // A row of the first page can change while the others load.
+      nextReceivedSince ??= page.nextReceivedSince;
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+    store.setState({ receivedSince: nextReceivedSince });
+  }
+
   return {
     store,
     get: getProgress,
@@ -77,11 +91,6 @@ export function createProgressService({
       queue.enqueue(row.lectureId, row);
       storeRows([row]);
     },
-    sync: coalesceCalls(async () => {
-      const rows = await fetchAllPages((cursor) =>
-        readData(api.GET("/progress", { params: { query: { cursor } } })),
-      );
-      storeRows(rows.map(mergeWithStored));
-    }),
+    sync: coalesceCalls(pullChanges),
   };
 }

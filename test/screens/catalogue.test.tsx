@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Platform, StyleSheet } from "react-native";
 
 import { readData } from "@/lib/api/client";
@@ -69,6 +69,24 @@ describe("Home", () => {
     expect(cards[0]).toHaveTextContent(/The heart and great vessels/);
     expect(cards[1]).toHaveTextContent(/Lungs and pleura/);
     expect(cards[2]).toHaveTextContent(/The diaphragm/);
+  });
+
+  it("shows a refused change until the user gives it up", async () => {
+    const app = await launchApp();
+    app.requests.fail("PUT /notes", 422);
+    const reportError = jest.spyOn(app.adapters.errorReporter, "report");
+    reportError.mockImplementation();
+    await act(() =>
+      app.services.session.store.getState().account?.notes.save({
+        courseId: "physiology",
+        lectureId: "physiology-01",
+        positionSec: 0,
+        text: "Refused",
+      }),
+    );
+    await screen.findByText(app.t("home:refusedChanges.title"));
+    await pressButton("Stop trying");
+    expect(screen.queryByText(app.t("home:refusedChanges.title"))).toBeNull();
   });
 
   it("renders from the cache while every request is pending", async () => {

@@ -5,6 +5,8 @@ import { Platform } from "react-native";
 import * as TextModule from "@/components/ui/text";
 import { PORTRAIT_LOCK_MS } from "@/hooks/player/use-fullscreen";
 import { readData } from "@/lib/api/client";
+import { payWithCard } from "@/test/support/payments/screen";
+import { TEST_CARDS } from "@/test/support/payments/test-card-method";
 import {
   COURSE_ID,
   COURSE_PATH,
@@ -72,6 +74,14 @@ it("enrols the student who plays a free lecture", async () => {
 it("shows the locked state for a paid course without an enrolment", async () => {
   await launchApp({ path: LOCKED_LECTURE_PATH });
   expect(await screen.findByText("This lecture is locked")).toBeOnTheScreen();
+});
+
+it("plays the lecture after a purchase from the locked state", async () => {
+  const app = await launchApp({ path: LOCKED_LECTURE_PATH });
+  await pressControl("Buy");
+  await payWithCard(TEST_CARDS.succeeds);
+  await app.video.load(LECTURE_DURATION_SEC);
+  expect(app.video.getPlayer().playing).toBe(true);
 });
 
 it("plays again with Retry after the renewed URL has failed too", async () => {

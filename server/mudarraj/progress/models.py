@@ -21,3 +21,5 @@ class LectureProgress(Base):
     watched_sec: Mapped[int]
     completed: Mapped[bool]
     updated_at: Mapped[datetime]
+    received_at: Mapped[datetime]
+    """When a report last arrived. An offline report's `updated_at` can be days earlier."""

@@ -1,13 +1,14 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from typing import Annotated
 
-from fastapi import APIRouter, FastAPI, Request
+from fastapi import APIRouter, FastAPI, Query, Request
 
 from mudarraj.auth.caller import CallerDependency
-from mudarraj.core.schemas import Cursor, Page
+from mudarraj.core.schemas import Cursor, Timestamp
 from mudarraj.progress import service
 from mudarraj.progress.group_commit import GroupCommit
-from mudarraj.progress.schemas import ProgressBatch, ProgressBatchResult, ProgressRecord
+from mudarraj.progress.schemas import ProgressBatch, ProgressBatchResult, ProgressPage
 
 
 @asynccontextmanager
@@ -28,5 +29,9 @@ async def save_progress(
 
 
 @router.get("/progress")
-async def list_progress(caller: CallerDependency, cursor: Cursor = "") -> Page[ProgressRecord]:
-    return await caller.run_read(service.list_progress, cursor)
+async def list_progress(
+    caller: CallerDependency,
+    cursor: Cursor = "",
+    received_since: Annotated[Timestamp | None, Query(alias="receivedSince")] = None,
+) -> ProgressPage:
+    return await caller.run_read(service.list_progress, cursor, received_since, caller.now)

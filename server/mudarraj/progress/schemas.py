@@ -3,7 +3,7 @@ from typing import Annotated
 
 from pydantic import Field
 
-from mudarraj.core.schemas import Id, NonNegativeInteger, Schema, Timestamp
+from mudarraj.core.schemas import Id, NonNegativeInteger, Page, Schema, Timestamp
 
 MAX_BATCH_SIZE = 200
 
@@ -27,6 +27,11 @@ class ProgressRecord(Schema):
     watched_sec: int
     completed: bool
     updated_at: datetime
+
+
+class ProgressPage(Page[ProgressRecord]):
+    next_received_since: datetime
+    """On the first page, the `receivedSince` for the next pull. Some rows then come again."""
 
 
 class ProgressBatchResult(Schema):

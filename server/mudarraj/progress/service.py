@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import UTC, datetime, timedelta
 from functools import cache
 from typing import Any
 
@@ -15,13 +15,21 @@ from mudarraj.catalogue.models import Lecture
 from mudarraj.catalogue.queries import IS_LECTURE_READY
 from mudarraj.core.database import is_postgresql
 from mudarraj.core.rows import fetch_dicts, fetch_models
-from mudarraj.core.schemas import Page, build_page
+from mudarraj.core.schemas import build_page
 from mudarraj.enrolments.access import build_access_condition
 from mudarraj.progress.models import LectureProgress
-from mudarraj.progress.schemas import ProgressBatchResult, ProgressRecord, ProgressReport
+from mudarraj.progress.schemas import (
+    ProgressBatchResult,
+    ProgressPage,
+    ProgressRecord,
+    ProgressReport,
+)
 
 PAGE_SIZE = 500
 COMPLETION_PERCENT = 90
+# Covers a report that commits after a pull which began later, and clock skew between hosts.
+PULL_OVERLAP = timedelta(minutes=5)
+EPOCH = datetime.fromtimestamp(0, UTC)
 
 USER_IDS: BindParameter[list[str]] = bindparam("user_ids", expanding=True)
 LECTURE_IDS: BindParameter[list[str]] = bindparam("lecture_ids", expanding=True)
@@ -33,6 +41,7 @@ SELECT_PAGE = (
     SELECT_RECORDS.where(
         LectureProgress.user_id == bindparam("user_id"),
         LectureProgress.lecture_id > bindparam("cursor"),
+        LectureProgress.received_at >= bindparam("received_since"),
     )
     .order_by(LectureProgress.lecture_id)
     .limit(PAGE_SIZE + 1)
@@ -56,10 +65,18 @@ class Submission:
     received_at: datetime
 
 
-def list_progress(session: Session, actor: Actor, cursor: str) -> Page[ProgressRecord]:
-    rows = session.connection().execute(SELECT_PAGE, {"user_id": actor.user_id, "cursor": cursor})
-    return build_page(
-        fetch_models(ProgressRecord, rows), PAGE_SIZE, lambda record: record.lecture_id
+def list_progress(
+    session: Session, actor: Actor, cursor: str, received_since: datetime | None, now: datetime
+) -> ProgressPage:
+    parameters = {
+        "user_id": actor.user_id,
+        "cursor": cursor,
+        "received_since": received_since or EPOCH,
+    }
+    records = fetch_models(ProgressRecord, session.connection().execute(SELECT_PAGE, parameters))
+    page = build_page(records, PAGE_SIZE, lambda record: record.lecture_id)
+    return ProgressPage(
+        items=page.items, next_cursor=page.next_cursor, next_received_since=now - PULL_OVERLAP
     )
 
 
@@ -118,6 +135,7 @@ def build_row(
         "watched_sec": report.watched_sec,
         "completed": report.completed or position_sec * 100 >= duration_sec * COMPLETION_PERCENT,
         "updated_at": min(report.updated_at, received_at),
+        "received_at": received_at,
     }
 
 
@@ -151,5 +169,6 @@ def build_upsert(for_postgresql: bool) -> Insert:
                 (new.watched_sec > stored.watched_sec, new.watched_sec), else_=stored.watched_sec
             ),
             "completed": stored.completed | new.completed,
+            "received_at": new.received_at,
         },
     )

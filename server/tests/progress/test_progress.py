@@ -135,6 +135,31 @@ def test_cursor_continues_the_list(factory, course, viewer, build_report, monkey
     assert [item["lectureId"] for item in page["items"]] == lecture_ids[1:]
 
 
+def pull_changes(user, previous_page):
+    parameters = {"receivedSince": previous_page["nextReceivedSince"]}
+    return user.get("/progress", params=parameters).json()["items"]
+
+
+def test_pull_omits_rows_that_an_earlier_pull_covered(viewer, build_report, clock):
+    send_reports(viewer, build_report())
+    clock.advance(service.PULL_OVERLAP + timedelta(seconds=1))
+    assert pull_changes(viewer, viewer.get("/progress").json()) == []
+
+
+def test_pull_includes_an_old_offline_report_that_arrived_since(viewer, build_report, clock):
+    send_reports(viewer, build_report(age_sec=7200))
+    clock.advance(service.PULL_OVERLAP + timedelta(seconds=1))
+    previous_page = viewer.get("/progress").json()
+    send_reports(viewer, build_report(age_sec=3600, positionSec=600))
+    assert [record["positionSec"] for record in pull_changes(viewer, previous_page)] == [600]
+
+
+def test_pull_repeats_a_row_received_just_before_the_previous_pull(viewer, build_report, clock):
+    send_reports(viewer, build_report())
+    clock.advance(timedelta(seconds=10))
+    assert len(pull_changes(viewer, viewer.get("/progress").json())) == 1
+
+
 REPORT_VALUES = st.fixed_dictionaries(
     {
         "age_sec": st.integers(0, 3),

@@ -106,7 +106,12 @@ def add_study_records(factory, person, lecture):
     }
     rows = [
         LectureProgress(
-            user_id=user_id, **position, watched_sec=60, completed=False, updated_at=now
+            user_id=user_id,
+            **position,
+            watched_sec=60,
+            completed=False,
+            updated_at=now,
+            received_at=now,
         ),
         DownloadLicence(user_id=user_id, lecture_id=lecture.id, expires_at=now + timedelta(30)),
         Note(**synced, **position, course_id=lecture.course_id, text=f"Note of {name}"),

@@ -85,6 +85,12 @@ describe("catalogue tree", () => {
     ]);
   });
 
+  it("ignores the leading article of a query", () => {
+    expect(searchCatalogueTree(tree, "الجامعة")).toMatchObject([
+      { id: "noor" },
+    ]);
+  });
+
   it("matches nothing for a query of marks alone", () => {
     expect(searchCatalogueTree(tree, "ــ")).toEqual([]);
   });

@@ -24,23 +24,23 @@ it("resumes at the same position on a second device", async () => {
   expect(secondDevice.account.progress.get(lectureId)?.positionSec).toBe(200);
 });
 
-it("takes a later offline position on both sides after reconnecting", async () => {
+it("replaces the server's 120 s with a later offline 600 s on both sides", async () => {
   const { device, course, lectureId } = await launchEnrolled();
   device.account.progress.record(course.createReport(0, 120));
   await device.requests.waitUntilIdle();
   device.goOffline();
-  device.account.progress.record(course.createReport(0, 240));
+  device.account.progress.record(course.createReport(0, 600));
 
   device.goOnline();
   await device.requests.waitUntilIdle();
 
-  expect(device.account.progress.get(lectureId)?.positionSec).toBe(240);
+  expect(device.account.progress.get(lectureId)?.positionSec).toBe(600);
   expect(await fetchServerProgress(device.user)).toMatchObject([
-    { positionSec: 240, watchedSec: 30 },
+    { positionSec: 600, watchedSec: 30 },
   ]);
 });
 
-it("uploads lectures completed offline on reconnect, without any call", async () => {
+it("uploads 2 of 5 lectures completed offline on reconnect, without any call", async () => {
   const { device, course } = await launchEnrolled();
   device.goOffline();
   for (const index of [0, 1]) {
@@ -53,9 +53,19 @@ it("uploads lectures completed offline on reconnect, without any call", async ()
 
   const rows = await fetchServerProgress(device.user);
   expect(
-    selectCourseProgress(rows, course.id, course.lectures.length)
-      .completedCount,
-  ).toBe(2);
+    selectCourseProgress(rows, course.id, course.lectures.length),
+  ).toMatchObject({ completedCount: 2, percentage: 40 });
+});
+
+it("asks only for changes after its first pull, also after a relaunch", async () => {
+  const device = await launchServices();
+  await device.relaunch();
+
+  await device.account.progress.sync();
+
+  expect(
+    device.requests.log.findLast((entry) => entry.startsWith("GET /progress")),
+  ).toContain("receivedSince=");
 });
 
 it("uploads a report that a force-quit left unsent", async () => {

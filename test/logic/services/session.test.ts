@@ -108,8 +108,8 @@ describe("an expired access token", () => {
 
   it("does not sign out when the refresh cannot reach the server", async () => {
     const device = await launchServices();
-    await server.advanceClock(PAST_TOKEN_LIFETIME_SEC);
     device.requests.abort("POST /auth/refresh");
+    await server.advanceClock(PAST_TOKEN_LIFETIME_SEC);
 
     await expect(device.account.api.GET("/me")).rejects.toMatchObject({
       code: "network_error",
@@ -120,8 +120,8 @@ describe("an expired access token", () => {
 
   it("does not sign out when the refresh meets a server error", async () => {
     const device = await launchServices();
-    await server.advanceClock(PAST_TOKEN_LIFETIME_SEC);
     device.requests.fail("POST /auth/refresh", 503);
+    await server.advanceClock(PAST_TOKEN_LIFETIME_SEC);
 
     await expect(device.account.api.GET("/me")).rejects.toMatchObject({
       status: 503,

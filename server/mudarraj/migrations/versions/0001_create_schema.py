@@ -774,6 +774,7 @@ def upgrade() -> None:
         sa.Column("watched_sec", sa.Integer(), nullable=False),
         sa.Column("completed", sa.Boolean(), nullable=False),
         sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.Column("received_at", sa.DateTime(), nullable=False),
         sa.ForeignKeyConstraint(
             ["lecture_id"],
             ["lectures.id"],
