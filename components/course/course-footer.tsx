@@ -1,83 +1,13 @@
-import { useRouter } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { CoursePaymentSheet } from "@/components/payments/course-payment-sheet";
-import { Button } from "@/components/ui/button";
-import { Text } from "@/components/ui/text";
-import { useNextLecture } from "@/hooks/use-course";
-import { useFormat } from "@/hooks/use-format";
-import { useIsOffline } from "@/hooks/use-is-offline";
-import { type Course, hasCourseAccess } from "@/lib/catalogue/course";
-import { getLectureRoute } from "@/lib/catalogue/routes";
+import type { Course } from "@/lib/catalogue/course";
 
-import { BuyButton } from "./buy-button";
-import { EnrolButton } from "./enrol-button";
-
-interface CourseFooterProps {
-  course: Course;
-}
-
-function ContinueButton({ course }: Readonly<CourseFooterProps>): ReactNode {
-  const { t } = useTranslation(["catalogue", "common"]);
-  const router = useRouter();
-  const nextLecture = useNextLecture(course);
-
-  return (
-    <Button
-      icon={nextLecture ? "play" : "refresh"}
-      label={t(nextLecture ? "common:actions.continue" : "course.watchAgain")}
-      onPress={() =>
-        router.push(getLectureRoute(nextLecture ?? course.lectures[0]))
-      }
-    />
-  );
-}
-
-function AccessActions({
-  course,
-  onBuy,
-}: Readonly<CourseFooterProps & { onBuy: () => void }>): ReactNode {
-  const { t } = useTranslation(["catalogue", "common"]);
-  const format = useFormat();
-  const isOffline = useIsOffline();
-  const isFree = course.priceMinor === 0;
-
-  if (hasCourseAccess(course)) return <ContinueButton course={course} />;
-  return (
-    <>
-      <View className="flex-row flex-wrap items-center gap-x-5 gap-y-2">
-        <View>
-          <Text variant="section" tone={isFree ? "success" : "foreground"}>
-            {isFree
-              ? t("free")
-              : format.money(course.priceMinor, course.currency)}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {t("common:lectureCount", { count: course.lectureCount })}
-          </Text>
-        </View>
-        <View className="grow">
-          {isFree ? (
-            <EnrolButton courseId={course.id} disabled={isOffline} />
-          ) : (
-            <BuyButton course={course} disabled={isOffline} onPress={onBuy} />
-          )}
-        </View>
-      </View>
-      {isOffline && (
-        <Text variant="caption" tone="muted" align="center">
-          {t(isFree ? "course.enrolOffline" : "course.buyOffline")}
-        </Text>
-      )}
-    </>
-  );
-}
+import { AccessActions } from "./access-actions";
 
 export function CourseFooter({
   course,
-}: Readonly<CourseFooterProps>): ReactNode {
+}: Readonly<{ course: Course }>): ReactNode {
   const [isBuying, setIsBuying] = useState(false);
 
   // The sheet reports the purchase after the Buy button has given way to Continue.

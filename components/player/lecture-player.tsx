@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { CoursePaymentSheet } from "@/components/payments/course-payment-sheet";
 import { joinClasses } from "@/components/ui/class-names";
 import { OfflineBanner } from "@/components/ui/offline-banner";
 import { CONTENT_COLUMN } from "@/components/ui/screen";
@@ -36,6 +37,7 @@ export function LecturePlayer({
   );
   const insets = useSafeAreaInsets();
   const nextLecture = useFollowingLecture(course, lecture.id, planId);
+  const [isBuying, setIsBuying] = useState(false);
 
   return (
     <PlaybackSessionContext value={session}>
@@ -57,7 +59,11 @@ export function LecturePlayer({
           style={{ paddingBottom: insets.bottom }}
         >
           {isCourseLocked(course) ? (
-            <LockedDetails course={course} lecture={lecture} />
+            <LockedDetails
+              course={course}
+              lecture={lecture}
+              onBuy={() => setIsBuying(true)}
+            />
           ) : (
             <LectureDetails
               course={course}
@@ -67,6 +73,12 @@ export function LecturePlayer({
           )}
           <OfflineBanner />
         </View>
+        {/* Outside LockedDetails, which a successful payment removes. */}
+        <CoursePaymentSheet
+          course={course}
+          visible={isBuying}
+          onClose={() => setIsBuying(false)}
+        />
       </View>
     </PlaybackSessionContext>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
-import { CourseFooter } from "@/components/course/course-footer";
+import { AccessActions } from "@/components/course/access-actions";
 import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/use-format";
 
@@ -12,7 +12,8 @@ import { LectureHeading } from "./lecture-heading";
 export function LockedDetails({
   course,
   lecture,
-}: Readonly<LectureActionProps>): ReactNode {
+  onBuy,
+}: Readonly<LectureActionProps & { onBuy: () => void }>): ReactNode {
   const format = useFormat();
 
   return (
@@ -25,7 +26,7 @@ export function LockedDetails({
         <Text tone="muted">{format.localize(course, "description")}</Text>
       </ScrollView>
       <View className="gap-2 px-6 py-3">
-        <CourseFooter course={course} />
+        <AccessActions course={course} onBuy={onBuy} />
       </View>
     </>
   );

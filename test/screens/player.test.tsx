@@ -80,6 +80,8 @@ it("plays the lecture after a purchase from the locked state", async () => {
   const app = await launchApp({ path: LOCKED_LECTURE_PATH });
   await pressControl("Buy");
   await payWithCard(TEST_CARDS.succeeds);
+  await screen.findByText("Payment successful");
+  await pressControl("Done");
   await app.video.load(LECTURE_DURATION_SEC);
   expect(app.video.getPlayer().playing).toBe(true);
 });
