@@ -22,10 +22,6 @@ export class ApiError extends Error {
   }
 }
 
-export function isNetworkError(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 0;
-}
-
 /** True when our server refused the request and would refuse it again. */
 export function isPermanentRefusal(error: unknown): error is ApiError {
   return (

@@ -1,4 +1,4 @@
-export const COMPLETION_RATIO = 0.9;
+const COMPLETION_RATIO = 0.9;
 
 export interface LectureProgress {
   lectureId: string;

@@ -19,7 +19,7 @@ export async function waitUntilPlaying(page: Page, minPositionSec = 0) {
 }
 
 /** The controls hide by themselves, so a tap that misses them is repeated. */
-export async function runWithControls(page: Page, action: () => Promise<void>) {
+async function runWithControls(page: Page, action: () => Promise<void>) {
   await expect(async () => {
     const showButton = page.getByTestId("show-controls");
     if (await showButton.isVisible()) await showButton.click({ timeout: 2000 });
