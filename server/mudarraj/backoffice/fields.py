@@ -88,7 +88,7 @@ class LookupField(ParsedField):
 
 class CurrencyField(SelectField):
     def __init__(self, **options: Any) -> None:
-        super().__init__(choices=SUGGESTED_CURRENCIES, **options)
+        super().__init__(choices=[], **options)
 
     def iter_choices(self) -> Any:
         # An import may have stored any other currency.

@@ -163,6 +163,15 @@ def test_one_problem_prevents_the_whole_import(run_import, context):
     assert list_rows(context, University) == []
 
 
+def test_imported_university_reaches_a_cached_catalogue(run_import, factory, student):
+    factory.create_university()
+    student.get("/catalogue").raise_for_status()
+
+    run_import("type,code,name_en\nuniversity,NEW,New University\n")
+
+    assert len(student.get("/catalogue").json()["universities"]) == 2
+
+
 def test_dry_run_reports_without_writing(run_import, context):
     report = run_import(SAMPLE, is_dry_run=True)
 

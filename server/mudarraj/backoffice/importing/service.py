@@ -16,6 +16,7 @@ from mudarraj.backoffice.importing.table import read_table
 from mudarraj.backoffice.prices import DecimalSeparator
 from mudarraj.backoffice.values import InvalidValueError
 from mudarraj.catalogue.search import refresh_search_text
+from mudarraj.catalogue.version import change_version
 from mudarraj.core.database import Database
 
 BATCH_SIZE = 5000
@@ -77,6 +78,8 @@ def apply_plans(session: Session, editor: Editor, plans: Mapping[str, LevelPlan]
             session.execute(update(model), batch)
     if plans["major"].updates or plans["course"].inserts or plans["course"].updates:
         refresh_search_text(session)
+    # The inserts bypass the session's listeners, which otherwise expire the cached catalogue.
+    change_version(session)
     changed_count = sum(len(plan.inserts) + len(plan.updates) for plan in plans.values())
     record_change(session, editor, "imported", "catalogue", str(changed_count))
 
