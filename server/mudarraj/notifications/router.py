@@ -6,10 +6,11 @@ from fastapi import APIRouter, FastAPI, WebSocket
 
 from mudarraj.auth.caller import CallerDependency
 from mudarraj.core.context import ContextDependency
+from mudarraj.core.error_handlers import DATABASE_ERRORS
 from mudarraj.core.schemas import Page
 from mudarraj.notifications import service
 from mudarraj.notifications.cursors import CreationCursor
-from mudarraj.notifications.hub import NotificationHub
+from mudarraj.notifications.hub import CloseCode, NotificationHub
 from mudarraj.notifications.models import NotificationKind
 from mudarraj.notifications.schemas import (
     NotificationItem,
@@ -35,7 +36,10 @@ router = APIRouter(tags=["notifications"], lifespan=run_hub)
 
 @router.websocket("/notifications/socket")
 async def open_notification_socket(socket: WebSocket, context: ContextDependency) -> None:
-    await serve_socket(socket, context, socket.app.state.notification_hub)
+    try:
+        await serve_socket(socket, context, socket.app.state.notification_hub)
+    except DATABASE_ERRORS:
+        await socket.close(CloseCode.TRY_AGAIN_LATER)
 
 
 @router.get("/notifications")

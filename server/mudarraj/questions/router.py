@@ -11,8 +11,9 @@ from mudarraj.core.context import ContextDependency
 from mudarraj.core.errors import PayloadTooLargeError
 from mudarraj.core.schemas import Id, Page
 from mudarraj.questions import queries, service, uploads
+from mudarraj.questions.image_storage import store_image
 from mudarraj.questions.image_urls import RENEWAL_PERIOD_SEC, ImageUrlSigner, verify_image_token
-from mudarraj.questions.images import get_image_path, reencode_image, write_image
+from mudarraj.questions.images import get_image_path, reencode_image
 from mudarraj.questions.schemas import (
     InboxFilter,
     InboxSummary,
@@ -106,9 +107,7 @@ async def upload_image(
         )
     limiter = request.app.state.decode_limiter
     image = await to_thread.run_sync(reencode_image, file.file, limiter=limiter)
-    upload = await caller.run_write(uploads.create_upload, image, caller.now)
-    await to_thread.run_sync(write_image, caller.context.settings, upload.id, image.content)
-    return upload
+    return await store_image(caller, image)
 
 
 @router.get("/question-images/{token}", include_in_schema=False)
