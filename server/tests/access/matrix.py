@@ -159,8 +159,8 @@ ADMINISTRATOR_ROUTES = [
     "POST /admin/lecture/move/{pk}",
     "POST /admin/therapist/verify/{pk}",
     "POST /admin/therapist/withdraw/{pk}",
-    "POST /admin/payment/refund/{pk}",
     "POST /admin/enrolment/remove/{pk}",
+    "POST /admin/payment/refund/{pk}",
     "POST /admin/course-staff/remove/{pk}",
     "POST /admin/lecture/remove/{pk}",
     "POST /admin/course/remove/{pk}",
@@ -169,3 +169,4 @@ ADMINISTRATOR_ROUTES = [
     "POST /admin/university/remove/{pk}",
     "POST /admin/administrator/remove/{pk}",
 ]
+"""In an order in which no request deletes a row that a later one names."""

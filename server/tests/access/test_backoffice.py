@@ -35,7 +35,7 @@ def send_request(row_ids):
         method, template = route.split()
         path = template.removeprefix("/admin").replace("{identity}", "course")
         path = path.format(pk=row_ids.get(path.split("/")[1]), name="user_id")
-        return browser.request(method, path, follow_redirects=False)
+        return browser.request(method, path, params={"language": "en"}, follow_redirects=False)
 
     return send
 
