@@ -2,6 +2,7 @@ import logging
 import time
 from email.utils import format_datetime
 
+from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from mudarraj.core.clock import Clock
@@ -44,6 +45,8 @@ class RequestMiddleware:
                     (b"x-request-id", current_id.encode()),
                     (b"x-content-type-options", b"nosniff"),
                 ]
+                # A phone's HTTP cache is unencrypted and outlives sign-out.
+                MutableHeaders(scope=message).setdefault("cache-control", "no-store")
             await send(message)
 
         try:

@@ -39,6 +39,10 @@ def test_date_header_follows_the_clock(client, clock):
     assert client.get("/health").headers["Date"] == "Mon, 01 Mar 2027 10:00:00 GMT"
 
 
+def test_personal_data_is_not_cacheable(student):
+    assert student.get("/me").headers["Cache-Control"] == "no-store"
+
+
 def test_readiness_succeeds_on_a_migrated_database(client):
     assert client.get("/ready").status_code == 200
 
