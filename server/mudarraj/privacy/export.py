@@ -2,15 +2,18 @@
 
 from collections.abc import Iterable
 from datetime import datetime
+from functools import cache
 from typing import Any
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Column, ColumnElement, Table, or_, select
+from sqlalchemy import Column, ColumnElement, Select, Table, bindparam, or_, select
 from sqlalchemy.orm import Session
 
-from mudarraj.auth.devices import load_actor
+from mudarraj.accounts.actor import Actor
 from mudarraj.catalogue.models import Course, Lecture
 from mudarraj.core.models import Base
+from mudarraj.core.rows import fetch_dicts, fetch_models
+from mudarraj.enrolments.access import IdExpression
 from mudarraj.privacy.schemas import DataExport, ExportedTitle
 from mudarraj.profiles.service import get_profile
 from mudarraj.therapy.booking_queries import build_visible_condition
@@ -34,7 +37,7 @@ def list_user_columns(table: Table) -> list[Column[Any]]:
     return [key.parent for key in table.foreign_keys if key.column.table.name == "users"]
 
 
-def build_owner_condition(table: Table, user_id: str) -> ColumnElement[bool]:
+def build_owner_condition(table: Table, user_id: IdExpression) -> ColumnElement[bool]:
     if table.name == "bookings":
         return build_visible_condition(user_id)
     if table.name == "notifications":
@@ -43,7 +46,7 @@ def build_owner_condition(table: Table, user_id: str) -> ColumnElement[bool]:
     return or_(*(column == user_id for column in list_user_columns(table)))
 
 
-def list_records(session: Session, table: Table, user_id: str) -> list[Record]:
+def build_record_query(table: Table) -> Select[*tuple[Any, ...]]:
     # A user id is either the caller's, which the profile has, or another person's.
     omitted_names = {column.name for column in list_user_columns(table)}
     omitted_names |= WITHHELD_COLUMNS.get(table.name, set())
@@ -52,8 +55,18 @@ def list_records(session: Session, table: Table, user_id: str) -> list[Record]:
         for column in table.columns
         if column.name not in omitted_names
     ]
-    statement = select(*columns).where(build_owner_condition(table, user_id))
-    return [row._asdict() for row in session.execute(statement.order_by(*table.primary_key))]
+    is_own = build_owner_condition(table, bindparam("owner_id"))
+    return select(*columns).where(is_own).order_by(*table.primary_key)
+
+
+@cache
+def build_section_queries() -> dict[str, Select[*tuple[Any, ...]]]:
+    """Built on first use, when every package has added its tables to the metadata."""
+    return {
+        to_camel(name): build_record_query(table)
+        for name, table in sorted(Base.metadata.tables.items())
+        if list_user_columns(table)
+    }
 
 
 def list_titles(
@@ -61,16 +74,15 @@ def list_titles(
 ) -> list[ExportedTitle]:
     ids = {record[field] for records in sections for record in records if record.get(field)}
     statement = select(model.id, model.title_ar, model.title_en).where(model.id.in_(ids))
-    return [ExportedTitle.model_validate(row) for row in session.execute(statement)]
+    return fetch_models(ExportedTitle, session.execute(statement))
 
 
-def export_user_data(session: Session, device_id: str, now: datetime) -> str:
+def export_user_data(session: Session, actor: Actor, now: datetime) -> str:
     """Return the export as JSON, so that serialising it also stays off the event loop."""
-    actor = load_actor(session, device_id)
+    connection = session.connection()
     records = {
-        to_camel(name): list_records(session, table, actor.user_id)
-        for name, table in sorted(Base.metadata.tables.items())
-        if list_user_columns(table)
+        name: fetch_dicts(connection.execute(query, {"owner_id": actor.user_id}))
+        for name, query in build_section_queries().items()
     }
     export = DataExport(
         exported_at=now,

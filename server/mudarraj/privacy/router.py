@@ -1,4 +1,3 @@
-from anyio import CapacityLimiter, to_thread
 from fastapi import APIRouter, Response
 from fastapi.responses import JSONResponse
 
@@ -12,9 +11,6 @@ from mudarraj.privacy.schemas import DataExport, DeletionRefusal
 from mudarraj.therapy.schemas import BookingDetail
 
 router = APIRouter(tags=["privacy"])
-
-# An export reads every table, so exports queue on their own thread instead of delaying requests.
-EXPORT_LIMITER = CapacityLimiter(1)
 
 
 @router.delete("/me", status_code=204, responses={409: {"model": DeletionRefusal}})
@@ -42,12 +38,6 @@ async def withdraw_deletion(caller: CallerDependency) -> UserProfile:
 
 @router.get("/me/export", response_model=DataExport)
 async def export_data(caller: CallerDependency) -> Response:
-    content = await to_thread.run_sync(
-        caller.context.database.read,
-        export_user_data,
-        caller.device_id,
-        caller.now,
-        limiter=EXPORT_LIMITER,
-    )
+    content = await caller.run_slow_read(export_user_data, caller.now)
     # Without no-store, the phone's HTTP cache would keep a plaintext copy.
     return Response(content, media_type="application/json", headers={"Cache-Control": "no-store"})

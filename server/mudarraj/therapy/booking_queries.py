@@ -7,6 +7,7 @@ from mudarraj.accounts.actor import Actor
 from mudarraj.accounts.models import User
 from mudarraj.core.errors import NotFoundError
 from mudarraj.core.schemas import Page, build_page
+from mudarraj.enrolments.access import IdExpression
 from mudarraj.payments.models import Payment
 from mudarraj.therapy import policy
 from mudarraj.therapy.models import SESSION_DURATION, Booking, Therapist
@@ -23,7 +24,7 @@ EARLIEST_FIRST = SELECT_BOOKINGS.order_by(Booking.start_at, Booking.id)
 LATEST_FIRST = SELECT_BOOKINGS.order_by(Booking.start_at.desc(), Booking.id.desc())
 
 
-def build_visible_condition(user_id: str) -> ColumnElement[bool]:
+def build_visible_condition(user_id: IdExpression) -> ColumnElement[bool]:
     """A therapist does not learn who only held a slot."""
     is_therapist = (Booking.therapist_id == user_id) & Booking.confirmed_at.is_not(None)
     return (Booking.student_id == user_id) | is_therapist
