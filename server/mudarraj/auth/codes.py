@@ -1,8 +1,9 @@
 """Sends and verifies sign-in codes. Hashing and SMTP stay outside the transactions."""
 
 import secrets
+from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
-from anyio import CapacityLimiter, to_thread
 from pwdlib import PasswordHash
 from pwdlib.hashers.argon2 import Argon2Hasher
 
@@ -12,10 +13,12 @@ from mudarraj.core.context import Context
 from mudarraj.core.errors import UnavailableError
 from mudarraj.core.mailer import Mail
 from mudarraj.core.schemas import Locale
+from mudarraj.core.threads import run_in_pool
 
 HASHER = PasswordHash([Argon2Hasher(time_cost=2, memory_cost=19456, parallelism=1)])
 # Each hash takes 19 MB and one core, so a burst of sign-ins queues instead of starving requests.
-HASH_LIMITER = CapacityLimiter(1)
+# One fixed thread also means that the allocator keeps those 19 MB in only one arena.
+HASH_POOL = ThreadPoolExecutor(1)
 
 MAIL_SUBJECTS: dict[Locale, str] = {
     "ar": "رمز التحقق لتسجيل الدخول إلى مدرّج",
@@ -40,7 +43,7 @@ async def send_code(
     # Checked again by store_code; this check spares a refused request the cost of the hash.
     await database.run_read(code_store.check_rate_limits, record, address_limit)
     code = f"{secrets.randbelow(1_000_000):06d}"
-    record.code_hash = await to_thread.run_sync(HASHER.hash, code, limiter=HASH_LIMITER)
+    record.code_hash = await run_in_pool(HASH_POOL, partial(HASHER.hash, code))
     await database.run_write(code_store.store_code, record, address_limit)
     try:
         await context.mailer.send(
@@ -55,6 +58,6 @@ async def verify_code(context: Context, email: str, purpose: CodePurpose, code: 
     """Consume the newest code of `email`, or raise. A failed attempt is committed."""
     now = context.clock.now()
     record = await context.database.run_write(code_store.record_attempt, email, purpose, now)
-    if not await to_thread.run_sync(HASHER.verify, code, record.code_hash, limiter=HASH_LIMITER):
+    if not await run_in_pool(HASH_POOL, partial(HASHER.verify, code, record.code_hash)):
         raise code_store.InvalidCodeError
     await context.database.run_write(code_store.consume_code, record.id, now)

@@ -1,8 +1,8 @@
 from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from typing import Concatenate, ParamSpec, TypeVar
 
-from anyio import CapacityLimiter, to_thread
 from sqlalchemy import func, select
 from sqlalchemy.dialects import postgresql, sqlite
 from sqlalchemy.orm import Session, sessionmaker
@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session, sessionmaker
 from mudarraj.core.engines import create_read_engine, create_write_engine
 from mudarraj.core.models import Base
 from mudarraj.core.settings import StorageSettings
+from mudarraj.core.threads import run_in_pool
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
@@ -30,9 +31,9 @@ class Database:
         self.write_engine = create_write_engine(settings, thread_count)
         self._read_sessions = sessionmaker(self.read_engine, autoflush=False)
         self._write_sessions = sessionmaker(self.write_engine, expire_on_commit=False)
-        self._read_limiter = CapacityLimiter(thread_count)
-        self._slow_read_limiter = CapacityLimiter(1)
-        self._write_limiter = CapacityLimiter(thread_count)
+        self._read_pool = ThreadPoolExecutor(thread_count)
+        self._slow_read_pool = ThreadPoolExecutor(1)
+        self._write_pool = ThreadPoolExecutor(thread_count)
 
     def read(
         self,
@@ -58,8 +59,7 @@ class Database:
         *args: Parameters.args,
         **kwargs: Parameters.kwargs,
     ) -> Result:
-        call = partial(self.read, operation, *args, **kwargs)
-        return await to_thread.run_sync(call, limiter=self._read_limiter)
+        return await run_in_pool(self._read_pool, partial(self.read, operation, *args, **kwargs))
 
     async def run_slow_read(
         self,
@@ -68,8 +68,9 @@ class Database:
         **kwargs: Parameters.kwargs,
     ) -> Result:
         """Run a read that scans many rows on its own thread, so that no `run_read` waits for it."""
-        call = partial(self.read, operation, *args, **kwargs)
-        return await to_thread.run_sync(call, limiter=self._slow_read_limiter)
+        return await run_in_pool(
+            self._slow_read_pool, partial(self.read, operation, *args, **kwargs)
+        )
 
     async def run_write(
         self,
@@ -77,8 +78,7 @@ class Database:
         *args: Parameters.args,
         **kwargs: Parameters.kwargs,
     ) -> Result:
-        call = partial(self.write, operation, *args, **kwargs)
-        return await to_thread.run_sync(call, limiter=self._write_limiter)
+        return await run_in_pool(self._write_pool, partial(self.write, operation, *args, **kwargs))
 
     def close(self) -> None:
         self.read_engine.dispose()
