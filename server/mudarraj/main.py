@@ -15,6 +15,8 @@ from mudarraj.jobs import JOBS
 from mudarraj.migrations.runner import require_current_schema
 from mudarraj.payments.gateways import create_payment_gateways
 
+GC_THRESHOLDS = (2000, 10, 500)
+
 UVICORN_OPTIONS: dict[str, Any] = {
     # RequestMiddleware writes the access log, without media tokens, and the Date header.
     "access_log": False,
@@ -43,13 +45,17 @@ def create_production_context() -> Context:
     )
 
 
-def tune_interpreter() -> None:
-    # A full collection stops every request. This removes the 200,000 objects of start-up from it.
+def tune_garbage_collector() -> None:
+    """A full collection stops every request while it visits the objects of each connection.
+
+    By default one runs every few seconds under load, and finds almost nothing to free.
+    """
     gc.collect()
     gc.freeze()
+    gc.set_threshold(*GC_THRESHOLDS)
 
 
 def create_production_app() -> FastAPI:
     app = create_app(create_production_context(), JOBS)
-    tune_interpreter()
+    tune_garbage_collector()
     return app
