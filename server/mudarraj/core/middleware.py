@@ -30,6 +30,8 @@ class RequestMiddleware:
             await self._app(scope, receive, send)
             return
 
+        # uvicorn keeps its scope while the connection is idle. FastAPI's additions go in a copy.
+        scope = dict(scope)
         current_id = generate_id()
         request_id.set(current_id)
         started_at = time.perf_counter()
