@@ -1,17 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Divider } from "@/components/ui/divider";
 import { EmptyState } from "@/components/ui/empty-state";
-import { List } from "@/components/ui/list";
-import { Notice } from "@/components/ui/notice";
-import { QueryState } from "@/components/ui/query-state";
+import { PaginatedList } from "@/components/ui/paginated-list";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { GRADIENTS } from "@/constants/theme";
 import { useCourseList } from "@/hooks/use-catalogue";
 import { useEnrolledCourses } from "@/hooks/use-course";
-import { useErrorMessage } from "@/hooks/use-error-message";
 import type { CourseFilter } from "@/services/catalogue/queries";
 
 import { CourseCard } from "./course-card";
@@ -24,8 +20,6 @@ interface NoCoursesProps {
 interface CourseListProps extends NoCoursesProps {
   header?: ReactNode;
 }
-
-const COVER_CLASS_NAME = "size-23 rounded-2xl";
 
 function NoCourses({
   filter: { query, free, language },
@@ -59,60 +53,31 @@ export function CourseList({
   header,
   onClearFilters,
 }: Readonly<CourseListProps>): ReactNode {
-  const { t } = useTranslation("common");
-  const getErrorMessage = useErrorMessage();
   const { query, refresh } = useCourseList(filter);
   const enrolledIds = new Set(useEnrolledCourses().data?.map(({ id }) => id));
   const skeleton = (
-    <SkeletonList rowCount={4} thumbnailClassName={COVER_CLASS_NAME} />
+    <SkeletonList rowCount={4} thumbnailClassName="size-23 rounded-2xl" />
   );
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchNextPageError) {
-      void query.fetchNextPage({ cancelRefetch: false });
-    }
-  }
-
   return (
-    <List
+    <PaginatedList
       // A new filter starts at the top.
       key={JSON.stringify(filter)}
-      data={query.data}
-      keyExtractor={({ id }) => id}
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingTop: 0 }}
+      query={query}
       onRefresh={refresh}
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={1.5}
-      renderItem={({ item }) => (
-        <CourseCard course={item} isEnrolled={enrolledIds.has(item.id)} />
+      contentContainerStyle={{ paddingTop: 0 }}
+      renderItem={(course) => (
+        <CourseCard course={course} isEnrolled={enrolledIds.has(course.id)} />
       )}
       ItemSeparatorComponent={Divider}
-      ListHeaderComponent={<View>{header}</View>}
-      ListEmptyComponent={
-        <QueryState query={query} skeleton={skeleton}>
-          {() =>
-            query.isPlaceholderData ? (
-              skeleton
-            ) : (
-              <NoCourses filter={filter} onClearFilters={onClearFilters} />
-            )
-          }
-        </QueryState>
-      }
-      ListFooterComponent={
-        query.isFetchingNextPage ? (
-          <SkeletonList rowCount={1} thumbnailClassName={COVER_CLASS_NAME} />
-        ) : query.isFetchNextPageError ? (
-          <Notice
-            tone="warning"
-            message={getErrorMessage(query.error)}
-            action={{
-              label: t("actions.retry"),
-              onPress: () => query.fetchNextPage(),
-            }}
-          />
-        ) : null
+      header={header}
+      skeleton={skeleton}
+      empty={
+        query.isPlaceholderData ? (
+          skeleton
+        ) : (
+          <NoCourses filter={filter} onClearFilters={onClearFilters} />
+        )
       }
     />
   );

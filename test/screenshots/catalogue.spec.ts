@@ -27,6 +27,22 @@ test("new student", async ({ app, page, t, capture }) => {
   await capture("home-up-next");
 });
 
+test("refused change", async ({ app, page, t, capture }) => {
+  await app.launch();
+  app.requests.fail("PUT /notes", 422);
+  await page.evaluate(() => {
+    window.fakeAdapters.errorReporter.report = () => {};
+    window.appServices.session.store.getState().account?.notes.save({
+      courseId: "physiology",
+      lectureId: "physiology-01",
+      positionSec: 0,
+      text: "Refused",
+    });
+  });
+  await expect(page.getByText(t("home:refusedChanges.title"))).toBeVisible();
+  await capture("home-refused-change");
+});
+
 test("student in mid-term", async ({
   app,
   page,

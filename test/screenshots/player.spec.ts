@@ -58,6 +58,9 @@ testWithNotes("playback", async ({ openPath, page, t, language, capture }) => {
   await pressControl(page, t("player:captions.title"));
   await capture("captions");
   await selectOption(t(`common:languages.${language}`));
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(page.getByTestId("caption")).toBeVisible();
+  await capture("caption-with-controls");
 
   await page.getByRole("tab", { name: t("player:tabs.transcript") }).click();
   await pressControl(page, t("player:controls.play"));

@@ -1,4 +1,4 @@
-import type { Lecture } from "@/lib/catalogue/course";
+import type { Course, Lecture } from "@/lib/catalogue/course";
 import { findNextLecture } from "@/lib/catalogue/next-lecture";
 import {
   buildCatalogueTree,
@@ -6,6 +6,8 @@ import {
   searchCatalogueTree,
 } from "@/lib/catalogue/tree";
 import { getDayPeriod, getGivenName } from "@/lib/home/greeting";
+import { selectLecturesInProgress } from "@/lib/home/suggestions";
+import type { LectureProgress } from "@/lib/progress/lecture-progress";
 
 describe("findNextLecture", () => {
   const lectures = ["a", "b", "c"].map((id) => ({ id }) as Lecture);
@@ -93,6 +95,30 @@ describe("catalogue tree", () => {
 
   it("matches nothing for a query of marks alone", () => {
     expect(searchCatalogueTree(tree, "ــ")).toEqual([]);
+  });
+});
+
+describe("selectLecturesInProgress", () => {
+  const row = { courseId: "paid", lectureId: "a" } as LectureProgress;
+  const course = {
+    id: "paid",
+    priceMinor: 12_500,
+    isEnrolled: true,
+    lectures: [{ id: "a" }],
+  } as Course;
+
+  it("lists a lecture of a purchased course", () => {
+    expect(selectLecturesInProgress([row], [course])).toHaveLength(1);
+  });
+
+  it("omits a lecture of a refunded course", () => {
+    const refunded = { ...course, isEnrolled: false };
+    expect(selectLecturesInProgress([row], [refunded])).toEqual([]);
+  });
+
+  it("omits a lecture that was removed", () => {
+    const emptied = { ...course, lectures: [] };
+    expect(selectLecturesInProgress([row], [emptied])).toEqual([]);
   });
 });
 

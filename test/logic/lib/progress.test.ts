@@ -172,6 +172,12 @@ describe("selectors", () => {
     });
   });
 
+  it("stays under 100% until the last lecture is completed", () => {
+    const rows = Array(299).fill(createRow({ completed: true }));
+
+    expect(selectCourseProgress(rows, "course", 300).percentage).toBe(99);
+  });
+
   it("puts a course without lectures at 0%", () => {
     expect(selectCourseProgress([], "course", 0).percentage).toBe(0);
   });
