@@ -1,13 +1,13 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import TypeVar
 
-from sqlalchemy import delete
+from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
 from mudarraj.accounts.actor import Actor
 from mudarraj.catalogue.service import get_ready_lecture
 from mudarraj.core.database import lock_key
-from mudarraj.core.errors import ConflictError, ForbiddenError, InvalidInputError
+from mudarraj.core.errors import ConflictError, ForbiddenError, InvalidInputError, RateLimitError
 from mudarraj.core.models import generate_id
 from mudarraj.enrolments.access import require_course_access
 from mudarraj.notifications.models import Notification
@@ -19,17 +19,31 @@ from mudarraj.questions.schemas import NewMessage, NewQuestion, QuestionThread
 from mudarraj.questions.uploads import require_unused_upload
 
 MAX_REPLY_COUNT = 200
+RATE_WINDOW = timedelta(hours=1)
+# Applies to questions and to follow-ups separately, and so also limits stored images.
+MAX_POSTS_PER_WINDOW = 30
 
 Post = TypeVar("Post", Question, Reply)
 
 
 def is_repeated_request(session: Session, actor: Actor, model: type[Post], post_id: str) -> bool:
-    # Also keeps two questions of one user from claiming the same upload.
+    # Also serialises the rate limit, and two questions of one user that claim the same upload.
     lock_key(session, f"posts:{actor.user_id}")
     post = session.get(model, post_id)
     if post is not None and post.author_id != actor.user_id:
         raise ConflictError("id_taken", f"id {post_id!r} belongs to another user's post")
     return post is not None
+
+
+def check_post_rate(session: Session, actor: Actor, model: type[Post], now: datetime) -> None:
+    query = select(func.count()).where(
+        model.author_id == actor.user_id, model.created_at > now - RATE_WINDOW
+    )
+    if session.scalars(query).one() >= MAX_POSTS_PER_WINDOW:
+        raise RateLimitError(
+            "rate_limited",
+            f"the user posted {MAX_POSTS_PER_WINDOW} {model.__tablename__} within {RATE_WINDOW}",
+        )
 
 
 def resolve_position(session: Session, request: NewQuestion) -> int | None:
@@ -49,6 +63,7 @@ def create_question(
     require_course_access(session, actor.user_id, request.course_id)
     question_id = request.id or generate_id()
     if not is_repeated_request(session, actor, Question, question_id):
+        check_post_rate(session, actor, Question, now)
         if request.upload_id:
             require_unused_upload(session, actor, request.upload_id)
         question = Question(
@@ -91,6 +106,8 @@ def append_reply(
         raise ConflictError("question_closed", f"question {question.id!r} is closed")
     if question.reply_count >= MAX_REPLY_COUNT:
         raise ConflictError("thread_full", f"a question has at most {MAX_REPLY_COUNT} replies")
+    if staff_role is None:
+        check_post_rate(session, actor, Reply, now)
 
     question.reply_count += 1
     question.status = "answered" if staff_role else "open"

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 
 from mudarraj.accounts.actor import Actor
 from mudarraj.auth.models import Device
+from mudarraj.core.database import lock_key
 from mudarraj.core.errors import InvalidInputError, NotFoundError, RateLimitError
 from mudarraj.enrolments.access import build_access_condition
 from mudarraj.questions.images import EncodedImage
@@ -28,6 +29,7 @@ def check_upload_quota(session: Session, actor: Actor) -> None:
 def create_upload(
     session: Session, actor: Actor, image: EncodedImage, now: datetime
 ) -> UploadSummary:
+    lock_key(session, f"uploads:{actor.user_id}")
     check_upload_quota(session, actor)
     upload = Upload(user_id=actor.user_id, width=image.width, height=image.height, created_at=now)
     session.add(upload)
