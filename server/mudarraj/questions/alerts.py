@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 from mudarraj.accounts.models import User
 from mudarraj.catalogue.models import Course, CourseStaff
 from mudarraj.core.database import lock_key
+from mudarraj.enrolments.access import has_course_access
 from mudarraj.notifications.messages import Message, Text, build_excerpt, format_title
 from mudarraj.notifications.models import Notification, NotificationKind
 from mudarraj.notifications.sending import create_notifications
@@ -74,7 +75,8 @@ def notify_answer(session: Session, question: Question, reply: Reply, now: datet
         )
         .values(read_at=now)
     )
-    if reply.author_id != question.author_id:
+    is_own_question = reply.author_id == question.author_id
+    if not is_own_question and has_course_access(session, question.author_id, question.course_id):
         title = format_author_title(session, ANSWER_TITLE, reply)
         message = build_message("reply", title, question, reply)
         create_notifications(session, [question.author_id], message, now)

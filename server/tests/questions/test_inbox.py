@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from mudarraj.catalogue.models import CourseStaff
+from mudarraj.enrolments.service import delete_enrolment
 from tests.support.assertions import assert_error
 from tests.support.messaging import ask_question, list_alerts, list_notifications, post_reply
 
@@ -88,3 +89,11 @@ def test_follow_up_alerts_only_the_staff_who_replied(factory, author, staff, cou
         ["reply"],
         [],
     )
+
+
+def test_answer_does_not_reach_an_author_who_lost_access(context, author, staff, course, question):
+    context.database.write(delete_enrolment, author.id, course.id)
+
+    post_reply(staff, question)
+
+    assert list_notifications(author) == []
