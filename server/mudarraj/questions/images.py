@@ -3,7 +3,7 @@ from io import BytesIO
 from pathlib import Path
 from typing import BinaryIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from mudarraj.core.errors import InvalidInputError
 from mudarraj.core.settings import StorageSettings
@@ -38,13 +38,26 @@ def get_image_path(settings: StorageSettings, upload_id: str) -> Path:
     return get_image_directory(settings) / f"{upload_id}.jpg"
 
 
+def convert_to_upright_rgba(image: Image.Image) -> Image.Image:
+    orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    if image.mode == "I;16":
+        # convert clips 16-bit greyscale, as in a radiograph, to white instead of scaling it.
+        image = image.point(lambda value: value / 256)
+    image = image.convert("RGBA")
+    # exif_transpose serialises the other tags again, and raises on one with the wrong type.
+    image.info.clear()
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(image, in_place=True)
+    return image
+
+
 def decode_image(source: BinaryIO) -> Image.Image:
     try:
         with Image.open(source, formats=ACCEPTED_FORMATS) as image:
             # Only the header has been read so far.
             if max(image.size) > MAX_SIDE_PX or image.width * image.height > MAX_PIXEL_COUNT:
                 raise ImageDimensionsError
-            return ImageOps.exif_transpose(image).convert("RGBA")
+            return convert_to_upright_rgba(image)
     except Image.DecompressionBombError:
         raise ImageDimensionsError from None
     except (OSError, SyntaxError, ValueError):

@@ -1,9 +1,10 @@
 import asyncio
+import struct
 from datetime import timedelta
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, TiffTags
 from sqlalchemy import delete
 
 from mudarraj.accounts.models import User
@@ -50,6 +51,21 @@ def test_orientation_is_applied_to_the_pixels(load_stored_image):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
     assert Image.open(BytesIO(load_stored_image(encode_image(exif=exif)))).size == (30, 40)
+
+
+def test_rotated_photo_with_a_mistyped_exif_tag_is_accepted(load_stored_image):
+    header = b"Exif\0\0II*\0" + struct.pack("<IH", 8, 2)
+    orientation = struct.pack("<HHII", ExifTags.Base.Orientation, TiffTags.SHORT, 1, 6)
+    resolution = struct.pack("<HHI4s", ExifTags.Base.XResolution, TiffTags.ASCII, 3, b"72")
+    content = encode_image(exif=header + orientation + resolution + bytes(4))
+
+    assert Image.open(BytesIO(load_stored_image(content))).size == (30, 40)
+
+
+def test_16_bit_greyscale_keeps_its_brightness(load_stored_image):
+    content = encode_image(image_format="PNG", mode="I;16", color=0x8000)
+
+    assert Image.open(BytesIO(load_stored_image(content))).getpixel((0, 0)) == (128, 128, 128)
 
 
 def test_transparency_becomes_white(load_stored_image):
