@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session
 from mudarraj.checkout.fulfilment import apply_result
 from mudarraj.core.context import Context
 from mudarraj.core.errors import UnavailableError
+from mudarraj.core.logs import log_and_continue
 from mudarraj.core.payment_gateway import ChargeRequest, ChargeResult, GatewayError
 from mudarraj.payments.gateways import call_gateway
 from mudarraj.payments.models import Payment
@@ -61,5 +62,5 @@ async def settle_payment(context: Context, payment: Payment) -> None:
 async def settle_payments(context: Context, *conditions: ColumnElement[bool]) -> None:
     """Ask the gateways about the pending payments that match `conditions`."""
     for payment in await context.database.run_read(list_pending_payments, *conditions):
-        with suppress(GatewayError):
+        with log_and_continue("settling a payment"), suppress(GatewayError):
             await settle_payment(context, payment)

@@ -1,10 +1,23 @@
 import json
 import logging
 import traceback
+from collections.abc import Iterator
+from contextlib import contextmanager
 from contextvars import ContextVar
 from datetime import UTC, datetime
 
+logger = logging.getLogger(__name__)
+
 request_id: ContextVar[str | None] = ContextVar("request_id", default=None)
+
+
+@contextmanager
+def log_and_continue(operation_name: str) -> Iterator[None]:
+    """Wrap a job's work on one row, so that a row that always fails does not block later ones."""
+    try:
+        yield
+    except Exception:
+        logger.exception("%s failed", operation_name)
 
 
 class JsonFormatter(logging.Formatter):

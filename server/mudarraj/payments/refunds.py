@@ -4,6 +4,7 @@ from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.orm import Session
 
 from mudarraj.core.context import Context
+from mudarraj.core.logs import log_and_continue
 from mudarraj.core.payment_gateway import GatewayError
 from mudarraj.payments.gateways import call_gateway
 from mudarraj.payments.models import Payment
@@ -26,5 +27,5 @@ async def send_refund(context: Context, payment: Payment) -> None:
 async def send_refunds(context: Context, *conditions: ColumnElement[bool]) -> None:
     """Pay the owed refunds that match `conditions`. One that fails stays owed."""
     for payment in await context.database.run_read(list_owed_refunds, *conditions):
-        with suppress(GatewayError):
+        with log_and_continue("sending a refund"), suppress(GatewayError):
             await send_refund(context, payment)

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 from mudarraj.core.context import Context, Job
+from mudarraj.core.logs import log_and_continue
 from mudarraj.therapy.alerts import create_reminders
 from mudarraj.therapy.bookings import close_due_bookings
 from mudarraj.therapy.slot_generation import (
@@ -22,7 +23,8 @@ async def refresh_slots(context: Context) -> None:
     await context.database.run_write(delete_past_slots, context.clock.now())
     # One transaction a therapist, so that other writes do not wait for the whole run.
     for therapist_id in await context.database.run_read(list_scheduled_therapist_ids):
-        await context.database.run_write(generate_slots, therapist_id, context.clock.now())
+        with log_and_continue("generating slots"):
+            await context.database.run_write(generate_slots, therapist_id, context.clock.now())
 
 
 JOBS = [
