@@ -12,14 +12,12 @@ from mudarraj.main import UVICORN_OPTIONS, create_production_context
 from mudarraj.media.commands import app as media_commands
 from mudarraj.migrations.runner import migrate_database
 from mudarraj.operations.commands import app as operations_commands
-from mudarraj.payments.commands import app as payment_commands
 from mudarraj.transcripts.commands import app as transcript_commands
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 app.add_typer(backoffice_commands)
 app.add_typer(media_commands)
 app.add_typer(transcript_commands)
-app.add_typer(payment_commands)
 app.add_typer(operations_commands)
 
 

@@ -11,7 +11,9 @@ from mudarraj.backoffice.importing.table import MAX_FILE_SIZE
 from mudarraj.backoffice.importing.workbook import build_template
 from mudarraj.backoffice.prices import DecimalSeparator
 from mudarraj.backoffice.values import InvalidValueError, parse_email
+from mudarraj.backoffice.vouchers import issue_audited_vouchers
 from mudarraj.core.commands import open_context
+from mudarraj.payments.money import parse_amount
 
 app = typer.Typer()
 
@@ -40,6 +42,24 @@ def revoke_backoffice_access(invocation: typer.Context, email: EmailArgument) ->
     context = open_context(invocation)
     context.database.write(remove_administrator, Editor(None, context.clock.now()), email)
     typer.echo(f"{email} is no longer an administrator.")
+
+
+@app.command("issue-vouchers")
+def print_new_vouchers(
+    invocation: typer.Context,
+    amount: Annotated[str, typer.Argument(help="Value of each voucher, such as 12.500.")],
+    currency: Annotated[str, typer.Argument(help="ISO 4217 code, such as JOD.")],
+    count: Annotated[int, typer.Option(help="Number of vouchers.")] = 1,
+) -> None:
+    """Issue prepaid vouchers and print one code a line. The codes cannot be shown again."""
+    currency = currency.upper()
+    amount_minor = parse_amount(amount, currency)
+    context = open_context(invocation)
+    editor, secret_key = Editor(None, context.clock.now()), context.settings.secret_key
+    codes = context.database.write(
+        issue_audited_vouchers, editor, secret_key, amount_minor, currency, count
+    )
+    typer.echo("\n".join(codes))
 
 
 @app.command("write-import-template")

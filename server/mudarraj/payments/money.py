@@ -17,7 +17,8 @@ ZERO_DECIMAL_CURRENCIES = {
     *("PYG", "RWF", "UGX", "VND", "VUV", "XAF", "XOF", "XPF"),
 }
 DECIMAL_SEPARATOR_TABLE = str.maketrans(",٫", "..")
-AMOUNT_PATTERN = re.compile(r"[0-9]{1,10}(\.[0-9]{1,10})?")
+# A comma before three digits can be a thousands separator, so it is refused.
+AMOUNT_PATTERN = re.compile(r"[0-9]{1,10}([.٫][0-9]{1,10}|,[0-9]{1,2})?")
 
 
 def check_currency(currency: str) -> str:
@@ -42,13 +43,13 @@ def format_amount(amount_minor: int, currency: str) -> str:
 def parse_amount(text: str, currency: str) -> int:
     """Convert major units, in any digits and with a decimal point or comma, to minor units."""
     decimal_count = get_decimal_count(check_currency(currency))
-    number = normalize_digits(text).strip().translate(DECIMAL_SEPARATOR_TABLE)
+    number = normalize_digits(text).strip()
     if AMOUNT_PATTERN.fullmatch(number):
-        amount_minor = Decimal(number).scaleb(decimal_count)
+        amount_minor = Decimal(number.translate(DECIMAL_SEPARATOR_TABLE)).scaleb(decimal_count)
         if amount_minor == int(amount_minor) and amount_minor <= MAX_INTEGER:
             return int(amount_minor)
     raise InvalidInputError(
         "amount_invalid",
         f"amount {text!r} is not a number from 0 to {format_amount(MAX_INTEGER, currency)} "
-        f"with at most {decimal_count} decimals",
+        f"with at most {decimal_count} decimals and no thousands separator",
     )

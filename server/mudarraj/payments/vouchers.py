@@ -3,14 +3,13 @@ import secrets
 from datetime import datetime
 
 from pydantic import SecretStr
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from mudarraj.core.errors import InvalidInputError
 from mudarraj.core.keys import derive_key
 from mudarraj.core.schemas import MAX_INTEGER
 from mudarraj.core.text import normalize_digits
-from mudarraj.payments.models import Payment, Voucher, VoucherCharge
+from mudarraj.payments.models import Voucher
 from mudarraj.payments.money import check_currency
 
 # Crockford's Base32 omits I, L and O, which readers confuse with 1 and 0.
@@ -69,18 +68,3 @@ def issue_vouchers(
     codes = [generate_code() for _ in range(count)]
     session.add_all(build_voucher(secret_key, code, amount_minor, currency, now) for code in codes)
     return codes
-
-
-def list_voucher_course_payments(session: Session, voucher_id: str) -> list[Payment]:
-    """Return a voucher's history without therapy payments, newest first.
-
-    Do not show the balance beside it: the difference would reveal them.
-    """
-    return list(
-        session.scalars(
-            select(Payment)
-            .join(VoucherCharge)
-            .where(VoucherCharge.voucher_id == voucher_id, Payment.kind == "course")
-            .order_by(Payment.created_at.desc())
-        )
-    )

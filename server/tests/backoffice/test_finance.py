@@ -1,7 +1,10 @@
 import re
 
 import pytest
+from typer.testing import CliRunner
 
+from mudarraj.backoffice.models import AuditEntry
+from mudarraj.cli import app
 from mudarraj.payments.models import Payment, Voucher
 from tests.support.backoffice import find_row, read_text
 from tests.support.payments import get_payment, issue_voucher, pay_for_booking, pay_for_course
@@ -32,6 +35,23 @@ def test_count_is_accepted_in_arabic_digits(admin):
 
 def test_voucher_without_value_is_refused(admin):
     assert "must be more than 0" in read_text(issue_vouchers(admin, amount_minor="0"))
+
+
+def run_voucher_command(context):
+    arguments = ["issue-vouchers", "١٢٫٥", "jod", "--count", "2"]
+    return CliRunner().invoke(app, arguments, obj=lambda: context).stdout.split()
+
+
+def test_command_prints_codes_that_pay(context, student, course):
+    _, code = run_voucher_command(context)
+
+    assert pay_for_course(student, course, code, method="voucher").json()["status"] == "succeeded"
+
+
+def test_vouchers_from_the_command_line_are_audited(context):
+    run_voucher_command(context)
+
+    assert find_row(context, AuditEntry, kind="voucher").reference == "2 × 12.500 JOD"
 
 
 def test_refund_returns_the_money_and_ends_the_enrolment(admin, course, student):

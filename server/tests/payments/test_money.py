@@ -26,3 +26,9 @@ def test_parse_amount_refuses_text_that_is_not_a_storable_amount(text):
 def test_parse_amount_refuses_an_unknown_currency():
     with pytest.raises(InvalidInputError, match="ISO 4217"):
         parse_amount("1", "JD")
+
+
+@pytest.mark.parametrize("currency", ["IQD", "SAR"])
+def test_parse_amount_does_not_read_a_thousands_separator_as_decimal(currency):
+    with pytest.raises(InvalidInputError, match="thousands separator"):
+        parse_amount("25,000", currency)

@@ -9,15 +9,14 @@ from starlette.responses import Response
 
 from mudarraj.backoffice import forms
 from mudarraj.backoffice.audit import Editor, record_change
-from mudarraj.backoffice.prices import format_price
 from mudarraj.backoffice.records import Payment, Voucher
 from mudarraj.backoffice.urls import build_row_url
 from mudarraj.backoffice.views.base import RecordView
+from mudarraj.backoffice.vouchers import issue_audited_vouchers
 from mudarraj.backoffice.web import flash_outcome, get_context, redirect_to, run_change
 from mudarraj.checkout.fulfilment import refund_course_payment
 from mudarraj.payments.models import VoucherCharge
 from mudarraj.payments.refunds import send_refunds
-from mudarraj.payments.vouchers import issue_vouchers
 
 # A course payment that failed for lack of balance would show that the voucher paid for therapy.
 IS_VISIBLE_PAYMENT = (Payment.kind == "course") & Payment.status.in_(["succeeded", "refunded"])
@@ -41,13 +40,7 @@ class VoucherView(RecordView, model=Voucher):
         return await super().insert_model(request, data | {"secret_key": secret_key})
 
     def save_row(self, session: Session, editor: Editor, pk: str | None, data: Any) -> list[str]:
-        amount_minor, currency, count = data["amount_minor"], data["currency"], data["count"]
-        codes = issue_vouchers(
-            session, data["secret_key"], amount_minor, currency, count, editor.now
-        )
-        reference = f"{count} × {format_price(amount_minor, currency)}"
-        record_change(session, editor, "created", "voucher", reference)
-        return codes
+        return issue_audited_vouchers(session, editor, **data)
 
     def confirm_save(self, request: Request, row: list[str]) -> None:
         Secret.reveal_once(request, "\n".join(row))
