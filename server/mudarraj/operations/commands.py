@@ -14,9 +14,9 @@ app = typer.Typer()
 def back_up_data(output_directory: Annotated[Path, typer.Argument(file_okay=False)]) -> None:
     """Back up the SQLite database and the media, and delete backups that are 14 days old."""
     now = SystemClock().now()
-    backup_path = create_backup(StorageSettings(), output_directory, now)
+    # First, so that a backup that keeps failing does not keep erased users past the limit.
     delete_expired_backups(output_directory, now)
-    typer.echo(backup_path)
+    typer.echo(create_backup(StorageSettings(), output_directory, now))
 
 
 @app.command("restore")

@@ -3,8 +3,10 @@ from datetime import timedelta
 
 import pytest
 from sqlalchemy import select
+from typer.testing import CliRunner
 
 from mudarraj.accounts.models import User
+from mudarraj.cli import app
 from mudarraj.core.database import Database
 from mudarraj.core.errors import InvalidInputError
 from mudarraj.core.settings import ConfigurationError, StorageSettings
@@ -66,6 +68,16 @@ def test_later_backup_shares_unchanged_files(settings, output_directory, backup_
 def test_backup_is_kept_for_14_days(output_directory, backup_path, clock, age_days, is_kept):
     delete_expired_backups(output_directory, clock.now() + timedelta(days=age_days))
     assert backup_path.exists() is is_kept
+
+
+def test_expired_backup_is_deleted_when_the_new_one_fails(output_directory, target):
+    expired_path = output_directory / "mudarraj-20200101T000000Z"
+    expired_path.mkdir(parents=True)
+    environment = {"MUDARRAJ_DATA_DIRECTORY": str(target.data_directory)}
+
+    result = CliRunner().invoke(app, ["backup", str(output_directory)], env=environment)
+
+    assert (result.exit_code, expired_path.exists()) == (1, False)
 
 
 def test_retention_ignores_other_directories(output_directory, clock):
