@@ -1,3 +1,4 @@
+import socket
 from dataclasses import replace
 
 import pytest
@@ -44,6 +45,15 @@ def test_server_without_starttls_is_refused(request_code, inbox):
 
 def test_unreachable_server_gives_a_clear_error(request_code):
     assert_error(request_code(smtp_port=find_free_port()), 503, "mail_unavailable")
+
+
+def test_server_that_never_answers_times_out(request_code, monkeypatch):
+    monkeypatch.setattr("mudarraj.core.mailer.SMTP_TIMEOUT_SEC", 0.01)
+
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        response = request_code(smtp_port=listener.getsockname()[1])
+
+    assert_error(response, 503, "mail_unavailable")
 
 
 def test_failed_delivery_does_not_delay_the_next_code(request_code, inbox):

@@ -48,6 +48,12 @@ def test_passkey_signs_in_without_an_address(client, student, create_assertion):
     assert sign_in(client, create_assertion()).json()["user"]["id"] == student.id
 
 
+def test_registration_requires_a_discoverable_credential(student):
+    options = student.post("/auth/passkey/registration-options").json()
+
+    assert options["authenticatorSelection"]["residentKey"] == "required"
+
+
 def test_android_origin_is_accepted(client, authenticator, create_assertion):
     authenticator.origin = f"android:apk-key-hash:{bytes_to_base64url(CERTIFICATE_HASH)}"
     assert sign_in(client, create_assertion()).status_code == 200
