@@ -55,6 +55,7 @@ class Settings(StorageSettings):
     trusted_proxies: str = "127.0.0.1"
     media_accel_prefix: str | None = None
     max_codes_per_client_address: int = 5000
+    max_posts_per_hour: Annotated[int, Field(ge=1)] = 30
 
     meeting_base_url: Annotated[str, Field(pattern=r"^https://")] | None = None
     emergency_number: Annotated[str, Field(pattern=r"^\+?[0-9]{2,15}$")] | None = None

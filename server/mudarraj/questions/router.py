@@ -58,7 +58,8 @@ async def create_question(
     body: NewQuestion, request: Request, caller: CallerDependency
 ) -> QuestionThread:
     signer = create_image_signer(request, caller)
-    return await caller.run_write(service.create_question, body, signer, caller.now)
+    post_limit = caller.context.settings.max_posts_per_hour
+    return await caller.run_write(service.create_question, body, signer, post_limit, caller.now)
 
 
 @router.get("/questions/{id}")
@@ -76,7 +77,8 @@ async def create_reply(
     id: Id, body: NewMessage, request: Request, caller: CallerDependency
 ) -> QuestionThread:
     signer = create_image_signer(request, caller)
-    return await caller.run_write(service.create_reply, id, body, signer, caller.now)
+    post_limit = caller.context.settings.max_posts_per_hour
+    return await caller.run_write(service.create_reply, id, body, signer, post_limit, caller.now)
 
 
 @router.post("/questions/{id}/close")

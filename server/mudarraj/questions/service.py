@@ -20,8 +20,6 @@ from mudarraj.questions.uploads import require_unused_upload
 
 MAX_REPLY_COUNT = 200
 RATE_WINDOW = timedelta(hours=1)
-# Applies to questions and to follow-ups separately, and so also limits stored images.
-MAX_POSTS_PER_WINDOW = 30
 
 Post = TypeVar("Post", Question, Reply)
 
@@ -35,14 +33,17 @@ def is_repeated_request(session: Session, actor: Actor, model: type[Post], post_
     return post is not None
 
 
-def check_post_rate(session: Session, actor: Actor, model: type[Post], now: datetime) -> None:
+def check_post_rate(
+    session: Session, actor: Actor, model: type[Post], max_posts_per_hour: int, now: datetime
+) -> None:
+    """Count questions and replies separately. The former also limits stored images."""
     query = select(func.count()).where(
         model.author_id == actor.user_id, model.created_at > now - RATE_WINDOW
     )
-    if session.scalars(query).one() >= MAX_POSTS_PER_WINDOW:
+    if session.scalars(query).one() >= max_posts_per_hour:
         raise RateLimitError(
             "rate_limited",
-            f"the user posted {MAX_POSTS_PER_WINDOW} {model.__tablename__} within {RATE_WINDOW}",
+            f"the user posted {max_posts_per_hour} {model.__tablename__} in an hour",
         )
 
 
@@ -58,12 +59,17 @@ def resolve_position(session: Session, request: NewQuestion) -> int | None:
 
 
 def create_question(
-    session: Session, actor: Actor, request: NewQuestion, signer: ImageUrlSigner, now: datetime
+    session: Session,
+    actor: Actor,
+    request: NewQuestion,
+    signer: ImageUrlSigner,
+    max_posts_per_hour: int,
+    now: datetime,
 ) -> QuestionThread:
     require_course_access(session, actor.user_id, request.course_id)
     question_id = request.id or generate_id()
     if not is_repeated_request(session, actor, Question, question_id):
-        check_post_rate(session, actor, Question, now)
+        check_post_rate(session, actor, Question, max_posts_per_hour, now)
         if request.upload_id:
             require_unused_upload(session, actor, request.upload_id)
         question = Question(
@@ -87,11 +93,14 @@ def create_reply(
     question_id: str,
     request: NewMessage,
     signer: ImageUrlSigner,
+    max_posts_per_hour: int,
     now: datetime,
 ) -> QuestionThread:
     reply_id = request.id or generate_id()
     if not is_repeated_request(session, actor, Reply, reply_id):
         question = get_visible_question(session, actor, question_id, for_update=True)
+        if actor.role != "staff":
+            check_post_rate(session, actor, Reply, max_posts_per_hour, now)
         append_reply(session, actor, question, reply_id, request.body, now)
     return get_thread(session, actor, question_id, signer)
 
@@ -106,8 +115,6 @@ def append_reply(
         raise ConflictError("question_closed", f"question {question.id!r} is closed")
     if question.reply_count >= MAX_REPLY_COUNT:
         raise ConflictError("thread_full", f"a question has at most {MAX_REPLY_COUNT} replies")
-    if staff_role is None:
-        check_post_rate(session, actor, Reply, now)
 
     question.reply_count += 1
     question.status = "answered" if staff_role else "open"

@@ -5,9 +5,9 @@ from tests.support.assertions import assert_error
 from tests.support.messaging import ask_question, post_reply
 
 
-@pytest.fixture(autouse=True)
-def allow_one_post(monkeypatch):
-    monkeypatch.setattr(service, "MAX_POSTS_PER_WINDOW", 1)
+@pytest.fixture
+def settings(settings):
+    return settings.model_copy(update={"max_posts_per_hour": 1})
 
 
 def post_question(user, course, **fields):
