@@ -9,10 +9,11 @@ from dev.demo.accounts import STAFF_ID, STUDENT_ID
 from mudarraj.accounts.actor import Actor
 from mudarraj.accounts.models import User
 from mudarraj.core.context import Context
+from mudarraj.core.images import reencode_image
 from mudarraj.core.models import generate_id
 from mudarraj.enrolments.service import create_enrolment
 from mudarraj.questions.alerts import notify_new_question
-from mudarraj.questions.images import reencode_image, write_image
+from mudarraj.questions.images import write_image
 from mudarraj.questions.models import Question
 from mudarraj.questions.service import append_reply
 from mudarraj.questions.uploads import create_upload

@@ -1,24 +1,20 @@
-from pathlib import Path
 from typing import BinaryIO
 
 from sqlalchemy.orm import Session
 
 from mudarraj.backoffice.audit import Editor, record_change
+from mudarraj.catalogue.covers import get_cover_path
 from mudarraj.catalogue.models import Course
 from mudarraj.core.context import Context
+from mudarraj.core.images import reencode_image
 from mudarraj.core.models import generate_id
 from mudarraj.core.settings import StorageSettings
-from mudarraj.questions.images import reencode_image
 
 MAX_COVER_SIZE = 10 * 1024**2
 
 
-def get_cover_path(settings: StorageSettings, cover_id: str) -> Path:
-    return settings.cover_directory / f"{cover_id}.jpg"
-
-
 def store_cover(settings: StorageSettings, source: BinaryIO) -> str:
-    """Return a new id for each image, because clients cache a cover's URL for good."""
+    """Return a new id for each image, because clients cache a cover's URL as immutable."""
     image, cover_id = reencode_image(source), generate_id()
     settings.cover_directory.mkdir(parents=True, exist_ok=True)
     get_cover_path(settings, cover_id).write_bytes(image.content)

@@ -5,6 +5,7 @@ from fastapi.responses import FileResponse
 
 from mudarraj.auth.caller import CallerDependency
 from mudarraj.catalogue import search
+from mudarraj.catalogue.covers import get_cover_path
 from mudarraj.catalogue.document import CatalogueCache
 from mudarraj.catalogue.schemas import Catalogue, CourseCard, CourseFilter
 from mudarraj.core.context import ContextDependency
@@ -35,7 +36,7 @@ async def list_courses(
     "/covers/{id}", response_class=Response, responses={200: {"content": {"image/jpeg": {}}}}
 )
 def get_cover(id: Id, context: ContextDependency) -> FileResponse:
-    path = context.settings.cover_directory / f"{id}.jpg"
+    path = get_cover_path(context.settings, id)
     if not path.is_file():
         raise NotFoundError("cover_not_found", f"cover {id!r} does not exist")
     return FileResponse(path, headers={"Cache-Control": "public, max-age=31536000, immutable"})

@@ -6,10 +6,10 @@ from fastapi import APIRouter, FastAPI, WebSocket
 
 from mudarraj.auth.caller import CallerDependency
 from mudarraj.core.context import ContextDependency
+from mudarraj.core.cursors import CreationCursor
 from mudarraj.core.error_handlers import DATABASE_ERRORS
 from mudarraj.core.schemas import Page
 from mudarraj.notifications import service
-from mudarraj.notifications.cursors import CreationCursor
 from mudarraj.notifications.hub import CloseCode, NotificationHub
 from mudarraj.notifications.models import NotificationKind
 from mudarraj.notifications.schemas import (

@@ -5,9 +5,9 @@ from sqlalchemy.orm import Session
 
 from mudarraj.accounts.actor import Actor
 from mudarraj.auth.models import Device
+from mudarraj.core.cursors import format_cursor, parse_cursor
 from mudarraj.core.database import build_insert, lock_key
 from mudarraj.core.schemas import Locale, Page, build_page
-from mudarraj.notifications.cursors import format_cursor, parse_cursor
 from mudarraj.notifications.models import (
     MutedNotificationKind,
     Notification,

@@ -11,7 +11,7 @@ from mudarraj.auth.devices import DeviceRevokedError, revoke_all_devices
 from mudarraj.therapy.booking_queries import list_future_bookings
 from mudarraj.therapy.holds import cancel_holds
 from mudarraj.therapy.locking import lock_bookings
-from mudarraj.therapy.models import Booking
+from mudarraj.therapy.models import build_party_condition
 from mudarraj.therapy.schemas import BookingDetail
 
 
@@ -27,8 +27,7 @@ def request_deletion(session: Session, actor: Actor, now: datetime) -> list[Book
     user = lock_user(session, actor)
     # A repeated request must not postpone the erasure.
     user.deletion_requested_at = user.deletion_requested_at or now
-    is_party = (Booking.student_id == user.id) | (Booking.therapist_id == user.id)
-    cancel_holds(session, "system", is_party)
+    cancel_holds(session, "system", build_party_condition(user.id))
     revoke_all_devices(session, user.id)
     return []
 

@@ -11,7 +11,7 @@ from mudarraj.catalogue.models import Course, CourseStaff
 from mudarraj.catalogue.search import refresh_search_text
 from mudarraj.therapy.administration import close_user_bookings
 from mudarraj.therapy.locking import lock_bookings
-from mudarraj.therapy.models import Booking
+from mudarraj.therapy.models import Booking, build_party_condition
 
 # With backups kept for at most 14 days, no copy outlives the 30-day limit.
 ERASURE_DELAY = timedelta(days=14)
@@ -42,8 +42,7 @@ def erase_user_if_due(session: Session, user_id: str, now: datetime) -> None:
 
 def clear_meeting_urls(session: Session, user_id: str) -> None:
     """A link that a therapist typed can contain the name of either party."""
-    is_party = (Booking.student_id == user_id) | (Booking.therapist_id == user_id)
-    session.execute(update(Booking).where(is_party).values(meeting_url=None))
+    session.execute(update(Booking).where(build_party_condition(user_id)).values(meeting_url=None))
 
 
 def clear_lecturer_names(session: Session, user_id: str) -> None:

@@ -7,17 +7,14 @@ from sqlalchemy.orm import Session, aliased
 from mudarraj.accounts.actor import Actor
 from mudarraj.accounts.models import User
 from mudarraj.catalogue.models import Course, CourseStaff, Lecture, StaffRole
+from mudarraj.core.cursors import format_cursor, parse_cursor
 from mudarraj.core.errors import NotFoundError
 from mudarraj.core.rows import fetch_dicts, fetch_models
 from mudarraj.core.schemas import Page, build_page
 from mudarraj.enrolments.access import build_access_condition, require_course_access
-from mudarraj.notifications.cursors import format_cursor, parse_cursor
 from mudarraj.questions.image_urls import ImageUrlSigner
 from mudarraj.questions.models import Question, Reply, Upload
 from mudarraj.questions.schemas import (
-    InboxCourse,
-    InboxFilter,
-    InboxSummary,
     QuestionCourse,
     QuestionFilter,
     QuestionPage,
@@ -65,17 +62,6 @@ SELECT_REPLIES = (
     .outerjoin(User, User.id == Reply.author_id)
     .where(Reply.question_id == bindparam("question_id"))
     .order_by(Reply.order)
-)
-OPEN_COUNT = (
-    select(func.count())
-    .where(Question.course_id == Course.id, Question.status == "open")
-    .scalar_subquery()
-)
-SELECT_INBOX_COURSES = (
-    select(Course.id, Course.title_ar, Course.title_en, OPEN_COUNT.label("open_count"))
-    .join(CourseStaff)
-    .where(CourseStaff.user_id == bindparam("user_id"))
-    .order_by(Course.code)
 )
 
 
@@ -134,25 +120,6 @@ def list_questions(
     page = load_page(session, conditions, filters.cursor, signer)
     total_count = session.scalars(select(func.count()).where(*conditions)).one()
     return QuestionPage(items=page.items, next_cursor=page.next_cursor, total_count=total_count)
-
-
-def list_inbox(
-    session: Session, actor: Actor, filters: InboxFilter, signer: ImageUrlSigner
-) -> Page[QuestionSummary]:
-    actor.require_role("staff")
-    course_ids = select(CourseStaff.course_id).where(CourseStaff.user_id == actor.user_id)
-    conditions = [Question.course_id.in_(course_ids), Question.status == filters.status]
-    if filters.course_id:
-        conditions.append(Question.course_id == filters.course_id)
-    is_open = filters.status == "open"
-    return load_page(session, conditions, filters.cursor, signer, is_oldest_first=is_open)
-
-
-def get_inbox_summary(session: Session, actor: Actor) -> InboxSummary:
-    actor.require_role("staff")
-    rows = session.execute(SELECT_INBOX_COURSES, {"user_id": actor.user_id})
-    courses = fetch_models(InboxCourse, rows)
-    return InboxSummary(open_count=sum(course.open_count for course in courses), courses=courses)
 
 
 def get_visible_question(

@@ -9,11 +9,12 @@ from fastapi.responses import FileResponse
 from mudarraj.auth.caller import Caller, CallerDependency
 from mudarraj.core.context import ContextDependency
 from mudarraj.core.errors import PayloadTooLargeError
+from mudarraj.core.images import reencode_image
 from mudarraj.core.schemas import Id, Page
-from mudarraj.questions import queries, service, uploads
+from mudarraj.questions import inbox, queries, service, uploads
 from mudarraj.questions.image_storage import store_image
 from mudarraj.questions.image_urls import RENEWAL_PERIOD_SEC, ImageUrlSigner, verify_image_token
-from mudarraj.questions.images import get_image_path, reencode_image
+from mudarraj.questions.images import get_image_path
 from mudarraj.questions.schemas import (
     InboxFilter,
     InboxSummary,
@@ -90,12 +91,14 @@ async def close_question(id: Id, request: Request, caller: CallerDependency) -> 
 async def list_inbox(
     filters: Annotated[InboxFilter, Query()], request: Request, caller: CallerDependency
 ) -> Page[QuestionSummary]:
-    return await caller.run_read(queries.list_inbox, filters, create_image_signer(request, caller))
+    return await caller.run_read(
+        inbox.list_questions, filters, create_image_signer(request, caller)
+    )
 
 
 @router.get("/inbox/summary")
 async def get_inbox_summary(caller: CallerDependency) -> InboxSummary:
-    return await caller.run_read(queries.get_inbox_summary)
+    return await caller.run_read(inbox.get_summary)
 
 
 @router.post("/uploads", max_body_size=uploads.MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES)

@@ -4,8 +4,8 @@ from typing import Annotated, Literal, Self
 from pydantic import model_validator
 
 from mudarraj.catalogue.models import StaffRole
+from mudarraj.core.cursors import CreationCursor
 from mudarraj.core.schemas import Id, NonNegativeInteger, Page, Schema, limit_text
-from mudarraj.notifications.cursors import CreationCursor
 from mudarraj.questions.models import QuestionStatus
 
 MAX_BODY_LENGTH = 2000

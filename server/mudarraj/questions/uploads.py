@@ -8,8 +8,8 @@ from mudarraj.accounts.actor import Actor
 from mudarraj.auth.models import Device
 from mudarraj.core.database import lock_key
 from mudarraj.core.errors import InvalidInputError, NotFoundError, RateLimitError
+from mudarraj.core.images import EncodedImage
 from mudarraj.enrolments.access import build_access_condition
-from mudarraj.questions.images import EncodedImage
 from mudarraj.questions.models import Question, Upload
 from mudarraj.questions.schemas import UploadSummary
 

@@ -13,7 +13,7 @@ from mudarraj.therapy.bookings import close_due_bookings, record_cancellation
 from mudarraj.therapy.directory import TherapistNotFoundError
 from mudarraj.therapy.holds import cancel_holds
 from mudarraj.therapy.locking import lock_bookings
-from mudarraj.therapy.models import Booking, Therapist
+from mudarraj.therapy.models import Booking, Therapist, build_party_condition
 
 
 def get_therapist(session: Session, user_id: str) -> Therapist:
@@ -50,6 +50,5 @@ def withdraw_verification(session: Session, user_id: str, now: datetime) -> None
 def close_user_bookings(session: Session, user_id: str, now: datetime) -> None:
     """Call before deleting a user. Their bookings then remain for the other party."""
     close_due_bookings(session, now)
-    is_party = (Booking.student_id == user_id) | (Booking.therapist_id == user_id)
-    cancel_and_refund(session, now, is_party)
+    cancel_and_refund(session, now, build_party_condition(user_id))
     session.flush()

@@ -1,7 +1,7 @@
 from datetime import date, datetime, timedelta
 from typing import Literal
 
-from sqlalchemy import JSON, ForeignKey, Index, String, UniqueConstraint, text
+from sqlalchemy import JSON, ColumnElement, ForeignKey, Index, String, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from mudarraj.core.models import Base, PrimaryKey
@@ -130,3 +130,8 @@ class Booking(Base):
     """When the therapist chose Confirm."""
     cancelled_by: Mapped[Canceller | None] = mapped_column(String)
     """Null for a hold that expired, which a late payment can still confirm."""
+
+
+def build_party_condition(user_id: str) -> ColumnElement[bool]:
+    """Match the bookings and holds in which the user is the student or the therapist."""
+    return (Booking.student_id == user_id) | (Booking.therapist_id == user_id)
