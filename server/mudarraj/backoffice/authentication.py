@@ -54,9 +54,9 @@ class DeferredMailer:
     tasks: BackgroundTasks
 
     async def send(self, mail: Mail) -> None:
-        self.tasks.add_task(self._deliver, mail)
+        self.tasks.add_task(self._deliver_mail, mail)
 
-    async def _deliver(self, mail: Mail) -> None:
+    async def _deliver_mail(self, mail: Mail) -> None:
         # The mailer has logged the failure.
         with suppress(UnavailableError):
             await self.mailer.send(mail)

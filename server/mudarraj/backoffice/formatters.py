@@ -11,7 +11,7 @@ from mudarraj.backoffice.i18n import has_message, select_text, translate
 from mudarraj.backoffice.prices import format_price
 from mudarraj.backoffice.urls import build_row_url
 
-STATUS_TONES = {
+STATUS_VARIANTS = {
     **dict.fromkeys(["published", "ready", "verified", "succeeded"], "success"),
     **dict.fromkeys(["queued", "running"], "accent"),
     **dict.fromkeys(["unverified", "refund_pending", "deletion_requested"], "warning"),
@@ -26,8 +26,8 @@ def render_link(row: Any) -> Markup:
 
 
 def render_status(status: str) -> Markup:
-    tone, text = STATUS_TONES.get(status, "muted"), translate(f"statuses.{status}")
-    return Markup('<span class="pill pill-{}">{}</span>').format(tone, text)
+    variant, text = STATUS_VARIANTS.get(status, "muted"), translate(f"statuses.{status}")
+    return Markup('<span class="pill pill-{}">{}</span>').format(variant, text)
 
 
 def render_left_to_right(text: object) -> Markup:

@@ -1,4 +1,4 @@
-"""The figures on the start page."""
+"""The counts and totals on the index page."""
 
 from collections.abc import Mapping
 from dataclasses import dataclass

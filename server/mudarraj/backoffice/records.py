@@ -22,12 +22,12 @@ from mudarraj.therapy import models as therapy
 Target = TypeVar("Target")
 
 
-def refer_to(target: type[Target], **options: Any) -> Mapped[Target]:
+def build_relationship(target: type[Target], **options: Any) -> Mapped[Target]:
     """Load the related row with one query for the whole page."""
     return relationship(target, viewonly=True, lazy="selectin", **options)
 
 
-def count_lectures(*conditions: ColumnElement[bool]) -> Mapped[int]:
+def build_lecture_count(*conditions: ColumnElement[bool]) -> Mapped[int]:
     return column_property(
         select(func.count())
         .where(catalogue.Lecture.course_id == catalogue.Course.id, *conditions)
@@ -43,7 +43,7 @@ class University(catalogue.University):
 
 
 class College(catalogue.College):
-    university = refer_to(University)
+    university = build_relationship(University)
 
     @property
     def label(self) -> str:
@@ -51,7 +51,7 @@ class College(catalogue.College):
 
 
 class Major(catalogue.Major):
-    college = refer_to(College)
+    college = build_relationship(College)
 
     @property
     def label(self) -> str:
@@ -63,9 +63,9 @@ class Major(catalogue.Major):
 
 
 class Course(catalogue.Course):
-    major = refer_to(Major)
-    lecture_count = count_lectures()
-    video_count = count_lectures(IS_LECTURE_READY)
+    major = build_relationship(Major)
+    lecture_count = build_lecture_count()
+    video_count = build_lecture_count(IS_LECTURE_READY)
 
     @property
     def label(self) -> str:
@@ -77,7 +77,7 @@ class Course(catalogue.Course):
 
 
 class Lecture(catalogue.Lecture):
-    course = refer_to(Course)
+    course = build_relationship(Course)
     job: Mapped[EncodingJob | None] = relationship(viewonly=True, lazy="selectin")
 
     @property
@@ -98,17 +98,17 @@ class User(accounts.User):
 
 
 class CourseStaff(catalogue.CourseStaff):
-    course = refer_to(Course)
-    user = refer_to(User)
+    course = build_relationship(Course)
+    user = build_relationship(User)
 
 
 class Enrolment(enrolments.Enrolment):
-    course = refer_to(Course)
-    user = refer_to(User)
+    course = build_relationship(Course)
+    user = build_relationship(User)
 
 
 class Therapist(therapy.Therapist):
-    user = refer_to(User)
+    user = build_relationship(User)
 
     @property
     def label(self) -> str:
@@ -122,8 +122,8 @@ class Voucher(payments.Voucher):
 
 
 class Payment(payments.Payment):
-    course = refer_to(Course)
-    user = refer_to(User)
+    course = build_relationship(Course)
+    user = build_relationship(User)
 
     @property
     def label(self) -> str:
@@ -131,5 +131,5 @@ class Payment(payments.Payment):
 
 
 class AuditEntry(backoffice.AuditEntry):
-    administrator = refer_to(backoffice.Administrator)
-    user = refer_to(User)
+    administrator = build_relationship(backoffice.Administrator)
+    user = build_relationship(User)

@@ -65,12 +65,12 @@ class NotificationHub:
     @contextmanager
     def subscribe(self, device_id: str, batch_number: int) -> Iterator[Subscription]:
         if previous := self._subscriptions.get(device_id):
-            self._close(previous, CloseCode.REPLACED)
+            self._close_subscription(previous, CloseCode.REPLACED)
         subscription = self._subscriptions[device_id] = Subscription(device_id, batch_number)
         try:
             yield subscription
         finally:
-            self._remove(subscription)
+            self._remove_subscription(subscription)
 
     async def run_polling(self) -> None:
         while True:
@@ -91,24 +91,24 @@ class NotificationHub:
             min(subscription.batch_number for subscription in subscriptions),
         )
         for subscription in subscriptions:
-            self._deliver(subscription, result)
+            self._queue_notifications(subscription, result)
 
-    def _deliver(self, subscription: Subscription, result: PollResult) -> None:
+    def _queue_notifications(self, subscription: Subscription, result: PollResult) -> None:
         actor = result.actors_by_device.get(subscription.device_id)
         if actor is None:
-            self._close(subscription, CloseCode.UNAUTHORIZED)
+            self._close_subscription(subscription, CloseCode.UNAUTHORIZED)
             return
         for row in result.rows_by_user.get(actor.user_id, ()):
             if (row.batch_number or 0) > subscription.batch_number:
                 subscription.queue.put_nowait(build_item(row, actor.locale))
         subscription.batch_number = max(subscription.batch_number, result.batch_number)
         if subscription.queue.qsize() > MAX_QUEUED_COUNT:
-            self._close(subscription, CloseCode.TRY_AGAIN_LATER)
+            self._close_subscription(subscription, CloseCode.TRY_AGAIN_LATER)
 
-    def _close(self, subscription: Subscription, code: CloseCode) -> None:
+    def _close_subscription(self, subscription: Subscription, code: CloseCode) -> None:
         subscription.queue.put_nowait(code)
-        self._remove(subscription)
+        self._remove_subscription(subscription)
 
-    def _remove(self, subscription: Subscription) -> None:
+    def _remove_subscription(self, subscription: Subscription) -> None:
         if self._subscriptions.get(subscription.device_id) is subscription:
             del self._subscriptions[subscription.device_id]

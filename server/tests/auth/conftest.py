@@ -7,11 +7,11 @@ EMAIL = "layla@university.example"
 
 @pytest.fixture
 def request_code(client, mailer):
-    def request(email=EMAIL):
+    def request_code(email=EMAIL):
         client.post("/auth/code", json={"email": email}).raise_for_status()
         return re.search(r"\d{6}", mailer.messages[-1].body).group()
 
-    return request
+    return request_code
 
 
 @pytest.fixture

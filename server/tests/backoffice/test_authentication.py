@@ -41,8 +41,8 @@ def test_unknown_address_gets_no_mail(browser, mailer):
     assert mailer.messages == []
 
 
-def test_unknown_address_gets_the_same_answers_as_an_administrator(browser):
-    def collect_answers(email):
+def test_unknown_address_gets_the_same_responses_as_an_administrator(browser):
+    def collect_responses(email):
         responses = [
             browser.request_code(email),
             browser.request_code(email),
@@ -50,7 +50,7 @@ def test_unknown_address_gets_the_same_answers_as_an_administrator(browser):
         ]
         return [(item.status_code, item.text.replace(email, "")) for item in responses]
 
-    assert collect_answers(UNKNOWN_EMAIL) == collect_answers(ADMINISTRATOR_EMAIL)
+    assert collect_responses(UNKNOWN_EMAIL) == collect_responses(ADMINISTRATOR_EMAIL)
 
 
 def test_smtp_failure_does_not_identify_an_administrator(browser, mailer):

@@ -39,14 +39,14 @@ def write_workbook(**cells):
 
 @pytest.fixture
 def run_import(context):
-    def run(content, name="catalogue.csv", is_dry_run=False, **options):
+    def run_import(content, name="catalogue.csv", is_dry_run=False, **options):
         content = content.encode() if isinstance(content, str) else content
         editor = Editor(None, context.clock.now())
         return import_catalogue(
             context.database, editor, content, name, is_dry_run=is_dry_run, **options
         )
 
-    return run
+    return run_import
 
 
 def count_unchanged_rows(report):

@@ -27,14 +27,14 @@ def post_in_parallel(settings):
     def post_in_parallel(path, users_and_bodies):
         barrier = Barrier(len(users_and_bodies))
 
-        def post(server, user_and_body):
+        def send_request(server, user_and_body):
             user, body = user_and_body
             headers = user.headers
             barrier.wait()
             return http.post(server.url + path, json=body, headers=headers)
 
         with ThreadPoolExecutor(len(users_and_bodies)) as executor:
-            return list(executor.map(post, cycle([first, second]), users_and_bodies))
+            return list(executor.map(send_request, cycle([first, second]), users_and_bodies))
 
     with (
         run_server(settings) as first,

@@ -19,12 +19,12 @@ def inbox():
 
 @pytest.fixture
 def request_code(client, context):
-    def request(locale="en", **smtp_settings):
+    def request_code(locale="en", **smtp_settings):
         mailer = SmtpMailer(context.settings.model_copy(update=smtp_settings))
         client.app.state.context = replace(context, mailer=mailer)
         return client.post("/auth/code", json={"email": EMAIL, "locale": locale})
 
-    return request
+    return request_code
 
 
 @pytest.mark.parametrize(("locale", "expected"), [("en", "sign-in code"), ("ar", "رمز التحقق")])

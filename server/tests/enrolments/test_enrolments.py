@@ -1,7 +1,7 @@
 from tests.support.assertions import assert_error
 
 
-def enrol(user, course):
+def request_enrolment(user, course):
     return user.post("/enrolments", json={"courseId": course.id})
 
 
@@ -11,23 +11,27 @@ def list_enrolled_ids(user):
 
 def test_free_course_enrols_the_student(factory, student):
     course = factory.create_course()
-    enrol(student, course)
+    request_enrolment(student, course)
     assert student.get(f"/courses/{course.id}").json()["isEnrolled"] is True
 
 
 def test_repeated_enrolment_makes_one(factory, student):
     course = factory.create_course()
-    enrol(student, course)
-    assert enrol(student, course).status_code == 200
+    request_enrolment(student, course)
+    assert request_enrolment(student, course).status_code == 200
     assert list_enrolled_ids(student) == [course.id]
 
 
 def test_paid_course_requires_payment(factory, student):
-    assert_error(enrol(student, factory.create_course(price_minor=1)), 403, "payment_required")
+    assert_error(
+        request_enrolment(student, factory.create_course(price_minor=1)), 403, "payment_required"
+    )
 
 
 def test_unpublished_course_cannot_be_joined(factory, student):
-    assert_error(enrol(student, factory.create_course(published=False)), 404, "course_not_found")
+    assert_error(
+        request_enrolment(student, factory.create_course(published=False)), 404, "course_not_found"
+    )
 
 
 def test_unpublished_course_is_hidden_from_others(factory, student):

@@ -11,7 +11,7 @@ from tests.support.assertions import assert_error
 
 @pytest.fixture
 def build_note(clock):
-    def build(age_sec=0, **values):
+    def build_note(age_sec=0, **values):
         return {
             "id": "note-1",
             "courseId": "course-1",
@@ -22,7 +22,7 @@ def build_note(clock):
             "deleted": False,
         } | values
 
-    return build
+    return build_note
 
 
 def save_notes(user, *notes):

@@ -6,21 +6,21 @@ from mudarraj.notifications.sending import create_notifications
 
 
 @pytest.fixture
-def notify(context, clock):
-    def create(*users, message=None, link="/bookings"):
+def send_notification(context, clock):
+    def send_notification(*users, message=None, link="/bookings"):
         message = message or build_booking_change_message(link)
         user_ids = [user.id for user in users]
         context.database.write(create_notifications, user_ids, message, clock.now())
 
-    return create
+    return send_notification
 
 
 @pytest.fixture
-def deliver(client, context):
+def deliver_notifications(client, context):
     """Run the publishing job and one poll, instead of waiting for their intervals."""
 
-    def run():
+    def deliver_notifications():
         client.portal.call(publish_notifications, context)
         client.portal.call(client.app.state.notification_hub.poll_database)
 
-    return run
+    return deliver_notifications

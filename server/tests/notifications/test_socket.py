@@ -33,35 +33,41 @@ def send_first_message(client, text):
         return receive_close_code(socket)
 
 
-def test_socket_receives_only_its_users_notifications(client, factory, student, notify, deliver):
+def test_socket_receives_only_its_users_notifications(
+    client, factory, student, send_notification, deliver_notifications
+):
     classmate = factory.create_user()
     with open_socket(client, student) as socket, open_socket(client, classmate):
-        notify(classmate, link="/theirs")
-        deliver()
-        notify(student, link="/mine")
-        deliver()
+        send_notification(classmate, link="/theirs")
+        deliver_notifications()
+        send_notification(student, link="/mine")
+        deliver_notifications()
         assert receive_link(socket) == "/mine"
 
 
-def test_socket_receives_a_notification_once(client, student, notify, deliver):
+def test_socket_receives_a_notification_once(
+    client, student, send_notification, deliver_notifications
+):
     with open_socket(client, student) as socket:
         for link in ["/first", "/second"]:
-            notify(student, link=link)
-            deliver()
-            deliver()
+            send_notification(student, link=link)
+            deliver_notifications()
+            deliver_notifications()
         assert [receive_link(socket), receive_link(socket)] == ["/first", "/second"]
 
 
-def test_each_device_of_a_user_receives_it(client, factory, student, notify, deliver):
+def test_each_device_of_a_user_receives_it(
+    client, factory, student, send_notification, deliver_notifications
+):
     tablet = factory.create_device(student)
     with open_socket(client, student) as first, open_socket(client, tablet) as second:
-        notify(student)
-        deliver()
+        send_notification(student)
+        deliver_notifications()
         assert receive_link(first) == receive_link(second) == "/bookings"
 
 
 def test_row_that_commits_after_a_newer_one_is_delivered(
-    client, context, clock, student, notify, deliver
+    client, context, clock, student, send_notification, deliver_notifications
 ):
     created_at = clock.now()
     with open_socket(client, student) as socket, Session(context.database.write_engine) as late:
@@ -75,31 +81,31 @@ def test_row_that_commits_after_a_newer_one_is_delivered(
         if has_concurrent_writers:
             insert_late_row()
         clock.advance(timedelta(minutes=5))
-        notify(student, link="/early")
-        deliver()
+        send_notification(student, link="/early")
+        deliver_notifications()
         if not has_concurrent_writers:
             insert_late_row()
         late.commit()
-        deliver()
+        deliver_notifications()
         assert [receive_link(socket), receive_link(socket)] == ["/early", "/late"]
 
 
 def test_delivery_continues_after_the_newest_row_is_deleted(
-    client, context, student, notify, deliver
+    client, context, student, send_notification, deliver_notifications
 ):
     with open_socket(client, student) as socket:
-        notify(student, link="/first")
-        deliver()
+        send_notification(student, link="/first")
+        deliver_notifications()
         context.database.write(lambda session: session.execute(delete(Notification)))
-        notify(student, link="/second")
-        deliver()
+        send_notification(student, link="/second")
+        deliver_notifications()
         assert [receive_link(socket), receive_link(socket)] == ["/first", "/second"]
 
 
-def test_revoked_devices_socket_closes(client, factory, student, deliver):
+def test_revoked_devices_socket_closes(client, factory, student, deliver_notifications):
     with open_socket(client, student) as socket:
         factory.create_device(student).delete(f"/me/devices/{student.device_id}")
-        deliver()
+        deliver_notifications()
         assert receive_close_code(socket) == 4401
 
 
@@ -125,19 +131,23 @@ def test_socket_without_a_first_message_times_out(monkeypatch, client):
         assert receive_close_code(socket) == 1008
 
 
-def test_second_socket_of_a_device_replaces_the_first(client, student, notify, deliver):
+def test_second_socket_of_a_device_replaces_the_first(
+    client, student, send_notification, deliver_notifications
+):
     with open_socket(client, student) as first, open_socket(client, student) as second:
         assert receive_close_code(first) == 4409
-        notify(student)
-        deliver()
+        send_notification(student)
+        deliver_notifications()
         assert receive_link(second) == "/bookings"
 
 
-def test_socket_with_a_full_queue_closes(monkeypatch, client, student, notify, deliver):
+def test_socket_with_a_full_queue_closes(
+    monkeypatch, client, student, send_notification, deliver_notifications
+):
     monkeypatch.setattr(hub, "MAX_QUEUED_COUNT", 0)
     with open_socket(client, student) as socket:
-        notify(student)
-        deliver()
+        send_notification(student)
+        deliver_notifications()
         receive_link(socket)
         assert receive_close_code(socket) == 1013
 

@@ -15,13 +15,13 @@ from tests.support.personal_data import ROLES, Person, add_sign_in_code, find_co
 def erase_person(context, client, factory, clock):
     """Runs the erasure job alone, so that another job's clean-up cannot hide a gap."""
 
-    def erase(person):
+    def erase_person(person):
         person.user.delete("/me").raise_for_status()
         clock.advance(ERASURE_DELAY)
         add_sign_in_code(factory, person)
         client.portal.call(erase_due_users, context)
 
-    return erase
+    return erase_person
 
 
 @pytest.mark.parametrize("role", ROLES)

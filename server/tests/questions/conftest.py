@@ -24,7 +24,7 @@ def question(author, course, staff):
 
 
 @pytest.fixture(params=["student", "staff"])
-def outsider(request, factory):
+def non_member(request, factory):
     """A student or a staff member of another course."""
     create = factory.create_staff if request.param == "staff" else factory.create_enrolled_student
     return create(factory.create_course())

@@ -132,14 +132,16 @@ def test_removal_deletes_the_thread_and_its_notifications(author, staff, questio
 @pytest.mark.parametrize(
     ("method", "suffix"), [("GET", ""), ("DELETE", ""), ("POST", "/replies"), ("POST", "/close")]
 )
-def test_outsider_cannot_reach_a_question(outsider, question, method, suffix):
-    response = outsider.request(method, f"/questions/{question['id']}{suffix}", json={"body": "x"})
+def test_non_member_cannot_reach_a_question(non_member, question, method, suffix):
+    response = non_member.request(
+        method, f"/questions/{question['id']}{suffix}", json={"body": "x"}
+    )
     assert_error(response, 404, "question_not_found")
 
 
-def test_outsider_can_neither_list_nor_ask(outsider, course):
-    listed = outsider.get("/questions", params={"courseId": course.id})
-    asked = outsider.post("/questions", json={"courseId": course.id, "body": "Why?"})
+def test_non_member_can_neither_list_nor_ask(non_member, course):
+    listed = non_member.get("/questions", params={"courseId": course.id})
+    asked = non_member.post("/questions", json={"courseId": course.id, "body": "Why?"})
     assert_error(listed, 403, "enrolment_required")
     assert_error(asked, 403, "enrolment_required")
 

@@ -18,10 +18,10 @@ from tests.support.messaging import ask_question, encode_image, upload_image
 
 @pytest.fixture
 def attach_image(author, course):
-    def attach(content=None):
+    def attach_image(content=None):
         return ask_question(author, course, uploadId=upload_image(author, content).json()["id"])
 
-    return attach
+    return attach_image
 
 
 @pytest.fixture
@@ -139,10 +139,10 @@ def test_upload_is_attached_once(author, course, attach_image):
     assert_error(author.post("/questions", json=body), 422, "upload_not_found")
 
 
-def test_outsider_cannot_read_the_image_even_with_a_signed_url(
-    client, settings, clock, outsider, attach_image
+def test_non_member_cannot_read_the_image_even_with_a_signed_url(
+    client, settings, clock, non_member, attach_image
 ):
-    signer = ImageUrlSigner(settings.secret_key, "/", outsider.device_id, clock.now())
+    signer = ImageUrlSigner(settings.secret_key, "/", non_member.device_id, clock.now())
     response = client.get(signer.sign_url(attach_image()["image"]["id"]))
     assert_error(response, 404, "image_not_found")
 

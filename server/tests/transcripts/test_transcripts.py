@@ -24,14 +24,14 @@ def enrolled_student(factory, course):
 
 @pytest.fixture
 def save_texts(context):
-    def save(lecture, *texts, language="en"):
+    def save_texts(lecture, *texts, language="en"):
         cues = [
             Cue(start_ms=index * 1000, end_ms=index * 1000 + 900, text=text)
             for index, text in enumerate(texts)
         ]
         context.database.write(save_transcript, lecture.id, language, cues)
 
-    return save
+    return save_texts
 
 
 @pytest.fixture

@@ -69,7 +69,7 @@ class LevelPlanner:
         key = row.code.lower()
         first_row_number = self._row_numbers.setdefault(key, row.number)
         if first_row_number != row.number:
-            self._refuse(row, "code", "code_repeated", value=row.code, row=first_row_number)
+            self._refuse_row(row, "code", "code_repeated", value=row.code, row=first_row_number)
             return
         # An invalid row still gets an id, so that its children are not reported as orphans.
         entry_id = self.ids.setdefault(key, generate_id())
@@ -77,7 +77,9 @@ class LevelPlanner:
             parent_id = self._parent_ids.get(row.parent_code.lower())
             if parent_id is None:
                 kind = self._level.parent_kind
-                self._refuse(row, "parent_code", "parent_unknown", value=row.parent_code, kind=kind)
+                self._refuse_row(
+                    row, "parent_code", "parent_unknown", value=row.parent_code, kind=kind
+                )
             row.values[f"{self._level.parent_kind}_id"] = parent_id
         if not row.is_valid:
             return
@@ -92,22 +94,22 @@ class LevelPlanner:
         elif self._kind == "lecture" and stored.course_id != row.values.get(
             "course_id", stored.course_id
         ):
-            self._refuse(row, "parent_code", "lecture_in_other_course", value=row.code)
+            self._refuse_row(row, "parent_code", "lecture_in_other_course", value=row.code)
         else:
             self.plan.updates.append(row.values | {"id": stored.id})
 
     def _plan_insert(self, row: Row, entry_id: str) -> None:
         values: Values = row.values
         if self._level.parent_kind and not row.parent_code:
-            self._refuse(row, "parent_code", "value_required")
+            self._refuse_row(row, "parent_code", "value_required")
         name_attributes = (self._level.attributes[column] for column in ("name_ar", "name_en"))
         if not any(attribute in values for attribute in name_attributes):
-            self._refuse(row, "name_ar", "name_required")
+            self._refuse_row(row, "name_ar", "name_required")
         if self._kind == "course":
             if "language" not in values:
-                self._refuse(row, "language", "value_required")
+                self._refuse_row(row, "language", "value_required")
             if "price_minor" not in values:
-                self._refuse(row, "price", "price_required")
+                self._refuse_row(row, "price", "price_required")
             values.setdefault("currency", NO_CURRENCY)
         if self._kind == "lecture" and row.is_valid:
             course_id = values["course_id"]
@@ -120,6 +122,6 @@ class LevelPlanner:
     def _record_order(self, course_id: str, order: int) -> None:
         self._last_orders[course_id] = max(self._last_orders[course_id], order)
 
-    def _refuse(self, invalid_row: Row, column: str, code: str, **parameters: object) -> None:
+    def _refuse_row(self, invalid_row: Row, column: str, code: str, **parameters: object) -> None:
         invalid_row.is_valid = False
         self._problems.add(invalid_row.number, column, InvalidValueError(code, **parameters))

@@ -15,14 +15,14 @@ from starlette.responses import Response
 from mudarraj.backoffice.audit import Editor
 from mudarraj.backoffice.fields import PriceField
 from mudarraj.backoffice.i18n import describe_error, translate
-from mudarraj.backoffice.lookups import match_columns
+from mudarraj.backoffice.lookups import build_search_condition
 from mudarraj.backoffice.prices import format_price_input
 from mudarraj.backoffice.urls import build_row_url, build_url
 from mudarraj.backoffice.web import flash_outcome, redirect_to, run_change
 from mudarraj.core.errors import DomainError
 
 RELATED_ROW_COUNT = 8
-ERROR_FIELDS = {
+FIELDS_BY_ERROR_CODE = {
     "code_taken": "code",
     "email_taken": "email",
     "amount_invalid": "amount_minor",
@@ -75,7 +75,7 @@ class RecordView(ModelView):
         return self.select_rows(request.query_params)
 
     def search_expression(self, field: Any, term: str) -> ColumnElement[bool]:
-        return match_columns(term, field)
+        return build_search_condition(term, field)
 
     async def require_row(self, request: Request) -> Any:
         row = await self.get_object_for_details(request)
@@ -105,16 +105,16 @@ class RecordView(ModelView):
         }
 
     async def insert_model(self, request: Request, data: dict[str, Any]) -> Any:
-        return await self._save(request, None, data)
+        return await self._save_form(request, None, data)
 
     async def update_model(self, request: Request, pk: str, data: dict[str, Any]) -> Any:
-        return await self._save(request, pk, data)
+        return await self._save_form(request, pk, data)
 
-    async def _save(self, request: Request, pk: str | None, data: dict[str, Any]) -> Any:
+    async def _save_form(self, request: Request, pk: str | None, data: dict[str, Any]) -> Any:
         try:
             row = await run_change(request, self.save_row, pk, data)
         except DomainError as error:
-            message, field = describe_error(error), ERROR_FIELDS.get(error.code)
+            message, field = describe_error(error), FIELDS_BY_ERROR_CODE.get(error.code)
             if field in data:
                 raise ModelValidationError(**{field: message}) from error
             raise ModelValidationError(message) from error

@@ -12,7 +12,7 @@ from mudarraj.backoffice.audit import Editor, list_changed_fields, record_change
 from mudarraj.backoffice.covers import delete_cover_file, replace_cover
 from mudarraj.backoffice.deletion import delete_entry
 from mudarraj.backoffice.importing.layout import LEVELS
-from mudarraj.backoffice.lookups import match_course
+from mudarraj.backoffice.lookups import build_course_condition
 from mudarraj.backoffice.records import College, Course, Major, University
 from mudarraj.backoffice.urls import build_row_url
 from mudarraj.backoffice.views.base import DeletableView
@@ -98,7 +98,7 @@ class CourseView(EntryView, model=Course):
     related_views = ("lecture", "course-staff", "enrolment")
 
     def search_query(self, stmt: Select[Any], term: str) -> Select[Any]:
-        return stmt.where(match_course(term))
+        return stmt.where(build_course_condition(term))
 
     async def delete_model(self, request: Request, pk: Any) -> None:
         course = await self.require_row(request)
