@@ -16,6 +16,7 @@ from mudarraj.jobs import run_jobs
 from mudarraj.migrations.runner import migrate_database
 from tests.support.factory import Factory
 from tests.support.postgresql import create_temporary_database
+from tests.support.therapy import create_slot, create_therapist
 
 POSTGRESQL_URL = os.environ.get("MUDARRAJ_TEST_DATABASE_URL")
 START_TIME = datetime(2027, 3, 1, 9, tzinfo=UTC)
@@ -85,6 +86,17 @@ def factory(context, client):
 @pytest.fixture
 def student(factory):
     return factory.create_user()
+
+
+@pytest.fixture
+def therapist(factory):
+    return create_therapist(factory)
+
+
+@pytest.fixture
+def slot(therapist, clock):
+    """Starts in 48 hours."""
+    return create_slot(therapist, clock)
 
 
 @pytest.fixture

@@ -7,6 +7,7 @@ from mudarraj.backoffice.models import AuditEntry
 from mudarraj.catalogue.models import Course, Lecture, Major, University
 from mudarraj.progress.models import LectureProgress
 from tests.support.backoffice import find_row, read_text
+from tests.support.messaging import encode_image
 
 
 @pytest.fixture
@@ -28,12 +29,6 @@ def list_lecture_ids(student, course):
 
 def upload_cover(admin, course, content):
     return admin.post(f"/course/cover/{course.id}", files={"file": ("cover.png", content)})
-
-
-def build_image(size=(64, 36), **options):
-    output = BytesIO()
-    Image.new("RGB", size, "teal").save(output, "PNG", **options)
-    return output.getvalue()
 
 
 def test_price_is_accepted_in_arabic_digits(admin, context, course_form):
@@ -189,7 +184,7 @@ def test_major_that_a_student_chose_cannot_be_deleted(admin, factory):
 
 
 def test_cover_is_served_as_a_jpeg(admin, client, context, factory):
-    upload_cover(admin, factory.create_course(), build_image())
+    upload_cover(admin, factory.create_course(), encode_image(image_format="PNG"))
 
     content = client.get(f"/covers/{find_row(context, Course).cover_id}").content
 
@@ -197,7 +192,7 @@ def test_cover_is_served_as_a_jpeg(admin, client, context, factory):
 
 
 def test_cover_may_exceed_the_api_body_limit(admin, context, factory):
-    upload_cover(admin, factory.create_course(), build_image((900, 900), compress_level=0))
+    upload_cover(admin, factory.create_course(), encode_image((900, 900), "PNG", compress_level=0))
 
     assert find_row(context, Course).cover_id
 
@@ -209,8 +204,8 @@ def test_cover_over_the_limit_is_refused(admin, factory):
 def test_replaced_cover_leaves_one_file(admin, factory, settings):
     course = factory.create_course()
 
-    upload_cover(admin, course, build_image())
-    upload_cover(admin, course, build_image())
+    upload_cover(admin, course, encode_image(image_format="PNG"))
+    upload_cover(admin, course, encode_image(image_format="PNG"))
 
     assert len(list(settings.cover_directory.iterdir())) == 1
 

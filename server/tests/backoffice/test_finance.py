@@ -7,7 +7,13 @@ from mudarraj.backoffice.models import AuditEntry
 from mudarraj.cli import app
 from mudarraj.payments.models import Payment, Voucher
 from tests.support.backoffice import find_row, read_text
-from tests.support.payments import get_payment, issue_voucher, pay_for_booking, pay_for_course
+from tests.support.payments import (
+    get_payment,
+    is_enrolled,
+    issue_voucher,
+    pay_for_booking,
+    pay_for_course,
+)
 from tests.support.therapy import book_slot, create_slot, create_therapist, hold_slot
 
 CODE_PATTERN = re.compile(r"\b[0-9A-Z]{4}(?:-[0-9A-Z]{4}){3}\b")
@@ -60,7 +66,7 @@ def test_refund_returns_the_money_and_ends_the_enrolment(admin, course, student)
     admin.post(f"/payment/refund/{payment['id']}")
 
     assert get_payment(student, payment["id"])["status"] == "refunded"
-    assert not student.get(f"/courses/{course.id}").json()["isEnrolled"]
+    assert not is_enrolled(student, course)
 
 
 def test_second_refund_is_refused(admin, course, student):

@@ -7,7 +7,7 @@ from mudarraj.catalogue.models import Course, CourseStaff
 from mudarraj.enrolments.models import Enrolment
 from mudarraj.therapy.models import Therapist
 from tests.support.backoffice import find_row, read_text
-from tests.support.payments import list_rows, pay_for_course
+from tests.support.payments import is_enrolled, list_rows, pay_for_course
 from tests.support.therapy import book_slot, create_slot, create_therapist, get_booking
 
 
@@ -27,10 +27,6 @@ def assign_lecturer(admin, course, user):
 
 def grant_enrolment(admin, course, user):
     return admin.post("/enrolment/create", data={"course_id": course.id, "user_id": user.id})
-
-
-def is_enrolled(user, course):
-    return user.get(f"/courses/{course.id}").json()["isEnrolled"]
 
 
 def test_user_can_be_added_before_their_first_sign_in(admin, context):

@@ -2,15 +2,9 @@ from datetime import timedelta
 
 import anyio
 import pytest
-from sqlalchemy import delete
 
-from mudarraj.accounts.models import User
-from mudarraj.checkout.fulfilment import refund_course_payment
-from mudarraj.core.errors import ConflictError
 from mudarraj.enrolments.models import Enrolment
-from mudarraj.media.models import DownloadLicence
 from mudarraj.payments.models import Payment
-from mudarraj.progress.models import LectureProgress
 from tests.support.assertions import assert_error
 from tests.support.card_gateway import (
     DECLINED_CARD,
@@ -18,30 +12,13 @@ from tests.support.card_gateway import (
     PENDING_SUCCESS_CARD,
     TIMEOUT_CARD,
 )
-from tests.support.payments import build_payment_body, get_payment, list_rows, pay_for_course
-
-
-@pytest.fixture
-def course(factory):
-    return factory.create_course(price_minor=12_500)
-
-
-@pytest.fixture
-def gateway(context):
-    return context.payment_gateways["test_card"]
-
-
-@pytest.fixture
-def refund_payment(context, clock, run_due_jobs):
-    def refund_payment(payment):
-        context.database.write(refund_course_payment, payment["id"], clock.now())
-        run_due_jobs()
-
-    return refund_payment
-
-
-def is_enrolled(user, course):
-    return user.get(f"/courses/{course.id}").json()["isEnrolled"]
+from tests.support.payments import (
+    build_payment_body,
+    get_payment,
+    is_enrolled,
+    list_rows,
+    pay_for_course,
+)
 
 
 def test_payment_unlocks_the_lectures(factory, student, course):
@@ -211,57 +188,3 @@ def test_history_is_paged_newest_first(student, course, clock, monkeypatch):
     first = student.get("/payments").json()
     second = student.get("/payments", params={"cursor": first["nextCursor"]}).json()
     assert [item["id"] for item in first["items"] + second["items"]] == payment_ids
-
-
-def test_refund_revokes_enrolment_and_licences(factory, student, course, clock, refund_payment):
-    payment = pay_for_course(student, course).json()
-    lecture = factory.create_lecture(course)
-    expires_at = clock.now() + timedelta(days=30)
-    factory.save(DownloadLicence(user_id=student.id, lecture_id=lecture.id, expires_at=expires_at))
-    refund_payment(payment)
-    assert not is_enrolled(student, course)
-    assert list_rows(factory.context, DownloadLicence) == []
-
-
-def test_refund_keeps_the_progress(factory, student, course, clock, refund_payment):
-    payment = pay_for_course(student, course).json()
-    report = {"positionSec": 60, "watchedSec": 60, "completed": False}
-    report |= {"lectureId": factory.create_lecture(course).id, "updatedAt": clock.now().isoformat()}
-    student.put("/progress", json={"items": [report]})
-    refund_payment(payment)
-    assert len(list_rows(factory.context, LectureProgress)) == 1
-
-
-def test_failed_refund_is_retried(student, course, gateway, refund_payment, run_due_jobs):
-    payment = pay_for_course(student, course).json()
-    gateway.is_reachable = False
-    refund_payment(payment)
-    assert get_payment(student, payment["id"])["refundStatus"] == "pending"
-    gateway.is_reachable = True
-    run_due_jobs()
-    assert get_payment(student, payment["id"])["status"] == "refunded"
-
-
-def test_course_can_be_bought_again_after_a_refund(student, course, refund_payment):
-    refund_payment(pay_for_course(student, course).json())
-    pay_for_course(student, course)
-    assert is_enrolled(student, course)
-
-
-def test_second_refund_is_refused(student, course, refund_payment):
-    payment = pay_for_course(student, course).json()
-    refund_payment(payment)
-    with pytest.raises(ConflictError):
-        refund_payment(payment)
-
-
-def test_payment_that_succeeds_after_erasure_is_refunded(
-    context, student, course, clock, run_due_jobs
-):
-    pay_for_course(student, course, PENDING_SUCCESS_CARD)
-    context.database.write(lambda session: session.execute(delete(User).filter_by(id=student.id)))
-    clock.advance(timedelta(minutes=1))
-    run_due_jobs()
-    assert [(row.user_id, row.status) for row in list_rows(context, Payment)] == [
-        (None, "refunded")
-    ]

@@ -13,11 +13,6 @@ from tests.support.therapy import book_slot, cancel_booking, create_slot, create
 
 
 @pytest.fixture
-def gateway(context):
-    return context.payment_gateways["test_card"]
-
-
-@pytest.fixture
 def block_gateway(gateway):
     @contextmanager
     def block(*, applies_calls):
@@ -36,11 +31,6 @@ def block_gateway(gateway):
             yield
 
     return block
-
-
-@pytest.fixture
-def course(factory):
-    return factory.create_course(price_minor=5000)
 
 
 def test_job_delivers_the_course_of_an_unanswered_charge(

@@ -28,3 +28,7 @@ def issue_voucher(context, amount_minor, currency="JOD"):
 
 def list_rows(context, model):
     return context.database.read(lambda session: session.scalars(select(model)).all())
+
+
+def is_enrolled(user, course):
+    return user.get(f"/courses/{course.id}").json()["isEnrolled"]

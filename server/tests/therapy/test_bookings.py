@@ -6,6 +6,7 @@ import pytest
 from mudarraj.notifications.models import Notification
 from mudarraj.therapy.models import Booking
 from tests.support.assertions import assert_error
+from tests.support.messaging import list_notifications
 from tests.support.payments import get_payment, list_rows
 from tests.support.therapy import book_slot, cancel_booking, create_slot, get_booking, list_slots
 
@@ -165,16 +166,28 @@ def test_bookings_are_paged_from_the_nearest(
     assert [item["id"] for item in first["items"] + second["items"]] == booking_ids[::step]
 
 
-def test_each_change_notifies_the_other_party(context, booking, student, therapist):
+def test_new_booking_notifies_only_the_therapist(context, booking, therapist):
     assert list_recipient_ids(context, "booking_change") == [therapist.id]
+
+
+def test_cancellation_by_the_therapist_notifies_the_student(booking, student, therapist):
     cancel_booking(therapist, booking)
-    assert list_recipient_ids(context, "booking_change") == sorted([therapist.id, student.id])
+
+    assert [item["kind"] for item in list_notifications(student)] == ["booking_change"]
+
+
+def test_no_reminder_is_sent_more_than_an_hour_ahead(context, booking, clock, run_due_jobs):
+    clock.advance(LEAD_TIME - timedelta(hours=1) - SECOND)
+
+    run_due_jobs()
+
+    assert list_recipient_ids(context, "booking_reminder") == []
 
 
 def test_both_parties_get_one_reminder(context, booking, student, therapist, clock, run_due_jobs):
-    run_due_jobs()
-    assert list_recipient_ids(context, "booking_reminder") == []
     clock.advance(LEAD_TIME - timedelta(hours=1))
+
     run_due_jobs()
     run_due_jobs()
+
     assert list_recipient_ids(context, "booking_reminder") == sorted([therapist.id, student.id])
