@@ -1,4 +1,6 @@
-import { addWeeks, set, setDay } from "date-fns";
+import { addWeeks } from "date-fns/addWeeks";
+import { set } from "date-fns/set";
+import { setDay } from "date-fns/setDay";
 
 import type { Clock } from "@/lib/device/clock";
 import type { KeyValueStorage } from "@/lib/device/key-value-storage";
