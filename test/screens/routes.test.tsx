@@ -1,7 +1,6 @@
 import { globSync } from "node:fs";
 
 import { screen, waitFor } from "@testing-library/react-native";
-import { useRef } from "react";
 
 import { watchLectures } from "@/test/support/courses";
 import type { LaunchOptions } from "@/test/support/launch-options";
@@ -40,11 +39,6 @@ jest.mock("@/components/layout/root-stack", () => {
     },
   };
 });
-
-// Reanimated's mock returns a new ref on each render, unlike the library, and Sortable warns of that.
-jest
-  .spyOn(jest.requireMock("react-native-reanimated"), "useAnimatedRef")
-  .mockImplementation(() => useRef(null));
 
 type RouteEntry = LaunchOptions | ((as: Account) => Promise<LaunchOptions>);
 

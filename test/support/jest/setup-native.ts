@@ -3,6 +3,7 @@ import "@shopify/flash-list/jestSetup";
 import "expo-router/testing-library";
 
 import { configure } from "@testing-library/react-native";
+import { useRef } from "react";
 
 jest.mock("react-native-nitro-modules", () => ({}));
 jest.mock("@react-native-community/netinfo", () =>
@@ -12,6 +13,11 @@ jest.mock("@expo/ui/community/bottom-sheet", () =>
   require("../mocks/bottom-sheet"),
 );
 jest.mock("expo-video", () => require("../mocks/expo-video"));
+
+// Reanimated's mock returns a new ref on each render, unlike the library, and Sortable warns of that.
+jest
+  .spyOn(jest.requireMock("react-native-reanimated"), "useAnimatedRef")
+  .mockImplementation(() => useRef(null));
 
 configure({ asyncUtilTimeout: 20_000 });
 
