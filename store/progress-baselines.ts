@@ -1,7 +1,7 @@
 import type { StoreApi } from "zustand/vanilla";
 
+import type { LocalDate } from "@/lib/calendar/local-date";
 import type { KeyValueStorage } from "@/lib/device/key-value-storage";
-import type { LocalDate } from "@/lib/focus/local-date";
 import type { BaselinesByLectureId } from "@/lib/plans/study-tasks";
 
 import { createPersistedStore } from "./persisted-store";

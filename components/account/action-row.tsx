@@ -4,12 +4,12 @@ import { ActivityIndicator, View } from "react-native";
 
 import type { IconName } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
+import { useErrorToast } from "@/components/ui/use-error-toast";
 import type { TileColor } from "@/constants/theme";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { usePendingAction } from "@/hooks/use-pending-action";
 import { useThemeColors } from "@/hooks/use-theme-colors";
 
-import { useErrorToast } from "./use-error-toast";
 
 interface ActionRowProps {
   icon: IconName;

@@ -5,10 +5,10 @@ import { BookingStack } from "@/components/bookings/booking-stack";
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { Notice } from "@/components/ui/notice";
+import { OfflineReason } from "@/components/ui/offline-reason";
 import { QueryState } from "@/components/ui/query-state";
 import { PageScreen } from "@/components/ui/screen";
 import { SkeletonList } from "@/components/ui/skeleton";
-import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
 import { useBlockingBookings } from "@/hooks/account/use-blocking-bookings";
 import { useAccount } from "@/hooks/use-account";
@@ -24,7 +24,7 @@ function isBlockedByBooking(error: unknown): boolean {
 }
 
 export function DeletionScreen(): ReactNode {
-  const { t } = useTranslation(["account", "common"]);
+  const { t } = useTranslation("account");
   const { session } = useServices();
   const account = useAccount();
   const isOffline = useIsOffline();
@@ -52,11 +52,7 @@ export function DeletionScreen(): ReactNode {
       onRefresh={bookings.refetch}
       footer={
         <>
-          {isOffline && (
-            <Text variant="caption" tone="muted" align="center">
-              {t("common:offline.actionDisabled")}
-            </Text>
-          )}
+          <OfflineReason />
           <Button
             tone="danger"
             label={t("deletion.submit")}

@@ -5,6 +5,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { showToast } from "@/components/ui/toast";
+import { useErrorToast } from "@/components/ui/use-error-toast";
 import { GRADIENTS } from "@/constants/theme";
 import { useAccount } from "@/hooks/use-account";
 import { useFormat } from "@/hooks/use-format";
@@ -12,7 +13,6 @@ import { useMe } from "@/hooks/use-me";
 import { useServices } from "@/hooks/use-services";
 import { getErasureDate } from "@/lib/account/erasure";
 
-import { useErrorToast } from "./use-error-toast";
 
 /** Stands between sign-in and the app while the account awaits erasure. */
 export function WithdrawalScreen(): ReactNode {

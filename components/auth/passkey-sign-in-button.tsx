@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useErrorToast } from "@/components/account/use-error-toast";
 import { Button } from "@/components/ui/button";
+import { useErrorToast } from "@/components/ui/use-error-toast";
 import { usePasskeyAvailability } from "@/hooks/account/use-passkeys";
 import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 import { useServices } from "@/hooks/use-services";

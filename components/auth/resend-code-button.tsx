@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
 import { showToast } from "@/components/ui/toast";
+import { useErrorToast } from "@/components/ui/use-error-toast";
 import { useCountdown } from "@/hooks/use-countdown";
-import { useErrorMessage } from "@/hooks/use-error-message";
 import { useFormat } from "@/hooks/use-format";
 import { useServices } from "@/hooks/use-services";
 import { CODE_RESEND_INTERVAL_SEC } from "@/lib/auth/inputs";
@@ -20,7 +20,7 @@ export function ResendCodeButton({
 }: Readonly<ResendCodeButtonProps>): ReactNode {
   const { t } = useTranslation("auth");
   const format = useFormat();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const { session } = useServices();
   const { remainingSec, restart } = useCountdown(CODE_RESEND_INTERVAL_SEC);
 
@@ -31,7 +31,7 @@ export function ResendCodeButton({
       onSent();
       showToast(t("verify.resent"));
     } catch (error) {
-      showToast(getErrorMessage(error), "error");
+      showError(error);
     }
   }
 

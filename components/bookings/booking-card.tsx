@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { IconLine } from "@/components/therapy/icon-line";
-import { OfflineReason } from "@/components/therapy/offline-reason";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
+import { OfflineReason } from "@/components/ui/offline-reason";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useFeeLabel } from "@/hooks/therapy/use-fee-label";

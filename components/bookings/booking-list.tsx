@@ -4,9 +4,9 @@ import { View } from "react-native";
 
 import { PaginatedList } from "@/components/ui/paginated-list";
 import { SkeletonList } from "@/components/ui/skeleton";
-import { useSheetSubject } from "@/hooks/therapy/use-sheet-subject";
 import { useTimedRefetch } from "@/hooks/therapy/use-timed-refetch";
 import { useAccount } from "@/hooks/use-account";
+import { useSheetSubject } from "@/hooks/use-sheet-subject";
 import type { BookingPeriod } from "@/lib/therapy/types";
 import {
   type BookingListPath,

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/ui/card";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
-import type { SheetSubject } from "@/hooks/therapy/use-sheet-subject";
 import { useAccount } from "@/hooks/use-account";
+import type { SheetSubject } from "@/hooks/use-sheet-subject";
 import type { Booking } from "@/lib/therapy/types";
 
 import { BookingHeading } from "./booking-heading";

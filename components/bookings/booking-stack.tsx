@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { useSheetSubject } from "@/hooks/therapy/use-sheet-subject";
+import { useSheetSubject } from "@/hooks/use-sheet-subject";
 import type { Booking } from "@/lib/therapy/types";
 
 import { BookingCard } from "./booking-card";

@@ -5,13 +5,14 @@ import { useTranslation } from "react-i18next";
 import { ActionCard } from "@/components/ui/action-card";
 import { Icon } from "@/components/ui/icon";
 import { ProgressRing } from "@/components/ui/progress-ring";
-import { useFocusHistory, useToday } from "@/hooks/focus/use-history";
+import { useFocusHistory } from "@/hooks/focus/use-history";
 import {
   usePomodoroSettings,
   useRemainingSec,
   useTimer,
 } from "@/hooks/focus/use-timer";
 import { useFormat } from "@/hooks/use-format";
+import { useToday } from "@/hooks/use-today";
 import { STATS_ROUTE, TIMER_ROUTE } from "@/lib/focus/routes";
 import { computeStreak, computeTotal } from "@/lib/focus/statistics";
 import type { PhaseRun } from "@/lib/focus/timer";

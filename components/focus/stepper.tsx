@@ -39,7 +39,7 @@ export function Stepper({
   const [isFocused, setIsFocused] = useState(false);
   const { fontSize, className } = SIZES[size];
 
-  function step(direction: 1 | -1): void {
+  function handleStep(direction: 1 | -1): void {
     haptics.playSelection();
     onStep(direction);
   }
@@ -51,7 +51,7 @@ export function Stepper({
         icon="remove"
         size={20}
         label={decreaseLabel}
-        onPress={() => step(-1)}
+        onPress={() => handleStep(-1)}
       />
       <View
         className={joinClasses(
@@ -83,7 +83,7 @@ export function Stepper({
         icon="add"
         size={20}
         label={increaseLabel}
-        onPress={() => step(1)}
+        onPress={() => handleStep(1)}
       />
     </View>
   );

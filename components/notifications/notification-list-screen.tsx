@@ -8,13 +8,12 @@ import { IconButton } from "@/components/ui/icon-button";
 import { PaginatedList } from "@/components/ui/paginated-list";
 import { PageScreen } from "@/components/ui/screen";
 import { SkeletonList } from "@/components/ui/skeleton";
-import { showToast } from "@/components/ui/toast";
+import { useErrorToast } from "@/components/ui/use-error-toast";
 import {
   useNotifications,
   useUnreadCount,
 } from "@/hooks/notifications/use-notifications";
 import { useAccount } from "@/hooks/use-account";
-import { useErrorMessage } from "@/hooks/use-error-message";
 
 import { NotificationOffer } from "./notification-offer";
 import { NotificationRow } from "./notification-row";
@@ -22,14 +21,14 @@ import { NotificationRow } from "./notification-row";
 export function NotificationListScreen(): ReactNode {
   const { t } = useTranslation("notifications");
   const { notifications } = useAccount();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const query = useNotifications();
   const hasUnread = useUnreadCount() > 0 && Boolean(query.data?.length);
 
   function markAllRead(): Promise<void> {
     return notifications
       .markRead({})
-      .catch((error) => showToast(getErrorMessage(error), "error"));
+      .catch(showError);
   }
 
   return (

@@ -8,12 +8,11 @@ import { RowGroup } from "@/components/ui/row-group";
 import { PageScreen } from "@/components/ui/screen";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { showToast } from "@/components/ui/toast";
+import { useErrorToast } from "@/components/ui/use-error-toast";
 import {
   useMutedKinds,
   useSetMuted,
 } from "@/hooks/notifications/use-muted-kinds";
-import { useErrorMessage } from "@/hooks/use-error-message";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useMe } from "@/hooks/use-me";
 import type { NotificationKind } from "@/lib/notifications/notification";
@@ -31,7 +30,7 @@ function KindSwitch({
   mutedKinds,
 }: Readonly<KindSwitchProps>): ReactNode {
   const { t } = useTranslation("notifications");
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const isOffline = useIsOffline();
   const { mutate, isPending, variables } = useSetMuted(kind);
 
@@ -42,9 +41,7 @@ function KindSwitch({
       value={!(isPending ? variables : mutedKinds.includes(kind))}
       disabled={isOffline}
       onValueChange={(isEnabled) =>
-        mutate(!isEnabled, {
-          onError: (error) => showToast(getErrorMessage(error), "error"),
-        })
+        mutate(!isEnabled, { onError: showError })
       }
     />
   );

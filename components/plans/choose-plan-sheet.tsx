@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { type MenuAction, MenuSheet } from "@/components/ui/menu-sheet";
 import { showToast } from "@/components/ui/toast";
-import { useDeferredAction } from "@/hooks/plans/use-deferred-action";
 import { usePlans } from "@/hooks/plans/use-plans";
 import { useAccount } from "@/hooks/use-account";
+import { useDeferredAction } from "@/hooks/use-deferred-action";
 import type { Lecture } from "@/lib/catalogue/course";
 import {
   appendLectures,
@@ -12,7 +13,6 @@ import {
   type StudyPlan,
 } from "@/lib/plans/plan";
 
-import { type MenuAction, MenuSheet } from "./menu-sheet";
 import { NameSheet } from "./name-sheet";
 
 interface ChoosePlanSheetProps {

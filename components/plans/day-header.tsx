@@ -5,9 +5,9 @@ import { View } from "react-native";
 
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
-import { useToday } from "@/hooks/plans/use-today";
 import { useFormat } from "@/hooks/use-format";
-import { countDaysBetween } from "@/lib/plans/calendar";
+import { useToday } from "@/hooks/use-today";
+import { countDaysBetween } from "@/lib/calendar/local-date";
 import type { StudyDay } from "@/lib/plans/schedule";
 import type { StudyTask } from "@/lib/plans/study-tasks";
 

@@ -2,11 +2,11 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconButton } from "@/components/ui/icon-button";
+import { MenuSheet } from "@/components/ui/menu-sheet";
 import { useEntryTitle } from "@/hooks/plans/use-entry-title";
 import { useAccount } from "@/hooks/use-account";
 import type { PlanEntry } from "@/lib/plans/entries";
 
-import { MenuSheet } from "./menu-sheet";
 import type { PlanProps } from "./plan-boundary";
 
 export function EntryMenu({

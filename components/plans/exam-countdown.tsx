@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/text";
 import { BRAND_GRADIENT } from "@/constants/theme";
 import { useCountdownLabel } from "@/hooks/plans/use-countdown-label";
 import { useFormat } from "@/hooks/use-format";
-import type { LocalDate } from "@/lib/focus/local-date";
+import type { LocalDate } from "@/lib/calendar/local-date";
 
 interface ExamCountdownProps {
   examDate: LocalDate;

@@ -5,14 +5,14 @@ import { View } from "react-native";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
+import { MenuSheet } from "@/components/ui/menu-sheet";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
-import { useDeferredAction } from "@/hooks/plans/use-deferred-action";
 import { useAccount } from "@/hooks/use-account";
+import { useDeferredAction } from "@/hooks/use-deferred-action";
 import { useFormat } from "@/hooks/use-format";
 import type { PlanGroup } from "@/lib/plans/plan";
 
-import { MenuSheet } from "./menu-sheet";
 import { NameSheet } from "./name-sheet";
 import { NewPlanSheet } from "./new-plan-sheet";
 

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { type MenuAction, MenuSheet } from "@/components/ui/menu-sheet";
 import { showToast } from "@/components/ui/toast";
 import { usePlanGroups } from "@/hooks/plans/use-plans";
 import { useAccount } from "@/hooks/use-account";
 import type { PlanGroup } from "@/lib/plans/plan";
 
-import { type MenuAction, MenuSheet } from "./menu-sheet";
 import { NameSheet } from "./name-sheet";
 import type { PlanProps } from "./plan-boundary";
 

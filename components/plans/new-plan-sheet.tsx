@@ -1,8 +1,8 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
-import { useDeferredAction } from "@/hooks/plans/use-deferred-action";
 import { useAccount } from "@/hooks/use-account";
+import { useDeferredAction } from "@/hooks/use-deferred-action";
 import { getPlanRoute } from "@/lib/plans/routes";
 
 import { NameSheet } from "./name-sheet";

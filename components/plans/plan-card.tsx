@@ -9,10 +9,10 @@ import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { useCountdownLabel } from "@/hooks/plans/use-countdown-label";
 import { usePlanEntries } from "@/hooks/plans/use-plan-entries";
-import { useToday } from "@/hooks/plans/use-today";
 import { useFormat } from "@/hooks/use-format";
+import { useToday } from "@/hooks/use-today";
+import type { LocalDate } from "@/lib/calendar/local-date";
 import { getGradient } from "@/lib/gradient";
-import type { LocalDate } from "@/lib/focus/local-date";
 import { listCourses } from "@/lib/plans/entries";
 import { getPlanRoute } from "@/lib/plans/routes";
 

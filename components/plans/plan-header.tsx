@@ -9,7 +9,7 @@ import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { usePlanGroups } from "@/hooks/plans/use-plans";
 import { useFormat } from "@/hooks/use-format";
-import { toIsoWeekday } from "@/lib/therapy/schedule";
+import { formatWeekdays, isEveryDay } from "@/lib/calendar/weekday";
 import type { PlanEntry } from "@/lib/plans/entries";
 import { getPlanEditorRoute } from "@/lib/plans/routes";
 
@@ -25,9 +25,7 @@ export function PlanHeader({
   const format = useFormat();
   const router = useRouter();
   const group = usePlanGroups().find(({ id }) => id === plan.groupId);
-  const weekdayNames = format.weekdays
-    .filter((day) => plan.studyWeekdays.includes(toIsoWeekday(day)))
-    .map((day) => format.weekday(day, "short"));
+  
   const editExam = (): void => router.push(getPlanEditorRoute(plan.id, "exam"));
 
   return (
@@ -46,9 +44,9 @@ export function PlanHeader({
           <ExamCountdown
             examDate={plan.examDate}
             subtitle={
-              weekdayNames.length === format.weekdays.length
+              isEveryDay(plan.studyWeekdays)
                 ? t("exam.everyDay")
-                : t("exam.someDays", { weekdays: format.list(weekdayNames) })
+                : t("exam.someDays", { weekdays: formatWeekdays(plan.studyWeekdays, format) })
             }
             icon="create-outline"
             onPress={editExam}

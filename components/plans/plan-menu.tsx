@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { IconButton } from "@/components/ui/icon-button";
-import { useDeferredAction } from "@/hooks/plans/use-deferred-action";
+import { MenuSheet } from "@/components/ui/menu-sheet";
 import { useAccount } from "@/hooks/use-account";
+import { useDeferredAction } from "@/hooks/use-deferred-action";
 import { useGoBack } from "@/hooks/use-go-back";
 import { getPlanEditorRoute } from "@/lib/plans/routes";
 
-import { MenuSheet } from "./menu-sheet";
 import { MovePlanSheet } from "./move-plan-sheet";
 import { NameSheet } from "./name-sheet";
 import type { PlanProps } from "./plan-boundary";

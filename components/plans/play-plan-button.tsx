@@ -24,14 +24,14 @@ export function PlayPlanButton({
   const router = useRouter();
   const startEntry = findStartEntry(entries);
   if (!startEntry) return null;
-  const isUnderway =
+  const isInProgress =
     !isCompleted(startEntry) &&
     entries.filter(isPlayable).some(({ progress }) => progress);
 
   return (
     <Button
       icon="play"
-      label={isUnderway ? t("common:actions.continue") : t("plan.play")}
+      label={isInProgress ? t("common:actions.continue") : t("plan.play")}
       onPress={() =>
         router.push(getPlanLectureRoute(planId, startEntry.lecture))
       }

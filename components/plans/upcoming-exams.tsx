@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/text";
 import { usePlanEntries } from "@/hooks/plans/use-plan-entries";
 import { usePlans } from "@/hooks/plans/use-plans";
 import { useStudyTasks } from "@/hooks/plans/use-study-tasks";
-import { useToday } from "@/hooks/plans/use-today";
+import { useToday } from "@/hooks/use-today";
 import { getPlanRoute } from "@/lib/plans/routes";
 import { buildSchedule } from "@/lib/plans/schedule";
 import {
@@ -26,7 +26,7 @@ import { ScheduleActions } from "./schedule-actions";
 
 const MAX_VISIBLE_TASK_COUNT = 4;
 
-function ExamCard({ plan }: Readonly<{ plan: ExamPlan }>): ReactNode {
+function UpcomingExamCard({ plan }: Readonly<{ plan: ExamPlan }>): ReactNode {
   const { t } = useTranslation(["plans", "common"]);
   const router = useRouter();
   const today = useToday();
@@ -88,7 +88,7 @@ export function UpcomingExams(): ReactNode {
     <View className="gap-3 pt-1">
       <SectionHeader title={t("upcomingExams")} />
       {plans.map((plan) => (
-        <ExamCard key={plan.id} plan={plan} />
+        <UpcomingExamCard key={plan.id} plan={plan} />
       ))}
     </View>
   );

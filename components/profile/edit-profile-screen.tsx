@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
+import { OfflineReason } from "@/components/ui/offline-reason";
 import { PageScreen } from "@/components/ui/screen";
-import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useProfileForm } from "@/hooks/use-profile-form";
@@ -25,11 +25,7 @@ export function EditProfileScreen(): ReactNode {
       title={t("edit.title")}
       footer={
         <>
-          {isOffline && (
-            <Text variant="caption" tone="muted" align="center">
-              {t("common:offline.actionDisabled")}
-            </Text>
-          )}
+          <OfflineReason />
           <Button
             label={t("common:actions.save")}
             disabled={isOffline}

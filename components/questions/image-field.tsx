@@ -25,15 +25,15 @@ export function ImageField({
 }: Readonly<ImageFieldProps>): ReactNode {
   const { t } = useTranslation("questions");
   const { imagePicker } = useServices().adapters;
-  const [problem, setProblem] = useState<"denied" | "failed" | null>(null);
+  const [pickError, setPickError] = useState<"denied" | "failed" | null>(null);
 
   async function pickImage(source: ImageSource): Promise<void> {
-    setProblem(null);
+    setPickError(null);
     const result = await imagePicker
       .pick(source)
       .catch(() => "failed" as const);
     if (typeof result === "object") onChange(result);
-    else if (result !== "cancelled") setProblem(result);
+    else if (result !== "cancelled") setPickError(result);
   }
 
   if (image) {
@@ -73,10 +73,10 @@ export function ImageField({
           />
         ))}
       </View>
-      {problem === "failed" && <FieldError message={t("image.pickFailed")} />}
+      {pickError === "failed" && <FieldError message={t("image.pickFailed")} />}
       <PermissionSheet
-        visible={problem === "denied"}
-        onClose={() => setProblem(null)}
+        visible={pickError === "denied"}
+        onClose={() => setPickError(null)}
         icon="camera"
         title={t("image.deniedTitle")}
         message={t("image.deniedMessage")}

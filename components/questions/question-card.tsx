@@ -14,7 +14,7 @@ import { getThreadRoute } from "@/lib/questions/routes";
 
 import { AuthorLine } from "./author-line";
 import { LectureLink } from "./lecture-link";
-import { StatusPill } from "./status-pill";
+import { QuestionStatusPill } from "./question-status-pill";
 
 interface QuestionCardProps {
   question: Question;
@@ -88,7 +88,7 @@ export function QuestionCard({
           />
         )}
         <View className="min-h-11 grow items-end justify-center">
-          {action ?? <StatusPill status={question.status} />}
+          {action ?? <QuestionStatusPill status={question.status} />}
         </View>
       </View>
     </Card>

@@ -25,7 +25,7 @@ export function ThreadActions({
     else setAction(nextAction);
   }
 
-  async function removeAndLeave(): Promise<void> {
+  async function removeAndGoBack(): Promise<void> {
     await questions.removeQuestion(thread.id);
     showToast(t("remove.done"));
     goBack();
@@ -67,7 +67,7 @@ export function ThreadActions({
         title={t("remove.title")}
         message={t("remove.message")}
         confirmLabel={t("common:actions.remove")}
-        onConfirm={removeAndLeave}
+        onConfirm={removeAndGoBack}
       />
     </>
   );

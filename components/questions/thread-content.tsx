@@ -16,7 +16,7 @@ import { getImageRoute } from "@/lib/questions/routes";
 import { AuthorLine } from "./author-line";
 import { LectureLink } from "./lecture-link";
 import { QuestionImage } from "./question-image";
-import { StatusPill } from "./status-pill";
+import { QuestionStatusPill } from "./question-status-pill";
 
 interface ThreadContentProps {
   thread: Thread;
@@ -65,7 +65,7 @@ function ThreadHeader({ thread }: Readonly<{ thread: Thread }>): ReactNode {
         </Pressable>
       ) : null}
       <View className="-my-1 min-h-11 flex-row flex-wrap content-center items-center gap-x-2">
-        <StatusPill status={thread.status} />
+        <QuestionStatusPill status={thread.status} />
         <LectureLink question={thread} />
       </View>
       <Divider />

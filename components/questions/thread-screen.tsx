@@ -52,8 +52,8 @@ export function ThreadScreen(): ReactNode {
   const { id, focus } = useLocalSearchParams<{ id: string; focus?: string }>();
   const query = useThread(id);
   // A stored copy must not outlive the question's removal or the user's access.
-  const isGone = isPermanentRefusal(query.error);
-  const thread = isGone ? undefined : query.data;
+  const isUnavailable = isPermanentRefusal(query.error);
+  const thread = isUnavailable ? undefined : query.data;
   useMarkThreadRead(thread);
 
   return (
@@ -70,7 +70,7 @@ export function ThreadScreen(): ReactNode {
         )
       }
     >
-      {isGone ? (
+      {isUnavailable ? (
         <EmptyState
           icon="chatbubble-ellipses"
           gradient={GRADIENTS.purple}

@@ -2,9 +2,9 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useErrorToast } from "@/components/therapy/use-error-toast";
 import { Button } from "@/components/ui/button";
 import { showToast } from "@/components/ui/toast";
+import { useErrorToast } from "@/components/ui/use-error-toast";
 import { usePaymentState } from "@/hooks/payments/use-payment-state";
 import { useActiveHold } from "@/hooks/therapy/use-therapy-overview";
 import { useAccount } from "@/hooks/use-account";

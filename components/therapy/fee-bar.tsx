@@ -2,12 +2,12 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { OfflineReason } from "@/components/ui/offline-reason";
 import { Text } from "@/components/ui/text";
 import { type Fee, useFeeLabel } from "@/hooks/therapy/use-fee-label";
 import { useFormat } from "@/hooks/use-format";
 import { SESSION_DURATION_SEC } from "@/lib/therapy/types";
 
-import { OfflineReason } from "./offline-reason";
 
 /** A footer with the session's fee beside the button in `children`. */
 export function FeeBar({

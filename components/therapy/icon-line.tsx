@@ -17,7 +17,7 @@ export function IconLine({
   tone = "muted",
 }: Readonly<IconLineProps>): ReactNode {
   return (
-    <View className="flex-row gap-1.5">
+    <View className="shrink flex-row gap-1.5">
       <View className="pt-0.5">
         <Icon name={icon} size={15} tone={tone} />
       </View>

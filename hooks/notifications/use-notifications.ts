@@ -19,10 +19,7 @@ import {
 export function useNotifications(): UseInfiniteQueryResult<
   ServerNotification[]
 > {
-  return useInfiniteQuery({
-    ...getNotificationListQuery(useAccount().api, useMe().locale),
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-  });
+  return useInfiniteQuery(getNotificationListQuery(useAccount().api, useMe().locale));
 }
 
 export function useUnreadCount(): number {

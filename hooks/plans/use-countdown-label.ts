@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import type { LocalDate } from "@/lib/focus/local-date";
-import { countDaysBetween } from "@/lib/plans/calendar";
+import { useToday } from "@/hooks/use-today";
+import { countDaysBetween, type LocalDate } from "@/lib/calendar/local-date";
 
-import { useToday } from "./use-today";
 
 export function useCountdownLabel(examDate: LocalDate): string {
   const { t } = useTranslation("plans");

@@ -8,7 +8,7 @@ import { useHaptics } from "@/hooks/use-haptics";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { usePendingAction } from "@/hooks/use-pending-action";
 import {
-  findBodyProblem,
+  validateBody,
   MAX_BODY_LENGTH,
   measureBody,
 } from "@/lib/questions/body";
@@ -25,10 +25,10 @@ export interface Composer {
   post(): Promise<void>;
 }
 
-/** The state of a form for the draft under `draftKey`, which `send` posts. */
+/** The state of a form for the draft under `draftKey`, which `sendDraft` posts. */
 export function useComposer(
   draftKey: string,
-  send: () => Promise<unknown>,
+  sendDraft: () => Promise<unknown>,
 ): Composer {
   const { t } = useTranslation("questions");
   const { questions } = useAccount();
@@ -39,11 +39,11 @@ export function useComposer(
   const draft = useStore(questions.store, (state) =>
     selectDraft(state, draftKey),
   );
-  const problem = findBodyProblem(draft.body);
+  const bodyError = validateBody(draft.body);
 
   const posting = usePendingAction(() => {
     setPostError(undefined);
-    return send().then(haptics.playSuccess, (error: unknown) => {
+    return sendDraft().then(haptics.playSuccess, (error: unknown) => {
       haptics.playError();
       setPostError(getErrorMessage(error));
     });
@@ -53,11 +53,11 @@ export function useComposer(
     draft,
     length: measureBody(draft.body),
     lengthError:
-      problem === "tooLong"
+      bodyError === "tooLong"
         ? t("composer.tooLong", { maxLength: MAX_BODY_LENGTH })
         : undefined,
     postError,
-    canPost: problem === null && !isOffline,
+    canPost: bodyError === null && !isOffline,
     isPosting: posting.isPending,
     edit(changes) {
       setPostError(undefined);

@@ -18,10 +18,7 @@ import {
 export function useInbox(
   filter: InboxFilter,
 ): UseInfiniteQueryResult<Question[]> {
-  return useInfiniteQuery({
-    ...getInboxQuery(useAccount().api, filter),
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-  });
+  return useInfiniteQuery(getInboxQuery(useAccount().api, filter));
 }
 
 export function useInboxSummary(): UseQueryResult<Schemas["InboxSummary"]> {

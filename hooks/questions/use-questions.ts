@@ -22,10 +22,7 @@ const THREAD_POLL_INTERVAL_MS = 15_000;
 export function useQuestions(
   filter: QuestionFilter,
 ): UseInfiniteQueryResult<Question[]> {
-  return useInfiniteQuery({
-    ...getQuestionListQuery(useAccount().api, filter),
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-  });
+  return useInfiniteQuery(getQuestionListQuery(useAccount().api, filter));
 }
 
 export function useQuestionCount(

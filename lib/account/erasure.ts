@@ -1,4 +1,4 @@
-import { addHours } from "date-fns";
+import { addHours } from "date-fns/addHours";
 
 /** Equals ERASURE_DELAY in server/mudarraj/privacy/erasure.py. */
 export const ERASURE_DELAY_DAYS = 14;

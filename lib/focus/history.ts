@@ -1,4 +1,5 @@
-import { type LocalDate, shiftDate } from "./local-date";
+import { type LocalDate, shiftDate } from "@/lib/calendar/local-date";
+
 import type { PomodoroSession } from "./timer";
 
 export type FocusSession = Pick<

@@ -1,15 +1,12 @@
+import { splitTimeOfDay } from "@/lib/calendar/time-of-day";
+import { toDateWeekday } from "@/lib/calendar/weekday";
 import type {
   NotificationChannel,
   ScheduledNotification,
 } from "@/lib/device/local-notifications";
 import type { Localization } from "@/lib/i18n/localization";
 
-import {
-  MAX_REMINDER_COUNT,
-  type Reminder,
-  sortReminders,
-  splitTimeOfDay,
-} from "./reminder";
+import { MAX_REMINDER_COUNT, type Reminder, sortReminders } from "./reminder";
 import { TIMER_ROUTE } from "./routes";
 import type { PhaseEnd } from "./timer";
 
@@ -64,7 +61,7 @@ export function buildReminderNotifications(
           ...content,
           // Reminders that coincide share an id, and so alert once.
           id: `${REMINDER_ID_PREFIX}${weekday}.${timeOfDay}`,
-          trigger: { type: "weekly", weekday, ...splitTimeOfDay(timeOfDay) },
+          trigger: { type: "weekly", weekday: toDateWeekday(weekday), ...splitTimeOfDay(timeOfDay) },
         })),
       )
   );

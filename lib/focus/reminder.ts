@@ -1,6 +1,7 @@
 import { minutesInDay } from "date-fns/constants";
 
 import type { Schemas } from "@/lib/api/types";
+import { joinTimeOfDay, splitTimeOfDay } from "@/lib/calendar/time-of-day";
 import { normalizeDigits } from "@/lib/format/digits";
 
 import { stepValue } from "./settings";
@@ -12,17 +13,7 @@ export const MAX_REMINDER_COUNT = 8;
 export const DEFAULT_TIME_OF_DAY = "18:00";
 const TIME_STEP_MIN = 15;
 
-function joinTimeOfDay(hour: number, minute: number): string {
-  return [hour, minute].map((part) => String(part).padStart(2, "0")).join(":");
-}
 
-export function splitTimeOfDay(timeOfDay: string): {
-  hour: number;
-  minute: number;
-} {
-  const [hour, minute] = timeOfDay.split(":").map(Number);
-  return { hour, minute };
-}
 
 /**
  * Converts a 24-hour time in any digits to `HH:mm`, or returns null. The colon
@@ -45,11 +36,7 @@ export function stepTimeOfDay(text: string, direction: 1 | -1): string {
   return joinTimeOfDay(Math.floor(minuteOfDay / 60), minuteOfDay % 60);
 }
 
-/** For formatting. The date has no clock change, so every time exists on it. */
-export function convertTimeOfDayToDate(timeOfDay: string): Date {
-  const { hour, minute } = splitTimeOfDay(timeOfDay);
-  return new Date(2023, 0, 1, hour, minute);
-}
+
 
 export function sortReminders(reminders: Reminder[]): Reminder[] {
   return [...reminders].sort(

@@ -1,14 +1,10 @@
+import { getEpochDay, getWeekday, type LocalDate, shiftDate } from "@/lib/calendar/local-date";
+
 import {
   CHARTED_WEEK_COUNT,
   type FocusHistory,
   type FocusSession,
 } from "./history";
-import {
-  getEpochDay,
-  getWeekday,
-  type LocalDate,
-  shiftDate,
-} from "./local-date";
 
 export type ChartPeriod = "daily" | "weekly";
 

@@ -1,8 +1,8 @@
 import { millisecondsInMinute } from "date-fns/constants";
 
 import type { Schemas } from "@/lib/api/types";
+import { getLocalDate } from "@/lib/calendar/local-date";
 
-import { getLocalDate } from "./local-date";
 import type { PomodoroSettings } from "./settings";
 
 export type SessionRecord = Schemas["PomodoroSessionItem"];

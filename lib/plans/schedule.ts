@@ -1,12 +1,10 @@
-import { getWeekday, type LocalDate, shiftDate } from "@/lib/focus/local-date";
-import { toIsoWeekday } from "@/lib/therapy/schedule";
+import { countDaysBetween, getWeekday, type LocalDate, shiftDate } from "@/lib/calendar/local-date";
+import { type IsoWeekday, toIsoWeekday } from "@/lib/calendar/weekday";
 
-import { countDaysBetween } from "./calendar";
 
 export interface Exam {
   examDate: LocalDate;
-  /** 1 for Monday to 7 for Sunday. */
-  studyWeekdays: number[];
+  studyWeekdays: IsoWeekday[];
 }
 
 export interface Task {

@@ -1,5 +1,5 @@
+import type { LocalDate } from "@/lib/calendar/local-date";
 import type { Lecture } from "@/lib/catalogue/course";
-import type { LocalDate } from "@/lib/focus/local-date";
 
 import {
   getRemainingSec,

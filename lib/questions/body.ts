@@ -1,6 +1,6 @@
 export const MAX_BODY_LENGTH = 2000;
 
-export type BodyProblem = "empty" | "tooLong";
+export type BodyError = "empty" | "tooLong";
 
 // The server trims Unicode's White_Space, which differs from `trim` in U+0085 and U+FEFF.
 const NON_WHITESPACE = /[^\s\u0085]|\uFEFF/;
@@ -27,7 +27,7 @@ export function measureBody(text: string): number {
   return getCodePoints(text).length;
 }
 
-export function findBodyProblem(text: string): BodyProblem | null {
+export function validateBody(text: string): BodyError | null {
   const length = measureBody(text);
   if (length === 0) return "empty";
   return length > MAX_BODY_LENGTH ? "tooLong" : null;

@@ -13,16 +13,15 @@ import {
   type SettingsRecord,
 } from "@/lib/focus/settings";
 import { listPhaseEnds } from "@/lib/focus/timer";
-import { getLocalization, type Localization } from "@/lib/i18n/localization";
 import type {
   AccountContext,
   AccountService,
 } from "@/services/account/context";
+import { getCurrentLocalization } from "@/services/current-localization";
 import {
   createSyncedCollection,
   type SyncedCollection,
 } from "@/services/sync/synced-collection";
-import { selectLanguage } from "@/store/preferences";
 
 import { createHistoryService, type HistoryService } from "./history-service";
 import { createScheduleReconciler } from "./notification-schedule";
@@ -69,11 +68,7 @@ export function createFocusService(context: AccountContext): FocusService {
     return selectSettings(settings.store.getState());
   }
 
-  function getCurrentLocalization(): Localization {
-    const state = preferences.getState();
-    const language = selectLanguage(state, adapters.deviceInfo);
-    return getLocalization({ language, digits: state.digits });
-  }
+  
 
   const reconcileTimer = createScheduleReconciler(adapters, {
     idPrefix: TIMER_ID_PREFIX,
@@ -81,7 +76,7 @@ export function createFocusService(context: AccountContext): FocusService {
     buildNotifications: () =>
       buildTimerNotifications(
         listPhaseEnds(timer.store.getState(), getSettings()),
-        getCurrentLocalization(),
+        getCurrentLocalization(context),
         clock.getTimeMs(),
       ),
   });
@@ -89,7 +84,7 @@ export function createFocusService(context: AccountContext): FocusService {
     idPrefix: REMINDER_ID_PREFIX,
     isStopped: () => isStopped,
     buildNotifications: () =>
-      buildReminderNotifications(reminders.list(), getCurrentLocalization()),
+      buildReminderNotifications(reminders.list(), getCurrentLocalization(context)),
   });
 
   async function refresh(): Promise<void> {

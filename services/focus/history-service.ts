@@ -1,8 +1,8 @@
 import type { StoreApi } from "zustand/vanilla";
 
 import { readData } from "@/lib/api/client";
+import { getLocalDate } from "@/lib/calendar/local-date";
 import { mergeSessions } from "@/lib/focus/history";
-import { getLocalDate } from "@/lib/focus/local-date";
 import type { PomodoroSession, SessionRecord } from "@/lib/focus/timer";
 import type { AccountContext } from "@/services/account/context";
 import { coalesceCalls } from "@/services/sync/coalesce-calls";

@@ -52,7 +52,7 @@ export function createNotificationService(
     );
   });
 
-  async function receive(notification: ServerNotification): Promise<void> {
+  async function handleNotification(notification: ServerNotification): Promise<void> {
     const { id, title, body, link, isRead, isSilent } = notification;
     const { alertedIds } = store.getState();
     // A response can arrive after sign-out, when the device is someone else's.
@@ -70,7 +70,7 @@ export function createNotificationService(
 
   const poll = coalesceCalls(async () => {
     const { items } = await readData(api.GET("/notifications/alerts"));
-    for (const notification of items) await receive(notification);
+    for (const notification of items) await handleNotification(notification);
   });
 
   /** Without a vendor, the token is a random id of this sign-in. */
@@ -100,7 +100,7 @@ export function createNotificationService(
           // A poll omits silent notifications, which also change what screens show.
           void refreshQueries();
         },
-        onNotification: (item) => void receive(item).catch(reportError),
+        onNotification: (item) => void handleNotification(item).catch(reportError),
       });
     },
     async sync() {

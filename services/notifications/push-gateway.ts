@@ -1,8 +1,7 @@
-import { getLocalization } from "@/lib/i18n/localization";
 import { getUpdatesChannel } from "@/lib/notifications/channel";
 import type { ServerNotification } from "@/lib/notifications/notification";
 import type { AccountContext } from "@/services/account/context";
-import { selectLanguage } from "@/store/preferences";
+import { getCurrentLocalization } from "@/services/current-localization";
 
 /** The app's side of the server's interface of the same name. */
 export interface PushGateway {
@@ -19,7 +18,7 @@ export interface PushGateway {
 
 /** Needs no vendor: it raises a local notification for what the app has fetched. */
 export function createLocalPushGateway(context: AccountContext): PushGateway {
-  const { adapters, api, preferences } = context;
+  const { adapters, api } = context;
 
   return {
     async register(token) {
@@ -27,11 +26,7 @@ export function createLocalPushGateway(context: AccountContext): PushGateway {
     },
     async send(userId, title, body, target) {
       if (userId !== context.userId) return;
-      const state = preferences.getState();
-      const language = selectLanguage(state, adapters.deviceInfo);
-      const channel = getUpdatesChannel(
-        getLocalization({ ...state, language }),
-      );
+      const channel = getUpdatesChannel(getCurrentLocalization(context));
       await adapters.localNotifications.present({
         ...target,
         title,

@@ -1,19 +1,15 @@
-import { infiniteQueryOptions, queryOptions } from "@tanstack/react-query";
+import { queryOptions } from "@tanstack/react-query";
 
 import type { Language } from "@/constants/preferences";
 import { type ApiClient, readData } from "@/lib/api/client";
+import { getPagedQuery } from "@/services/paged-query";
 
 export const NOTIFICATIONS_KEY = "notifications";
 
 /** The server writes the text in the account's `locale`. */
 export function getNotificationListQuery(api: ApiClient, locale: Language) {
-  return infiniteQueryOptions({
-    queryKey: [NOTIFICATIONS_KEY, "list", locale],
-    queryFn: ({ pageParam: cursor }) =>
-      readData(api.GET("/notifications", { params: { query: { cursor } } })),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-  });
+  return getPagedQuery([NOTIFICATIONS_KEY, "list", locale], (cursor) => 
+      readData(api.GET("/notifications", { params: { query: { cursor } } })));
 }
 
 export function getUnreadCountQuery(api: ApiClient) {

@@ -50,7 +50,7 @@ export function createPaymentService(
   const attemptsStore = createPaymentAttemptsStore(storage);
   const store = createStore<StatesByItemKey>(() => ({}));
   // A request that the server has not seen may still arrive, so its key is sent again.
-  const unseenKeys = new Map<string, string>();
+  const unreceivedKeys = new Map<string, string>();
   let cancelPoll: CancelTimer | undefined;
   let isStopped = false;
 
@@ -114,7 +114,7 @@ export function createPaymentService(
       await applyPayment(attempt, await fetchPayment(attempt));
     } catch (error) {
       if (isPermanentRefusal(error) && error.code === "payment_not_found") {
-        unseenKeys.set(getItemKey(attempt.item), attempt.idempotencyKey);
+        unreceivedKeys.set(getItemKey(attempt.item), attempt.idempotencyKey);
         return finishAttempt(attempt, { status: "failed", code: error.code });
       }
       reportUnexpectedError(adapters.errorReporter, error);
@@ -124,12 +124,12 @@ export function createPaymentService(
   }
 
   const checkAttempts = coalesceCalls(async () => {
-    const waitingAttempts = attemptsStore
+    const unresolvedAttempts = attemptsStore
       .getState()
       .attempts.filter(({ item }) =>
         ["pending", "unknown"].includes(getState(item).status),
       );
-    await Promise.all(waitingAttempts.map(checkAttempt));
+    await Promise.all(unresolvedAttempts.map(checkAttempt));
   });
 
   function schedulePoll(): void {
@@ -143,8 +143,8 @@ export function createPaymentService(
     if (isPaymentUnresolved(getState(item))) return;
     const itemKey = getItemKey(item);
     const idempotencyKey =
-      unseenKeys.get(itemKey) ?? adapters.random.createId();
-    unseenKeys.delete(itemKey);
+      unreceivedKeys.get(itemKey) ?? adapters.random.createId();
+    unreceivedKeys.delete(itemKey);
     const attempt = { item, idempotencyKey };
     // Stored before the request, so that a force-quit cannot lose the key.
     storeAttempt(item, attempt);

@@ -1,7 +1,7 @@
 import { isSameDay } from "date-fns/isSameDay";
 
+import { getLocalDate } from "@/lib/calendar/local-date";
 import type { Unsubscribe } from "@/lib/device/subscription";
-import { getLocalDate } from "@/lib/focus/local-date";
 import { UNWATCHED } from "@/lib/plans/study-tasks";
 import type { AccountContext } from "@/services/account/context";
 import type { ProgressStore } from "@/store/progress";

@@ -1,5 +1,6 @@
 import { readData } from "@/lib/api/client";
 import { isPermanentRefusal } from "@/lib/api/errors";
+import { ISO_WEEKDAYS } from "@/lib/calendar/weekday";
 import type { Unsubscribe } from "@/lib/device/subscription";
 import {
   appendLectures,
@@ -27,7 +28,7 @@ import {
 
 import { recordBaselines } from "./baseline-recorder";
 
-const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 
 type PlanChanges = Partial<
   Pick<StudyPlan, "name" | "groupId" | "examDate" | "studyWeekdays">
@@ -115,7 +116,7 @@ export function createPlanService(
         groupId: groupId ?? null,
         items: numberItems(appendLectures([], lectures)),
         examDate: null,
-        studyWeekdays: ALL_WEEKDAYS,
+        studyWeekdays: ISO_WEEKDAYS,
       }),
     update(planId, changes) {
       const plan = collection.get(planId);

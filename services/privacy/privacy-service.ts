@@ -1,6 +1,5 @@
-import { format } from "date-fns";
-
 import { readData } from "@/lib/api/client";
+import { getLocalDate } from "@/lib/calendar/local-date";
 import type {
   AccountContext,
   AccountService,
@@ -24,7 +23,7 @@ export function createPrivacyService(
       const content = await readData(
         api.GET("/me/export", { parseAs: "text" }),
       );
-      const date = format(clock.getTimeMs(), "yyyy-MM-dd");
+      const date = getLocalDate(clock.getTimeMs());
       await adapters.fileSharing.shareJson(`mudarraj-${date}.json`, content);
     },
     async requestDeletion() {

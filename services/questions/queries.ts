@@ -1,20 +1,16 @@
-import { infiniteQueryOptions, queryOptions } from "@tanstack/react-query";
+import { queryOptions } from "@tanstack/react-query";
 
 import { type ApiClient, readData } from "@/lib/api/client";
 import type { InboxFilter, QuestionFilter } from "@/lib/questions/question";
+import { getPagedQuery } from "@/services/paged-query";
 
 export const QUESTIONS_KEY = "questions";
 
 export function getQuestionListQuery(api: ApiClient, filter: QuestionFilter) {
-  return infiniteQueryOptions({
-    queryKey: [QUESTIONS_KEY, "list", filter],
-    queryFn: ({ pageParam: cursor }) =>
+  return getPagedQuery([QUESTIONS_KEY, "list", filter], (cursor) => 
       readData(
         api.GET("/questions", { params: { query: { ...filter, cursor } } }),
-      ),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-  });
+      ));
 }
 
 export function getThreadQuery(api: ApiClient, id: string) {
@@ -28,13 +24,8 @@ export function getThreadQuery(api: ApiClient, id: string) {
 }
 
 export function getInboxQuery(api: ApiClient, filter: InboxFilter) {
-  return infiniteQueryOptions({
-    queryKey: [QUESTIONS_KEY, "inbox", filter],
-    queryFn: ({ pageParam: cursor }) =>
-      readData(api.GET("/inbox", { params: { query: { ...filter, cursor } } })),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-  });
+  return getPagedQuery([QUESTIONS_KEY, "inbox", filter], (cursor) => 
+      readData(api.GET("/inbox", { params: { query: { ...filter, cursor } } })));
 }
 
 export function getInboxSummaryQuery(api: ApiClient) {

@@ -1,7 +1,8 @@
-import { infiniteQueryOptions, queryOptions } from "@tanstack/react-query";
+import { queryOptions } from "@tanstack/react-query";
 
 import { type ApiClient, readData } from "@/lib/api/client";
 import type { BookingPeriod, TherapistFilter } from "@/lib/therapy/types";
+import { getPagedQuery } from "@/services/paged-query";
 
 /** The first element of every key here, because one booking changes most of these queries. */
 export const THERAPY_KEY = "therapy";
@@ -16,21 +17,15 @@ export function getOverviewQuery(api: ApiClient) {
 }
 
 export function getTherapistListQuery(api: ApiClient, filter: TherapistFilter) {
-  return infiniteQueryOptions({
-    queryKey: [THERAPY_KEY, "therapists", filter],
-    queryFn: ({ pageParam: cursor }) =>
-      readData(
-        api.GET("/therapists", { params: { query: { ...filter, cursor } } }),
-      ),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) =>
-      pages
-        .flatMap((page) => page.items)
-        .map((therapist) => ({ ...therapist, id: therapist.userId })),
+  return {
+    ...getPagedQuery([THERAPY_KEY, "therapists", filter], async (cursor) => {
+      const page = await readData(api.GET("/therapists", { params: { query: { ...filter, cursor } } }));
+      const items = page.items.map((item) => ({ ...item, id: item.userId }));
+      return { ...page, items };
+    }),
     // The specialty that a student looked for is not written to the disk.
     meta: { persist: !filter.specialty },
-  });
+  };
 }
 
 export function getTherapistQuery(api: ApiClient, userId: string) {
@@ -59,16 +54,12 @@ export function getBookingListQuery(
   path: BookingListPath,
   period: BookingPeriod,
 ) {
-  return infiniteQueryOptions({
-    queryKey: [THERAPY_KEY, path, period],
-    queryFn: ({ pageParam: cursor }) =>
-      readData(api.GET(path, { params: { query: { period, cursor } } })),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-    // The permitted actions depend on the time.
+  return {
+...getPagedQuery([THERAPY_KEY, path, period], (cursor) => 
+      readData(api.GET(path, { params: { query: { period, cursor } } }))),
+// The permitted actions depend on the time.
     staleTime: 0,
-  });
+};
 }
 
 export function getBookingQuery(api: ApiClient, id: string) {

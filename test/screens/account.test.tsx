@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { readData } from "@/lib/api/client";
+import { enterText } from "@/test/support/controls";
 import { saveLectures } from "@/test/support/downloads";
 import {
   ANATOMY_ID,
@@ -23,7 +24,7 @@ const LECTURE_ID = `${ANATOMY_ID}-02`;
 const OFFER_TITLE = "Sign in faster next time";
 
 /** A sheet's button follows the row of the same name that opened it. */
-async function press(name: string | RegExp) {
+async function pressLastButton(name: string | RegExp) {
   const buttons = await screen.findAllByRole("button", {
     name,
     disabled: false,
@@ -32,8 +33,8 @@ async function press(name: string | RegExp) {
 }
 
 async function signInWithCode(email: string) {
-  await fireEvent.changeText(await screen.findByLabelText("E-mail"), email);
-  await press("Send code");
+  await enterText("E-mail", email);
+  await pressLastButton("Send code");
   const codeField = await screen.findByLabelText("Sign-in code");
   await fireEvent.changeText(codeField, await server.readSignInCode(email));
 }
@@ -57,7 +58,7 @@ function launchWithAuthenticator(options: Parameters<typeof launchApp>[0]) {
 
 async function launchWithPasskey() {
   const app = await launchWithAuthenticator({ path: "/account/security" });
-  await press("Add a passkey");
+  await pressLastButton("Add a passkey");
   await screen.findByText(/^Added /);
   return app;
 }
@@ -68,10 +69,10 @@ it("acceptance 12: a confirmed deletion request signs out, removes downloads and
   const app = await launchApp({ as: account, path: "/profile" });
   await saveLectures(app.services, LECTURE_ID);
 
-  await press("Request data deletion");
-  await press("Request deletion");
+  await pressLastButton("Request data deletion");
+  await pressLastButton("Request deletion");
   await screen.findByText(/the courses you purchased are lost/);
-  await press("Delete my data");
+  await pressLastButton("Delete my data");
 
   expect(await screen.findByLabelText("E-mail")).toBeOnTheScreen();
   await waitFor(async () =>
@@ -89,8 +90,8 @@ describe("deletion", () => {
     const submitButton = { name: "Request deletion" };
     expect(screen.getByRole("button", submitButton)).toBeDisabled();
 
-    await press("Cancel booking");
-    await press("Yes, cancel booking");
+    await pressLastButton("Cancel booking");
+    await pressLastButton("Yes, cancel booking");
 
     await screen.findByText("Purchased courses are lost");
     expect(screen.getByRole("button", submitButton)).toBeEnabled();
@@ -98,10 +99,10 @@ describe("deletion", () => {
 
   it("shows a booking that was made after the page loaded", async () => {
     const app = await launchApp({ path: "/account/deletion" });
-    await press("Request deletion");
+    await pressLastButton("Request deletion");
     await bookSession(app.account);
 
-    await press("Delete my data");
+    await pressLastButton("Delete my data");
 
     expect(
       await screen.findByText("Cancel your upcoming sessions first"),
@@ -112,8 +113,8 @@ describe("deletion", () => {
     const app = await launchApp({ path: "/account/deletion" });
     app.requests.abort("DELETE /me");
 
-    await press("Request deletion");
-    await press("Delete my data");
+    await pressLastButton("Request deletion");
+    await pressLastButton("Delete my data");
 
     expect(await screen.findByText(/couldn’t reach/)).toBeOnTheScreen();
     expect(app.services.session.store.getState().status).toBe("signedIn");
@@ -125,7 +126,7 @@ describe("deletion", () => {
     await launchApp({ as: "signedOut" });
 
     await signInWithCode(account.email);
-    await press("Keep my account");
+    await pressLastButton("Keep my account");
 
     await screen.findByRole("tab", { name: "Home" });
     expect(await getDeletionRequestTime(account)).toBeNull();
@@ -137,7 +138,7 @@ describe("deletion", () => {
     await launchApp({ as: "signedOut" });
 
     await signInWithCode(account.email);
-    await press("Continue with deletion");
+    await pressLastButton("Continue with deletion");
 
     await screen.findByLabelText("E-mail");
     expect(await getDeletionRequestTime(account)).not.toBeNull();
@@ -165,9 +166,9 @@ it("shows and uploads nothing of the previous account, and raises none of its al
       addedWatchedSec: 60,
     }),
   );
-  await press("Sign out");
-  await press("Sign out");
-  await press("Sign out and lose them");
+  await pressLastButton("Sign out");
+  await pressLastButton("Sign out");
+  await pressLastButton("Sign out and lose them");
   await screen.findByLabelText("E-mail");
   await app.goOnline();
 
@@ -194,7 +195,7 @@ describe("passkey", () => {
     await signInWithCode(email);
     await screen.findByText(OFFER_TITLE);
 
-    await press("Not now");
+    await pressLastButton("Not now");
     await app.relaunch();
 
     await screen.findByRole("tab", { name: "Home" });
@@ -205,21 +206,21 @@ describe("passkey", () => {
     const app = await launchWithPasskey();
     await signOut(app);
 
-    await press("Sign in with a passkey");
+    await pressLastButton("Sign in with a passkey");
 
     expect(await screen.findByText(/Sara/)).toBeOnTheScreen();
   });
 
   it("is refused with an explanation after its removal", async () => {
     const app = await launchWithPasskey();
-    await press("Remove, Preview");
-    await press("Remove passkey");
+    await pressLastButton("Remove, Preview");
+    await pressLastButton("Remove passkey");
     await waitFor(() =>
       expect(screen.queryByText(/^Added /)).not.toBeOnTheScreen(),
     );
     await signOut(app);
 
-    await press("Sign in with a passkey");
+    await pressLastButton("Sign in with a passkey");
 
     expect(await screen.findByText(/passkey was removed/)).toBeOnTheScreen();
   });
@@ -238,8 +239,8 @@ it("signs another device out", async () => {
   const { refreshToken } = await account.createSession();
   await launchApp({ as: account, path: "/account/security" });
 
-  await press(/^Sign out, /);
-  await press("Sign out device");
+  await pressLastButton(/^Sign out, /);
+  await pressLastButton("Sign out device");
 
   await waitFor(() =>
     expect(screen.queryByText(/^Active /)).not.toBeOnTheScreen(),
@@ -253,7 +254,7 @@ describe("export", () => {
   it("shares one JSON file with the account's data", async () => {
     const app = await launchApp({ path: "/profile" });
 
-    await press("Export my data");
+    await pressLastButton("Export my data");
 
     const { fileSharing } = app.adapters;
     await waitFor(() => expect(fileSharing.listShared()).toHaveLength(1));
@@ -266,7 +267,7 @@ describe("export", () => {
     const app = await launchApp({ path: "/profile" });
     app.requests.abort("GET /me/export");
 
-    await press("Export my data");
+    await pressLastButton("Export my data");
 
     expect(await screen.findByText(/couldn’t reach/)).toBeOnTheScreen();
   });
@@ -276,7 +277,7 @@ describe("unknown link", () => {
   it("leads to Home", async () => {
     await launchApp({ path: "/no/such/page" });
 
-    await press("Go to Home");
+    await pressLastButton("Go to Home");
 
     expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
   });
@@ -284,7 +285,7 @@ describe("unknown link", () => {
   it("leads to sign-in when signed out", async () => {
     await launchApp({ as: "signedOut", path: "/no/such/page" });
 
-    await press("Go to Home");
+    await pressLastButton("Go to Home");
 
     expect(await screen.findByLabelText("E-mail")).toBeOnTheScreen();
   });
@@ -298,7 +299,7 @@ describe("error boundary", () => {
     const { queryClient } = app.services.session.store.getState().account!;
     app.requests.abort("GET /me/devices");
     queryClient.setQueryData(["account", "devices"], "not a list");
-    await press("Passkeys and devices");
+    await pressLastButton("Passkeys and devices");
     await screen.findByText("Something went wrong");
     return report;
   }
@@ -312,7 +313,7 @@ describe("error boundary", () => {
   it("leaves the screen that failed", async () => {
     await launchAndCrashScreen();
 
-    await press("Retry");
+    await pressLastButton("Retry");
 
     expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { readData } from "@/lib/api/client";
+import { enterText, pressButton } from "@/test/support/controls";
 import {
   createAccount,
   createEmail,
@@ -9,13 +10,9 @@ import {
   type TestApp,
 } from "@/test/support/screens";
 
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function requestCode({ t }: TestApp, email: string) {
-  await fireEvent.changeText(
-    await screen.findByLabelText(t("auth:signIn.emailLabel")),
+  await enterText(t("auth:signIn.emailLabel"),
     email,
   );
   await pressButton(t("auth:signIn.submit"));
@@ -37,8 +34,7 @@ it("acceptance 1: a new user chooses English, signs in by e-mail code and lands 
   await pressButton("Continue");
   const codeField = await requestCode(app, email);
   await fireEvent.changeText(codeField, await server.readSignInCode(email));
-  await fireEvent.changeText(
-    await screen.findByLabelText("Your name"),
+  await enterText("Your name",
     "Layla Nasser",
   );
   await pressButton("Continue");
@@ -64,8 +60,7 @@ describe("the e-mail screen", () => {
   it("refuses a malformed address without calling the server", async () => {
     const app = await launchApp({ as: "signedOut" });
 
-    await fireEvent.changeText(
-      await screen.findByLabelText("E-mail"),
+    await enterText("E-mail",
       "layla@",
     );
     await pressButton("Send code");
@@ -80,8 +75,7 @@ describe("the e-mail screen", () => {
     const app = await launchApp({ as: "signedOut" });
     app.requests.abort("POST /auth/code");
 
-    await fireEvent.changeText(
-      await screen.findByLabelText("E-mail"),
+    await enterText("E-mail",
       "layla@mudarraj.example",
     );
     await pressButton("Send code");
@@ -175,8 +169,7 @@ describe("profile set-up", () => {
   it("requires a name", async () => {
     await launchApp({ as: await createAccount({ displayName: null }) });
 
-    await fireEvent.changeText(
-      await screen.findByLabelText("Your name"),
+    await enterText("Your name",
       "   ",
     );
     await pressButton("Continue");
@@ -197,8 +190,7 @@ describe("profile set-up", () => {
     )!.universityId;
     const university = universities.find(({ id }) => id === universityId)!;
 
-    await fireEvent.changeText(
-      await screen.findByLabelText("Your name"),
+    await enterText("Your name",
       " Layla ",
     );
     await pressButton(/^University/);

@@ -3,7 +3,8 @@ import { openSettings } from "expo-linking";
 
 import { Text } from "@/components/ui/text";
 import { readData } from "@/lib/api/client";
-import { getLocalDate, shiftDate } from "@/lib/focus/local-date";
+import { getLocalDate, shiftDate } from "@/lib/calendar/local-date";
+import { pressButton, pressControl } from "@/test/support/controls";
 import { enrolInCourses } from "@/test/support/courses";
 import { createSession, uploadSessions } from "@/test/support/focus/sessions";
 import { createAccount, launchApp, type TestApp } from "@/test/support/screens";
@@ -20,14 +21,11 @@ jest.mock("expo-linking", () => ({
 
 const REMINDERS_PATH = "/focus?tab=reminders";
 
-async function press(name: string | RegExp, role = "button") {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function enterFocusLength(text: string) {
-  await press(/^Timer settings/);
+  await pressButton(/^Timer settings/);
   await fireEvent.changeText(screen.getByDisplayValue("25"), text);
-  await press("Save");
+  await pressButton("Save");
 }
 
 function waitForScheduledCount(app: TestApp, count: number) {
@@ -37,7 +35,7 @@ function waitForScheduledCount(app: TestApp, count: number) {
 }
 
 async function startTrial(app: TestApp) {
-  await press("Try a 1-minute focus");
+  await pressButton("Try a 1-minute focus");
   await waitForScheduledCount(app, 2);
 }
 
@@ -52,7 +50,7 @@ it("acceptance 7: alerts after a 1-minute focus in the background and counts it 
   ]);
 
   await app.setForeground(true);
-  await press("Stats", "tab");
+  await pressControl("tab", "Stats");
   expect(await screen.findByText("Today · 1 session")).toBeOnTheScreen();
 });
 
@@ -76,7 +74,7 @@ describe("timer", () => {
 
   it("renders only the countdown as time passes", async () => {
     const app = await launchApp({ path: "/focus" });
-    await press("Start");
+    await pressButton("Start");
     await waitForScheduledCount(app, 2);
     await app.advanceClock(1);
     jest.mocked(Text).mockClear();
@@ -91,14 +89,14 @@ describe("timer", () => {
     const account = await createAccount();
     await enrolInCourses(account, "physiology");
     const app = await launchApp({ as: account, path: "/focus" });
-    await press("Link a course");
-    await press("Physiology", "radio");
-    await press("Start");
+    await pressButton("Link a course");
+    await pressControl("radio", "Physiology");
+    await pressButton("Start");
     await app.advanceClock(120);
 
-    await press("Stop");
-    await press("Stop focus");
-    await press("Stats", "tab");
+    await pressButton("Stop");
+    await pressButton("Stop focus");
+    await pressControl("tab", "Stats");
 
     expect(await screen.findByText("Ended early")).toBeOnTheScreen();
     expect(screen.getAllByText("Physiology")).toHaveLength(2);
@@ -106,8 +104,8 @@ describe("timer", () => {
 
   it("shows on Home after a force-quit", async () => {
     const app = await launchApp({ path: "/focus" });
-    await press("Start");
-    await press("Pause");
+    await pressButton("Start");
+    await pressButton("Pause");
 
     await app.relaunch("/");
 
@@ -137,7 +135,7 @@ describe("permissions", () => {
         adapters.localNotifications.setPermission("undetermined"),
     });
 
-    await press("Start");
+    await pressButton("Start");
 
     await waitForScheduledCount(app, 2);
   });
@@ -149,8 +147,8 @@ describe("permissions", () => {
         adapters.localNotifications.setPermission("denied"),
     });
 
-    await press("Open Settings");
-    await press("Try a 1-minute focus");
+    await pressButton("Open Settings");
+    await pressButton("Try a 1-minute focus");
     await app.advanceClock(60);
 
     expect(openSettings).toHaveBeenCalled();
@@ -165,9 +163,9 @@ describe("permissions", () => {
       prepare: ({ adapters }) =>
         adapters.localNotifications.setExactAlarmPermission(false),
     });
-    await press("Start");
+    await pressButton("Start");
 
-    await press("Allow alarms");
+    await pressButton("Allow alarms");
 
     await waitFor(() =>
       expect(screen.queryByText("Alerts may be late")).toBeNull(),
@@ -204,10 +202,10 @@ describe("statistics", () => {
 describe("reminders", () => {
   it("stores a time entered as ١٨:٣٠ as 18:30", async () => {
     const app = await launchApp({ path: REMINDERS_PATH, language: "ar" });
-    await press("إضافة تذكير");
+    await pressButton("إضافة تذكير");
 
     await fireEvent.changeText(screen.getByLabelText("الوقت"), "١٨:٣٠");
-    await press("حفظ");
+    await pressButton("حفظ");
 
     await waitFor(async () => {
       const { items } = await readData(app.account.api.GET("/focus/reminders"));
@@ -217,12 +215,12 @@ describe("reminders", () => {
 
   it("requires a weekday", async () => {
     const app = await launchApp({ path: REMINDERS_PATH });
-    await press("Add a reminder");
+    await pressButton("Add a reminder");
 
     for (const weekday of app.format.weekdays) {
-      await press(app.format.weekday(weekday, "short"), "checkbox");
+      await pressControl("checkbox", app.format.weekday(weekday, "short"));
     }
-    await press("Save");
+    await pressButton("Save");
 
     expect(
       await screen.findByText("Choose at least one day"),
@@ -231,13 +229,13 @@ describe("reminders", () => {
 
   it("cancels the notifications of a deleted reminder", async () => {
     const app = await launchApp({ path: REMINDERS_PATH });
-    await press("Add a reminder");
-    await press("Save");
+    await pressButton("Add a reminder");
+    await pressButton("Save");
     await waitForScheduledCount(app, 7);
 
-    await press("Edit reminder: 6:00 PM, Every day");
-    await press("Delete reminder");
-    await press("Delete");
+    await pressButton("Edit reminder: 6:00 PM, Every day");
+    await pressButton("Delete reminder");
+    await pressButton("Delete");
 
     await waitForScheduledCount(app, 0);
   });

@@ -1,12 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { readData } from "@/lib/api/client";
+import { pressButton } from "@/test/support/controls";
 import { dropNextPaymentResponse } from "@/test/support/payments/drop-response";
-import {
-  payWithCard,
-  payWithVoucher,
-  pressControl,
-} from "@/test/support/payments/screen";
+import { payWithCard, payWithVoucher } from "@/test/support/payments/screen";
 import { TEST_CARDS } from "@/test/support/payments/test-card-method";
 import { launchApp } from "@/test/support/screens";
 import { listPaymentStatuses } from "@/test/support/therapy";
@@ -16,7 +13,7 @@ const LOCKED_LECTURE = { name: /^Lecture 1,.*Locked/ };
 
 async function openPaymentSheet() {
   const app = await launchApp({ path: COURSE_PATH });
-  await pressControl("button", "Buy");
+  await pressButton("Buy");
   return app;
 }
 
@@ -24,10 +21,10 @@ it("acceptance 4: a test card unlocks a paid course and the payment shows as suc
   const app = await launchApp({ path: COURSE_PATH });
   await screen.findByRole("button", LOCKED_LECTURE);
 
-  await pressControl("button", "Buy");
+  await pressButton("Buy");
   await payWithCard(TEST_CARDS.succeeds);
   await screen.findByText("Payment successful");
-  await pressControl("button", "Done");
+  await pressButton("Done");
 
   expect(screen.getByRole("button", { name: "Continue" })).toBeOnTheScreen();
   expect(screen.queryByRole("button", LOCKED_LECTURE)).toBeNull();
@@ -64,12 +61,12 @@ it("makes one payment and one enrolment when the response is lost and the user t
   const restoreRequests = app.requests.abort("GET /payments/");
   await payWithCard(TEST_CARDS.succeeds);
   await screen.findByText("Payment not confirmed yet");
-  await pressControl("button", "Close");
+  await pressButton("Close");
 
-  await pressControl("button", "Payment status");
+  await pressButton("Payment status");
   expect(screen.queryByRole("button", { name: /^Pay / })).toBeNull();
   restoreRequests();
-  await pressControl("button", "Check again");
+  await pressButton("Check again");
   await screen.findByText("Payment successful");
 
   expect(await listPaymentStatuses(app.account)).toEqual(["succeeded"]);
@@ -95,7 +92,7 @@ it("unlocks the course when a payment that was pending at a force-quit succeeds"
 it("announces a decline that arrives after the sheet was closed", async () => {
   const app = await openPaymentSheet();
   await payWithCard(TEST_CARDS.declinedAfterOneMinute);
-  await pressControl("button", "Check later");
+  await pressButton("Check later");
   await app.advanceClock(60);
   expect(
     await screen.findByText("Payment didn’t go through"),

@@ -3,6 +3,7 @@ import { getISODay } from "date-fns/getISODay";
 import { useRef } from "react";
 
 import type { StudyPlan } from "@/lib/plans/plan";
+import { enterText, pressButton, pressControl } from "@/test/support/controls";
 import { enrolInCourses } from "@/test/support/courses";
 import {
   createPlan,
@@ -21,12 +22,9 @@ jest
   .spyOn(jest.requireMock("react-native-reanimated"), "useAnimatedRef")
   .mockImplementation(() => useRef(null));
 
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function submitName(label: string, name: string, submitLabel: string) {
-  await fireEvent.changeText(await screen.findByLabelText(label), name);
+  await enterText(label, name);
   await pressButton(submitLabel);
 }
 
@@ -121,6 +119,25 @@ describe("plans", () => {
       "physiology-01",
       "physiology-03",
     ]);
+  });
+
+  describe("reordering 300 lectures", () => {
+    const lectureIds = Array.from({ length: 300 }, (_, index) => `withdrawn-${index}`);
+
+    it("mounts one page of rows", async () => {
+      await launchWithPlan({ lectureIds }, `${PLAN_PATH}/reorder`);
+
+      expect(await screen.findAllByTestId(/^drag-handle-/)).toHaveLength(20);
+    });
+
+    it("moves a page's first lecture to the previous page", async () => {
+      const app = await launchWithPlan({ lectureIds: lectureIds.with(20, "physiology-01") }, `${PLAN_PATH}/reorder`);
+
+      await pressControl("radio", "21 – 40");
+      await pressButton("Move Homeostasis up");
+
+      await waitForLectureIds(app, lectureIds.toSpliced(19, 2, "physiology-01", "withdrawn-19"));
+    });
   });
 
   it("removes a lecture that shows as no longer available", async () => {

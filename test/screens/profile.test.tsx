@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { enterText, pressButton } from "@/test/support/controls";
 import { launchApp, type TestApp } from "@/test/support/screens";
 
 async function chooseOption(rowName: RegExp, optionName: string) {
@@ -8,9 +9,7 @@ async function chooseOption(rowName: RegExp, optionName: string) {
 }
 
 async function confirmSignOut() {
-  await fireEvent.press(
-    await screen.findByRole("button", { name: "Sign out" }),
-  );
+  await pressButton("Sign out");
   await fireEvent.press(screen.getAllByRole("button", { name: "Sign out" })[1]);
 }
 
@@ -52,9 +51,7 @@ it("keeps the digit setting across launches", async () => {
 it("shows the chosen appearance in Profile", async () => {
   await launchApp({ path: "/profile" });
 
-  await fireEvent.press(
-    await screen.findByRole("button", { name: /^Appearance/ }),
-  );
+  await pressButton(/^Appearance/);
   await fireEvent.press(await screen.findByRole("radio", { name: "Dark" }));
   await fireEvent.press(screen.getByRole("button", { name: "Back" }));
 
@@ -66,11 +63,8 @@ it("shows the chosen appearance in Profile", async () => {
 it("shows an edited name in the header", async () => {
   await launchApp({ path: "/profile" });
 
-  await fireEvent.press(
-    await screen.findByRole("button", { name: "Edit profile" }),
-  );
-  await fireEvent.changeText(
-    await screen.findByLabelText("Your name"),
+  await pressButton("Edit profile");
+  await enterText("Your name",
     "Sara Odeh",
   );
   await fireEvent.press(screen.getByRole("button", { name: "Save" }));
@@ -105,9 +99,7 @@ describe("sign-out", () => {
     await queueOfflineProgress(await launchApp({ path: "/profile" }));
 
     await confirmSignOut();
-    await fireEvent.press(
-      await screen.findByRole("button", { name: "Sign out and lose them" }),
-    );
+    await pressButton("Sign out and lose them");
 
     expect(await screen.findByLabelText("E-mail")).toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { readData } from "@/lib/api/client";
+import { enterText, pressButton, pressControl } from "@/test/support/controls";
 import {
   ANATOMY_ID,
   askQuestion,
@@ -21,13 +22,7 @@ const LECTURE_ID = `${ANATOMY_ID}-04`;
 const LECTURE_DURATION_SEC = 192;
 const ASK_PATH = `/questions/new?courseId=${ANATOMY_ID}`;
 
-async function press(name: string | RegExp, role = "button") {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
 
-async function enterText(label: string, text: string) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function launchEnrolled(path: string) {
   const student = await createAccount();
@@ -58,17 +53,17 @@ function waitForAlert({ adapters }: TestApp) {
 it("acceptance 9: a reply from the staff inbox alerts the student and shows Answered", async () => {
   await server.reset();
   const studentApp = await launchEnrolled(`/course/${ANATOMY_ID}`);
-  await press(/^Questions/, "tab");
-  await press("Ask a question");
+  await pressControl("tab", /^Questions/);
+  await pressButton("Ask a question");
   await enterText("Your question", QUESTION_BODY);
-  await press("Post question");
+  await pressButton("Post question");
   await screen.findByText("No replies yet");
   await studentApp.quit();
 
   const staffApp = await launchApp({ as: "staff", path: "/inbox" });
-  await press("Reply to Sara Haddad");
+  await pressButton("Reply to Sara Haddad");
   await enterText("Write a reply", REPLY_BODY);
-  await press("Send");
+  await pressButton("Send");
   await screen.findByText("1 reply");
   await staffApp.quit();
 
@@ -96,7 +91,7 @@ describe("composer", () => {
     app.requests.abort("POST /questions");
     await enterText("Your question", QUESTION_BODY);
 
-    await press("Post question");
+    await pressButton("Post question");
 
     expect(await screen.findByText(/couldn’t reach/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue(QUESTION_BODY)).toBeOnTheScreen();
@@ -128,11 +123,11 @@ describe("composer", () => {
   it("posts a photo that opens full screen", async () => {
     await launchEnrolled(ASK_PATH);
     await enterText("Your question", QUESTION_BODY);
-    await press("Add a photo");
+    await pressButton("Add a photo");
     await screen.findByRole("button", { name: "Remove photo" });
 
-    await press("Post question");
-    await press("View photo");
+    await pressButton("Post question");
+    await pressButton("View photo");
 
     expect(await screen.findByLabelText("Zoom in or out")).toBeOnTheScreen();
   });
@@ -141,7 +136,7 @@ describe("composer", () => {
     const app = await launchEnrolled(ASK_PATH);
     app.adapters.imagePicker.setResult("denied");
 
-    await press("Take a photo");
+    await pressButton("Take a photo");
 
     expect(await screen.findByText("Open Settings")).toBeOnTheScreen();
   });
@@ -153,9 +148,9 @@ describe("composer", () => {
     await app.video.load(LECTURE_DURATION_SEC);
     await app.video.jumpTo(95);
 
-    await press("Ask a question");
+    await pressButton("Ask a question");
     await enterText("Your question", QUESTION_BODY);
-    await press("Post question");
+    await pressButton("Post question");
     await screen.findByText("No replies yet");
 
     expect(await listOwnQuestions(app.account)).toMatchObject([
@@ -180,7 +175,7 @@ describe("thread", () => {
   it("opens the player at the question's timestamp", async () => {
     const app = await launchEnrolled("/questions/demo-ventricle");
 
-    await press("Play Lecture 4 · 2:10");
+    await pressButton("Play Lecture 4 · 2:10");
     await app.video.load(LECTURE_DURATION_SEC);
 
     await waitFor(() => expect(app.video.getPlayer().currentTime).toBe(130));
@@ -189,8 +184,8 @@ describe("thread", () => {
   it("takes no reply after the author closes it", async () => {
     await launchWithQuestion();
 
-    await press("Close question");
-    await press("Yes, close it");
+    await pressButton("Close question");
+    await pressButton("Yes, close it");
 
     expect(await screen.findByText("Closed")).toBeOnTheScreen();
     expect(screen.queryByLabelText("Write a follow-up")).toBeNull();
@@ -211,7 +206,7 @@ describe("thread", () => {
   it("lists only the user's questions under Mine", async () => {
     await launchWithQuestion(`/questions?courseId=${ANATOMY_ID}`);
 
-    await press("Mine", "radio");
+    await pressControl("radio", "Mine");
 
     expect(await screen.findAllByText(QUESTION_BODY)).toHaveLength(1);
     expect(screen.queryByText("Yousef Amin")).toBeNull();
@@ -223,21 +218,21 @@ describe("inbox", () => {
 
   it("leads from a reply to the next open question", async () => {
     await launchApp({ as: "staff", path: "/inbox" });
-    await press("Reply to Yousef Amin");
+    await pressButton("Reply to Yousef Amin");
     await enterText("Write a reply", REPLY_BODY);
-    await press("Send");
+    await pressButton("Send");
 
-    await press("Next open question");
+    await pressButton("Next open question");
 
     expect(await screen.findByLabelText("View photo")).toBeOnTheScreen();
   });
 
   it("drops a question that staff remove", async () => {
     await launchApp({ as: "staff", path: "/inbox" });
-    await press("Reply to Yousef Amin");
+    await pressButton("Reply to Yousef Amin");
 
-    await press("Remove question");
-    await press("Remove");
+    await pressButton("Remove question");
+    await pressButton("Remove");
 
     expect(
       await screen.findByRole("tab", { name: /^Open\s*2/ }),
@@ -263,8 +258,8 @@ describe("notifications", () => {
     const { app, staff, id } = await launchWithQuestion("/");
     await postReply(staff, id);
 
-    await press("Notifications, 1 unread");
-    await press(/answered your question/);
+    await pressButton("Notifications, 1 unread");
+    await pressButton(/answered your question/);
     await screen.findByText(QUESTION_BODY);
     await app.navigate("/");
 
@@ -275,9 +270,9 @@ describe("notifications", () => {
 
   it("saves a toggle from Profile", async () => {
     const app = await launchApp({ path: "/profile" });
-    await press("Notifications");
+    await pressButton("Notifications");
 
-    await press("New lectures", "switch");
+    await pressControl("switch", "New lectures");
 
     await waitFor(async () =>
       expect(
@@ -295,8 +290,8 @@ describe("notifications", () => {
         adapters.localNotifications.setPermission("undetermined"),
     });
 
-    await press("Turn on notifications");
-    await press("Allow notifications");
+    await pressButton("Turn on notifications");
+    await pressButton("Allow notifications");
 
     expect(await adapters.localNotifications.getPermission()).toBe("granted");
   });

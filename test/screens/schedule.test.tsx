@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { readData } from "@/lib/api/client";
-import { pressControl } from "@/test/support/payments/screen";
+import { pressButton, pressControl } from "@/test/support/controls";
 import {
   createAccount,
   launchApp,
@@ -38,13 +38,13 @@ async function launchWithBooking() {
 describe("availability", () => {
   it("adds a weekly slot on each chosen day", async () => {
     const app = await openSection("Slots");
-    await pressControl("button", "Add a weekly slot");
+    await pressButton("Add a weekly slot");
     await pressControl("checkbox", "Sun");
     await pressControl("checkbox", "Tue");
     await pressControl("radio", "PM");
     await pressControl("radio", "7");
     await pressControl("radio", "7:30");
-    await pressControl("button", "Add slot");
+    await pressButton("Add slot");
 
     await screen.findByRole("button", { name: "Remove Sunday at 7:30 PM" });
     const { rules } = await getSchedule(app);
@@ -54,17 +54,17 @@ describe("availability", () => {
 
   it("says that a slot overlaps another", async () => {
     await openSection("Slots");
-    await pressControl("button", "Add a weekly slot");
+    await pressButton("Add a weekly slot");
     await pressControl("checkbox", "Mon");
-    await pressControl("button", "Add slot");
+    await pressButton("Add slot");
     expect(await screen.findByText(/This overlaps a slot/)).toBeOnTheScreen();
   });
 
   it("removes a weekly slot after confirmation", async () => {
     await openSection("Slots");
     const name = "Remove Friday at 5:00 PM";
-    await pressControl("button", name);
-    await pressControl("button", "Remove");
+    await pressButton(name);
+    await pressButton("Remove");
     await waitFor(() =>
       expect(screen.queryByRole("button", { name })).toBeNull(),
     );
@@ -77,7 +77,7 @@ describe("availability", () => {
     const name = app.format.weekdayDate(slot.startAt);
     await screen.findByText("Choose your days off");
     if (!screen.queryByRole("checkbox", { name }))
-      await pressControl("button", "Next month");
+      await pressButton("Next month");
 
     await pressControl("checkbox", name);
 
@@ -93,7 +93,7 @@ describe("profile", () => {
       await screen.findByDisplayValue(/^\d+\.\d{3}$/),
       "٢٢٫٥",
     );
-    await pressControl("button", "Save");
+    await pressButton("Save");
     await screen.findByText("Your details are saved.");
     expect((await getSchedule(app)).profile?.feeMinor).toBe(22_500);
   });
@@ -105,7 +105,7 @@ describe("profile", () => {
       await screen.findByDisplayValue(/clinical psychologist/),
       "A new bio",
     );
-    await pressControl("button", "Save");
+    await pressButton("Save");
     await screen.findByText(/We couldn’t reach Mudarraj/);
     await pressControl("tab", "Slots");
     await pressControl("tab", "About");
@@ -116,14 +116,14 @@ describe("profile", () => {
 describe("bookings", () => {
   it("confirms a booking only with an HTTPS link", async () => {
     const { booking, student } = await launchWithBooking();
-    await pressControl("button", "Confirm");
+    await pressButton("Confirm");
     const field = await screen.findByLabelText("Join link");
     await fireEvent.changeText(field, "http://clinic.mudarraj.example/rana");
-    await pressControl("button", "Confirm booking");
+    await pressButton("Confirm booking");
     await screen.findByText(/Enter a secure link/);
 
     await fireEvent.changeText(field, "https://clinic.mudarraj.example/rana");
-    await pressControl("button", "Confirm booking");
+    await pressButton("Confirm booking");
 
     await screen.findByText("Confirmed");
     expect((await getBooking(student, booking.id)).meetingUrl).toBe(
@@ -133,9 +133,9 @@ describe("bookings", () => {
 
   it("refunds the student when the therapist cancels at short notice", async () => {
     const { student } = await launchWithBooking();
-    await pressControl("button", "Cancel booking");
+    await pressButton("Cancel booking");
     await screen.findByText(/The student gets JOD\s20\.000 back/);
-    await pressControl("button", "Yes, cancel booking");
+    await pressButton("Yes, cancel booking");
     await screen.findByText("No upcoming sessions");
     expect(await listPaymentStatuses(student)).toEqual(["refunded"]);
   });
@@ -146,8 +146,8 @@ describe("bookings", () => {
     await app.advanceClock(
       getSecondsUntil(booking.startAt, app.services.clock) + 16 * 60,
     );
-    await pressControl("button", "Mark no-show");
-    await pressControl("button", "Yes, mark no-show");
+    await pressButton("Mark no-show");
+    await pressButton("Yes, mark no-show");
     await pressControl("radio", "Past");
     expect(await screen.findByText("No-show")).toBeOnTheScreen();
   });

@@ -1,11 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
-import {
-  payWithCard,
-  payWithVoucher,
-  pressControl,
-} from "@/test/support/payments/screen";
+import { pressButton, pressControl } from "@/test/support/controls";
+import { payWithCard, payWithVoucher } from "@/test/support/payments/screen";
 import { TEST_CARDS } from "@/test/support/payments/test-card-method";
 import { createAccount, launchApp, type TestApp } from "@/test/support/screens";
 import {
@@ -32,7 +29,7 @@ async function selectSlot(app: TestApp, therapistId?: string) {
 async function openCheckout(therapistId = THERAPIST_ID) {
   const app = await launchApp({ path: `/therapists/${therapistId}` });
   const slot = await selectSlot(app, therapistId);
-  await pressControl("button", "Continue");
+  await pressButton("Continue");
   await screen.findByText("This time is held for you");
   return { app, slot };
 }
@@ -51,7 +48,7 @@ async function isSlotOpenToOthers(slotId: string) {
 describe("finding a therapist", () => {
   it("filters by language", async () => {
     await launchApp();
-    await pressControl("button", /Talk to a therapist/);
+    await pressButton(/Talk to a therapist/);
     await screen.findByText("Rana Khalil");
     await pressControl("checkbox", "French");
     await screen.findByText("Salma Yousef");
@@ -88,7 +85,7 @@ describe("finding a therapist", () => {
     const app = await launchApp({ path: `/therapists/${THERAPIST_ID}` });
     const slot = await selectSlot(app);
     await holdSlot(await createAccount(), slot.id);
-    await pressControl("button", "Continue");
+    await pressButton("Continue");
     await screen.findByText(/Someone has just taken this time/);
     expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
   });
@@ -97,7 +94,7 @@ describe("finding a therapist", () => {
 describe("checkout", () => {
   it("acceptance 10: a slot is open again 10 minutes after its payment was abandoned", async () => {
     const { app, slot } = await openCheckout();
-    await pressControl("button", "Back");
+    await pressButton("Back");
     await screen.findByText("Held for you");
     expect(await isSlotOpenToOthers(slot.id)).toBe(false);
 
@@ -116,7 +113,7 @@ describe("checkout", () => {
       prepare: ({ adapters }) => adapters.clock.shiftWallClock(3_600_000),
     });
     await selectSlot(app);
-    await pressControl("button", "Continue");
+    await pressButton("Continue");
     await screen.findByRole("timer");
     await app.advanceClock(245);
     await waitFor(() =>
@@ -126,11 +123,11 @@ describe("checkout", () => {
 
   it("books with a correct voucher after a wrong one ended the hold", async () => {
     const { app } = await openCheckout();
-    await pressControl("button", "Continue to payment");
+    await pressButton("Continue to payment");
     await payWithVoucher("AAAA-BBBB-CCCC-DDDD");
     await screen.findByText(/We don’t recognise this voucher code/);
     await payWithVoucher("DEMO-2027-0000-0500");
-    await pressControl("button", "Done");
+    await pressButton("Done");
 
     await screen.findByText("You’re booked");
     expect((await listPaymentStatuses(app.account)).sort()).toEqual([
@@ -141,21 +138,21 @@ describe("checkout", () => {
 
   it("books a free session without a payment", async () => {
     const { app } = await openCheckout(FREE_THERAPIST_ID);
-    await pressControl("button", "Confirm booking");
+    await pressButton("Confirm booking");
     await screen.findByText("You’re booked");
     expect(await listPaymentStatuses(app.account)).toEqual([]);
   });
 
   it("releases the slot when the student chooses another time", async () => {
     const { slot } = await openCheckout();
-    await pressControl("button", "Choose another time");
+    await pressButton("Choose another time");
     await screen.findByText("Choose a day");
     expect(await isSlotOpenToOthers(slot.id)).toBe(true);
   });
 
   it("refunds a payment that succeeds at minute 11 while another student holds the slot", async () => {
     const { app, slot } = await openCheckout();
-    await pressControl("button", "Continue to payment");
+    await pressButton("Continue to payment");
     await payWithCard(TEST_CARDS.succeedsAfterElevenMinutes);
     await screen.findByRole("button", { name: "Check later" });
 
@@ -175,10 +172,10 @@ describe("checkout", () => {
 describe("bookings", () => {
   it("acceptance 11: cancelling 48 hours ahead cancels the booking and refunds the payment", async () => {
     const { app } = await launchWithBooking("/profile");
-    await pressControl("button", "My Bookings, 1");
-    await pressControl("button", "Cancel booking");
+    await pressButton("My Bookings, 1");
+    await pressButton("Cancel booking");
     await screen.findByText("Full refund");
-    await pressControl("button", "Yes, cancel booking");
+    await pressButton("Yes, cancel booking");
     await screen.findByText("No upcoming sessions");
 
     await pressControl("tab", "Past");
@@ -190,8 +187,8 @@ describe("bookings", () => {
 
   it("opens the join link of a session from Home", async () => {
     const { booking } = await launchWithBooking("/");
-    await pressControl("button", /Support session/);
-    await pressControl("button", "Join session");
+    await pressButton(/Support session/);
+    await pressButton("Join session");
     expect(Linking.openURL).toHaveBeenCalledWith(booking.meetingUrl);
   });
 
@@ -216,12 +213,12 @@ describe("bookings", () => {
 
   it("asks again when the refund deadline passes while the sheet is open", async () => {
     const { app, booking } = await launchWithBooking("/bookings", 25);
-    await pressControl("button", "Cancel booking");
+    await pressButton("Cancel booking");
     await screen.findByText("Full refund");
     await app.advanceClock(
       getSecondsUntil(booking.refundDeadline, app.services.clock) + 60,
     );
-    await pressControl("button", "Yes, cancel booking");
+    await pressButton("Yes, cancel booking");
 
     await screen.findByText(/The refund deadline has just passed/);
     expect(screen.getByText("No refund")).toBeOnTheScreen();

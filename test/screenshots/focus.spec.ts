@@ -1,5 +1,5 @@
 import { readData } from "@/lib/api/client";
-import { shiftDate } from "@/lib/focus/local-date";
+import { shiftDate } from "@/lib/calendar/local-date";
 import { expect, test } from "@/test/support/browser/screenshot-fixtures";
 import { enrolInCourses } from "@/test/support/courses";
 import { createSession, uploadSessions } from "@/test/support/focus/sessions";
@@ -8,12 +8,12 @@ import type { Account } from "@/test/support/server/account";
 const COURSE_IDS = ["physiology", "data-structures", "calculus-2"];
 const SESSION_COUNTS = [3, 7, 2, 6, 4, 5, 0, 2, 4, 0, 6];
 const REMINDERS = [
-  { id: "a", timeOfDay: "07:30", weekdays: [0, 2, 4], enabled: true },
+  { id: "a", timeOfDay: "07:30", weekdays: [2, 4, 7], enabled: true },
   { id: "b", timeOfDay: "16:00", weekdays: [5, 6], enabled: false },
   {
     id: "c",
     timeOfDay: "20:00",
-    weekdays: [0, 1, 2, 3, 4, 5, 6],
+    weekdays: [1, 2, 3, 4, 5, 6, 7],
     enabled: true,
   },
 ];

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { readData } from "@/lib/api/client";
-import { getLocalDate, shiftDate } from "@/lib/focus/local-date";
+import { getLocalDate, shiftDate } from "@/lib/calendar/local-date";
 import type { StudyPlan } from "@/lib/plans/plan";
 
 import type { Account } from "./server/account";

@@ -7,7 +7,9 @@ import { Switch } from "@/components/ui/switch";
 import { Text } from "@/components/ui/text";
 import { useSaveReminder } from "@/hooks/focus/use-save-reminder";
 import { useFormat } from "@/hooks/use-format";
-import { convertTimeOfDayToDate, type Reminder } from "@/lib/focus/reminder";
+import { convertTimeOfDayToDate } from "@/lib/calendar/time-of-day";
+import { formatWeekdays, isEveryDay } from "@/lib/calendar/weekday";
+import type { Reminder } from "@/lib/focus/reminder";
 
 interface ReminderCardProps {
   reminder: Reminder;
@@ -22,13 +24,7 @@ export function ReminderCard({
   const format = useFormat();
   const saveReminder = useSaveReminder();
   const time = format.time(convertTimeOfDayToDate(reminder.timeOfDay));
-  const weekdays = format.weekdays.filter((weekday) =>
-    reminder.weekdays.includes(weekday),
-  );
-  const days =
-    weekdays.length === format.weekdays.length
-      ? t("reminders.everyDay")
-      : format.list(weekdays.map((day) => format.weekday(day, "short")));
+  const days = isEveryDay(reminder.weekdays) ? t("reminders.everyDay") : formatWeekdays(reminder.weekdays, format);
   const summary = format.list([time, days]);
 
   return (

@@ -6,21 +6,19 @@ import { View } from "react-native";
 import { Chip } from "@/components/ui/chips";
 import { FieldError } from "@/components/ui/field-error";
 import { Text } from "@/components/ui/text";
+import { WeekdayPicker } from "@/components/ui/weekday-picker";
 import { useFormat } from "@/hooks/use-format";
-import {
-  convertTimeOfDayToDate,
-  parseTimeOfDay,
-  stepTimeOfDay,
-} from "@/lib/focus/reminder";
+import { convertTimeOfDayToDate } from "@/lib/calendar/time-of-day";
+import type { IsoWeekday } from "@/lib/calendar/weekday";
+import { parseTimeOfDay, stepTimeOfDay } from "@/lib/focus/reminder";
 
 import { Stepper } from "../stepper";
-import { WeekdayToggle } from "./weekday-toggle";
 
 export interface ReminderValues {
   id?: string;
   /** As typed. */
   time: string;
-  weekdays: number[];
+  weekdays: IsoWeekday[];
 }
 
 interface FieldProps {
@@ -96,40 +94,7 @@ export function TimeField({ control }: Readonly<FieldProps>): ReactNode {
 
 export function WeekdaysField({ control }: Readonly<FieldProps>): ReactNode {
   const { t } = useTranslation("focus");
-  const format = useFormat();
-  const {
-    field: { value: weekdays, onChange },
-    fieldState: { invalid },
-  } = useController({
-    control,
-    name: "weekdays",
-    rules: { validate: ({ length }) => length > 0 },
-  });
+  const { field, fieldState } = useController({ control, name: "weekdays", rules: { required: t("reminders.daysRequired") } });
 
-  function toggleWeekday(weekday: number): void {
-    onChange(
-      weekdays.includes(weekday)
-        ? weekdays.filter((other) => other !== weekday)
-        : [...weekdays, weekday],
-    );
-  }
-
-  return (
-    <View className="gap-2">
-      <Text variant="caption" weight="semibold">
-        {t("reminders.days")}
-      </Text>
-      <View className="flex-row flex-wrap gap-1">
-        {format.weekdays.map((weekday) => (
-          <WeekdayToggle
-            key={weekday}
-            weekday={weekday}
-            isSelected={weekdays.includes(weekday)}
-            onPress={() => toggleWeekday(weekday)}
-          />
-        ))}
-      </View>
-      {invalid && <FieldError message={t("reminders.daysRequired")} />}
-    </View>
-  );
+  return <WeekdayPicker label={t("reminders.days")} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
 }

@@ -7,8 +7,10 @@ import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { useSaveReminder } from "@/hooks/focus/use-save-reminder";
 import { useAccount } from "@/hooks/use-account";
+import { useDeferredAction } from "@/hooks/use-deferred-action";
 import { useFormat } from "@/hooks/use-format";
 import { useHaptics } from "@/hooks/use-haptics";
+import { ISO_WEEKDAYS } from "@/lib/calendar/weekday";
 import {
   DEFAULT_TIME_OF_DAY,
   parseTimeOfDay,
@@ -37,36 +39,31 @@ export function ReminderSheet({
   const haptics = useHaptics();
   const { reminders } = useAccount().focus;
   const saveReminder = useSaveReminder();
-  const [deletion, setDeletion] = useState<"none" | "requested" | "confirming">(
-    "none",
-  );
+  const deferred = useDeferredAction();
+ const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const { control, handleSubmit, reset } = useForm<ReminderValues>({
     values: {
       id: reminder?.id,
       time: format.digits(reminder?.timeOfDay ?? DEFAULT_TIME_OF_DAY),
-      weekdays: reminder?.weekdays ?? format.weekdays,
+      weekdays: reminder?.weekdays ?? ISO_WEEKDAYS,
     },
   });
-  const [isSaved, setIsSaved] = useState(false);
+  
 
   const submit = handleSubmit(({ id, time, weekdays }) => {
     const timeOfDay = parseTimeOfDay(time);
     if (timeOfDay === null) return;
     saveReminder({ id, timeOfDay, weekdays, enabled: true });
-    setIsSaved(true);
+    deferred.defer(() => reset());
     onClose();
   }, haptics.playError);
 
   function requestDeletion(): void {
-    setDeletion("requested");
+    deferred.defer(() => setIsConfirmingDeletion(true));
     onClose();
   }
 
-  function handleDismissal(): void {
-    if (isSaved) reset();
-    setIsSaved(false);
-    if (deletion === "requested") setDeletion("confirming");
-  }
+  
 
   return (
     <>
@@ -74,7 +71,7 @@ export function ReminderSheet({
         visible={visible}
         title={t(reminder ? "reminders.editTitle" : "reminders.newTitle")}
         onClose={onClose}
-        onDismissed={handleDismissal}
+        onDismissed={deferred.run}
         footer={
           <>
             <Button label={t("common:actions.save")} onPress={() => submit()} />
@@ -94,12 +91,12 @@ export function ReminderSheet({
       </BottomSheet>
       <ConfirmSheet
         destructive
-        visible={deletion === "confirming"}
+        visible={isConfirmingDeletion}
         title={t("reminders.deleteTitle")}
         message={t("reminders.deleteMessage")}
         confirmLabel={t("common:actions.delete")}
         onConfirm={() => reminder && reminders.remove(reminder.id)}
-        onClose={() => setDeletion("none")}
+        onClose={() => setIsConfirmingDeletion(false)}
       />
     </>
   );

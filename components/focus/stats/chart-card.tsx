@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/card";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/use-format";
-import type { LocalDate } from "@/lib/focus/local-date";
+import type { LocalDate } from "@/lib/calendar/local-date";
 import type { ChartPeriod, FocusTotal } from "@/lib/focus/statistics";
 
 import { ChartBar } from "./chart-bar";

@@ -7,8 +7,9 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { SummaryCard } from "@/components/ui/summary-card";
 import { Text } from "@/components/ui/text";
 import { GRADIENTS } from "@/constants/theme";
-import { useFocusHistory, useToday } from "@/hooks/focus/use-history";
+import { useFocusHistory } from "@/hooks/focus/use-history";
 import { useFormat } from "@/hooks/use-format";
+import { useToday } from "@/hooks/use-today";
 import { isHistoryEmpty } from "@/lib/focus/history";
 import { TIMER_ROUTE } from "@/lib/focus/routes";
 import {

@@ -7,13 +7,13 @@ import { IconLine } from "@/components/therapy/icon-line";
 import { BottomSheet } from "@/components/ui/bottom-sheet";
 import { Button } from "@/components/ui/button";
 import { FieldError } from "@/components/ui/field-error";
+import { WeekdayPicker } from "@/components/ui/weekday-picker";
 import { useScheduleActions } from "@/hooks/therapy/use-schedule";
 import { useErrorMessage } from "@/hooks/use-error-message";
 import { useFormat } from "@/hooks/use-format";
-import { toIsoWeekday } from "@/lib/therapy/schedule";
+import type { IsoWeekday } from "@/lib/calendar/weekday";
 import { SESSION_DURATION_SEC } from "@/lib/therapy/types";
 
-import { ChipGroup } from "./chip-group";
 import { StartTimeField } from "./start-time-field";
 
 interface AddRuleSheetProps {
@@ -32,7 +32,7 @@ export function AddRuleSheet({
   const getErrorMessage = useErrorMessage();
   const { addRules } = useScheduleActions();
   const { control, handleSubmit, setError } = useForm({
-    defaultValues: { weekdays: [] as number[], localTime: "10:00" },
+    defaultValues: { weekdays: [] as IsoWeekday[], localTime: "10:00" },
   });
   const weekdays = useController({
     control,
@@ -67,12 +67,7 @@ export function AddRuleSheet({
         </>
       }
     >
-      <ChipGroup
-        label={t("rules.days")}
-        options={format.weekdays.map((weekday) => ({
-          value: toIsoWeekday(weekday),
-          label: format.weekday(weekday, "short"),
-        }))}
+      <WeekdayPicker tone="therapy" label={t("rules.days")}
         value={weekdays.field.value}
         onChange={weekdays.field.onChange}
         error={weekdays.fieldState.error?.message}

@@ -5,7 +5,7 @@ import { Chip } from "@/components/ui/chips";
 import { FieldError } from "@/components/ui/field-error";
 import type { Option } from "@/components/ui/selection";
 import { Text } from "@/components/ui/text";
-import { toggleItem } from "@/lib/therapy/schedule";
+import { toggleItem } from "@/components/ui/toggle-item";
 
 interface ChipGroupProps<Value> {
   label: string;

@@ -2,15 +2,15 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmergencyNotice } from "@/components/therapy/emergency-notice";
-import { OfflineReason } from "@/components/therapy/offline-reason";
-import { useErrorToast } from "@/components/therapy/use-error-toast";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
+import { OfflineReason } from "@/components/ui/offline-reason";
 import { QueryState } from "@/components/ui/query-state";
 import { TabScreen } from "@/components/ui/screen";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { Tabs } from "@/components/ui/tabs";
 import { showToast } from "@/components/ui/toast";
+import { useErrorToast } from "@/components/ui/use-error-toast";
 import { useSchedule } from "@/hooks/therapy/use-schedule";
 import { useTherapistProfileForm } from "@/hooks/therapy/use-therapist-profile-form";
 import { useIsOffline } from "@/hooks/use-is-offline";

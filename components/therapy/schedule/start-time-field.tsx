@@ -5,14 +5,13 @@ import { View } from "react-native";
 import { ChoiceTile } from "@/components/therapy/choice-tile";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
-import { useWeekRowStyle } from "@/hooks/plans/use-week-row-style";
 import { useFormat } from "@/hooks/use-format";
-import { toLocalTime } from "@/lib/therapy/schedule";
+import { useWeekRowStyle } from "@/hooks/use-week-row-style";
+import { joinTimeOfDay, splitTimeOfDay, type TimeOfDay } from "@/lib/calendar/time-of-day";
 
 interface StartTimeFieldProps {
-  /** HH:mm */
-  value: string;
-  onChange: (value: string) => void;
+  value: TimeOfDay;
+ onChange: (value: TimeOfDay) => void;
 }
 
 const HOURS = Array.from({ length: 12 }, (_, index) => index);
@@ -25,7 +24,7 @@ export function StartTimeField({
   const { t } = useTranslation("therapy");
   const format = useFormat();
   const rowStyle = useWeekRowStyle();
-  const [hour, minute] = value.split(":").map(Number);
+  const { hour, minute } = splitTimeOfDay(value);
   const periodStart = hour < 12 ? 0 : 12;
 
   return (
@@ -39,7 +38,7 @@ export function StartTimeField({
           { value: 12, label: t("rules.afternoon") },
         ]}
         value={periodStart}
-        onChange={(start) => onChange(toLocalTime(start + (hour % 12), minute))}
+        onChange={(start) => onChange(joinTimeOfDay(start + (hour % 12), minute))}
       />
       <View
         role="radiogroup"
@@ -53,7 +52,7 @@ export function StartTimeField({
               label={format.number(offset || 12)}
               selected={periodStart + offset === hour}
               onPress={() =>
-                onChange(toLocalTime(periodStart + offset, minute))
+                onChange(joinTimeOfDay(periodStart + offset, minute))
               }
             />
           </View>
@@ -67,7 +66,7 @@ export function StartTimeField({
           ),
         }))}
         value={minute}
-        onChange={(option) => onChange(toLocalTime(hour, option))}
+        onChange={(option) => onChange(joinTimeOfDay(hour, option))}
       />
     </View>
   );

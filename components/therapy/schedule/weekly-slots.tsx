@@ -11,10 +11,11 @@ import { Pressable } from "@/components/ui/pressable";
 import { SectionHeader } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
 import { useScheduleActions } from "@/hooks/therapy/use-schedule";
-import { useSheetSubject } from "@/hooks/therapy/use-sheet-subject";
 import { useFormat } from "@/hooks/use-format";
 import { useIsOffline } from "@/hooks/use-is-offline";
-import { parseLocalTime, toIsoWeekday } from "@/lib/therapy/schedule";
+import { useSheetSubject } from "@/hooks/use-sheet-subject";
+import { convertTimeOfDayToDate } from "@/lib/calendar/time-of-day";
+import { toDateWeekday, toIsoWeekday } from "@/lib/calendar/weekday";
 import type { Rule } from "@/lib/therapy/types";
 
 import { AddRuleSheet } from "./add-rule-sheet";
@@ -50,7 +51,7 @@ function WeekdayRow({
           </Text>
         )}
         {rules.map((rule) => {
-          const time = format.time(parseLocalTime(rule.localTime));
+          const time = format.time(convertTimeOfDayToDate(rule.localTime));
           return (
             <Pressable
               key={rule.id}
@@ -132,8 +133,8 @@ export function WeeklySlots({ rules }: Readonly<{ rules: Rule[] }>): ReactNode {
           onClose={removal.onClose}
           title={t("rules.removeTitle")}
           message={t("rules.removeMessage", {
-            day: format.weekday(removedRule.weekday % 7),
-            time: format.time(parseLocalTime(removedRule.localTime)),
+            day: format.weekday(toDateWeekday(removedRule.weekday)),
+            time: format.time(convertTimeOfDayToDate(removedRule.localTime)),
           })}
           confirmLabel={t("common:actions.remove")}
           onConfirm={() => removeRule(removedRule.id)}

@@ -9,7 +9,7 @@ from mudarraj.sync.schemas import SyncedItem
 
 MAX_FOCUS_MIN = 90
 
-Weekday = Annotated[int, Field(ge=0, le=6, description="0 for Sunday to 6 for Saturday")]
+Weekday = Annotated[int, Field(ge=1, le=7, description="ISO 8601: Monday is 1 and Sunday is 7.")]
 
 
 def sort_distinct(weekdays: list[int]) -> list[int]:

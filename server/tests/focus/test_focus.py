@@ -14,7 +14,7 @@ ITEMS = {
         "localDate": "2027-03-01",
         "completed": True,
     },
-    "reminders": {"timeOfDay": "18:30", "weekdays": [0, 2], "enabled": True},
+    "reminders": {"timeOfDay": "18:30", "weekdays": [2, 7], "enabled": True},
 }
 SETTING_RANGES = [
     ("focusMin", 5, 90),
@@ -71,7 +71,7 @@ def test_setting_accepts_only_its_range(student, name, minimum, maximum):
         ("sessions", {"phase": "nap"}),
         ("reminders", {"timeOfDay": "24:00"}),
         ("reminders", {"weekdays": []}),
-        ("reminders", {"weekdays": [7]}),
+        ("reminders", {"weekdays": [0]}),
     ],
 )
 def test_invalid_item_is_refused(student, collection, values):

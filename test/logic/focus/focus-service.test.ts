@@ -1,5 +1,5 @@
 import { readData } from "@/lib/api/client";
-import { getLocalDate } from "@/lib/focus/local-date";
+import { getLocalDate } from "@/lib/calendar/local-date";
 import { DEFAULT_SETTINGS, SETTINGS_ID } from "@/lib/focus/settings";
 import { computeStreak } from "@/lib/focus/statistics";
 import {
@@ -13,7 +13,7 @@ import {
 } from "@/test/support/services/launch-services";
 
 const MINUTE_MS = 60_000;
-const REMINDER = { timeOfDay: "18:30", weekdays: [0, 2], enabled: true };
+const REMINDER = { timeOfDay: "18:30", weekdays: [2, 7], enabled: true };
 
 /** The fake answers within microtasks, so one turn of the event loop completes a reconciliation. */
 function flushScheduling() {
@@ -177,7 +177,7 @@ describe("reminders", () => {
 
   it("follows a change of language", async () => {
     const device = await launchOffline();
-    device.account.focus.reminders.save({ ...REMINDER, weekdays: [0] });
+    device.account.focus.reminders.save({ ...REMINDER, weekdays: [7] });
     await flushScheduling();
 
     device.services.preferences.setState({ language: "ar" });
@@ -206,7 +206,7 @@ describe("reminders", () => {
     for (let hour = 10; hour < 22; hour += 1) {
       device.account.focus.reminders.save({
         timeOfDay: `${hour}:00`,
-        weekdays: [0, 1, 2, 3, 4, 5, 6],
+        weekdays: [1, 2, 3, 4, 5, 6, 7],
         enabled: true,
       });
     }

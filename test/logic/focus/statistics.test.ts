@@ -1,5 +1,5 @@
+import { getLocalDate } from "@/lib/calendar/local-date";
 import { EMPTY_HISTORY, mergeSessions } from "@/lib/focus/history";
-import { getLocalDate } from "@/lib/focus/local-date";
 import { DEFAULT_SETTINGS } from "@/lib/focus/settings";
 import {
   computeBars,

@@ -10,11 +10,11 @@ import {
   transitionTimer,
 } from "@/lib/focus/timer";
 
-/** An action, or a number of seconds that pass unseen. */
+/** An action, or a number of seconds that pass without a tick. */
 type Step = "start" | "pause" | "resume" | "skip" | "stop" | "tick" | number;
 
 const START_MS = Date.UTC(2027, 2, 1, 9);
-const MINUTE = 60;
+const SECONDS_PER_MINUTE = 60;
 
 function runSteps(
   steps: Step[],
@@ -41,11 +41,11 @@ function runSteps(
 
 describe("phases", () => {
   it("starts a short break when a focus ends", () => {
-    expect(runSteps(["start", 25 * MINUTE]).timer.run?.phase).toBe("short");
+    expect(runSteps(["start", 25 * SECONDS_PER_MINUTE]).timer.run?.phase).toBe("short");
   });
 
-  it("records one focus and one break when a day passes unseen", () => {
-    const { timer, sessions } = runSteps(["start", 24 * 60 * MINUTE]);
+  it("records one focus and one break when a day passes without a tick", () => {
+    const { timer, sessions } = runSteps(["start", 24 * 60 * SECONDS_PER_MINUTE]);
 
     expect(timer.run).toBeNull();
     expect(sessions).toMatchObject([
@@ -56,7 +56,7 @@ describe("phases", () => {
 
   it("takes a long break after every fourth focus", () => {
     const steps = Array<Step[]>(8)
-      .fill(["start", 60 * MINUTE])
+      .fill(["start", 60 * SECONDS_PER_MINUTE])
       .flat();
 
     const breaks = runSteps(steps)
@@ -68,7 +68,7 @@ describe("phases", () => {
   });
 
   it("does not end while paused", () => {
-    const { timer, nowMs } = runSteps(["start", 10, "pause", 600 * MINUTE]);
+    const { timer, nowMs } = runSteps(["start", 10, "pause", 600 * SECONDS_PER_MINUTE]);
 
     expect(getElapsedMs(timer.run!, nowMs)).toBe(10_000);
   });
@@ -82,7 +82,7 @@ describe("phases", () => {
   });
 
   it("restarts the cycle on stop", () => {
-    expect(runSteps(["start", 25 * MINUTE, "stop"]).timer).toEqual(
+    expect(runSteps(["start", 25 * SECONDS_PER_MINUTE, "stop"]).timer).toEqual(
       INITIAL_TIMER,
     );
   });
@@ -92,7 +92,7 @@ describe("phases", () => {
   });
 
   it("does not lengthen a focus when the clock is set back", () => {
-    const { timer, nowMs } = runSteps(["start", -60 * MINUTE]);
+    const { timer, nowMs } = runSteps(["start", -60 * SECONDS_PER_MINUTE]);
 
     expect(listPhaseEnds(timer, DEFAULT_SETTINGS)[0].timeMs).toBe(
       nowMs + 25 * 60_000,
@@ -118,7 +118,7 @@ describe("records", () => {
   );
 
   it("starts a record before its end after the clock was set back", () => {
-    const steps: Step[] = ["start", 120, "pause", -60 * MINUTE, "stop"];
+    const steps: Step[] = ["start", 120, "pause", -60 * SECONDS_PER_MINUTE, "stop"];
 
     const [{ startedAt, endedAt }] = runSteps(steps).sessions;
 
@@ -132,7 +132,7 @@ describe("any sequence of actions and clock advances", () => {
       fc.constantFrom<Step>("start", "pause", "resume", "skip", "stop", "tick"),
       fc.constant<Step>("start"),
       fc.integer({ min: 0, max: 120_000 }).map((ms) => ms / 1000),
-      fc.integer({ min: 0, max: 120 }).map((minutes) => minutes * MINUTE),
+      fc.integer({ min: 0, max: 120 }).map((minutes) => minutes * SECONDS_PER_MINUTE),
     ),
     { maxLength: 60, size: "max" },
   );
@@ -185,12 +185,12 @@ describe("any sequence of actions and clock advances", () => {
 
   it("gives the same result whether or not the app was open", () => {
     assertProperty((steps, settings) => {
-      const watchedSteps = steps.flatMap((step): Step[] => [step, "tick"]);
+      const foregroundSteps = steps.flatMap((step): Step[] => [step, "tick"]);
       // Padded alike, because a focus takes its id from the index of its step.
-      const unseenSteps = steps.flatMap((step): Step[] => [step, 0]);
+      const backgroundSteps = steps.flatMap((step): Step[] => [step, 0]);
 
-      expect(runSteps(unseenSteps, settings)).toEqual(
-        runSteps(watchedSteps, settings),
+      expect(runSteps(backgroundSteps, settings)).toEqual(
+        runSteps(foregroundSteps, settings),
       );
     });
   });

@@ -54,7 +54,7 @@ async function launchWithQuestion() {
     sockets,
     question,
     present: jest.spyOn(device.adapters.localNotifications, "present"),
-    answer: () => postReply(staff, question.id),
+    postStaffReply: () => postReply(staff, question.id),
   };
 }
 
@@ -63,10 +63,10 @@ function waitForSignOut({ services }: TestDevice) {
 }
 
 it("alerts once for a reply that both the socket and a poll deliver", async () => {
-  const { device, sockets, question, present, answer } =
+  const { device, sockets, question, present, postStaffReply } =
     await launchWithQuestion();
 
-  await Promise.all([sockets.waitForMessage("notification"), answer()]);
+  await Promise.all([sockets.waitForMessage("notification"), postStaffReply()]);
   await device.account.notifications.poll();
 
   expect(present.mock.calls).toEqual([
@@ -80,9 +80,9 @@ it("alerts once for a reply that both the socket and a poll deliver", async () =
 });
 
 it("alerts once for a reply sent while offline, also after a relaunch", async () => {
-  const { device, sockets, present, answer } = await launchWithQuestion();
+  const { device, sockets, present, postStaffReply } = await launchWithQuestion();
   device.goOffline();
-  await answer();
+  await postStaffReply();
   expect(present).not.toHaveBeenCalled();
 
   device.goOnline();
@@ -95,21 +95,21 @@ it("alerts once for a reply sent while offline, also after a relaunch", async ()
 });
 
 it("reconnects after the connection drops", async () => {
-  const { sockets, present, answer } = await launchWithQuestion();
+  const { sockets, present, postStaffReply } = await launchWithQuestion();
 
   sockets.dropConnection();
   await sockets.waitUntilReady(2);
-  await Promise.all([sockets.waitForMessage("notification"), answer()]);
+  await Promise.all([sockets.waitForMessage("notification"), postStaffReply()]);
 
   expect(present).toHaveBeenCalledTimes(1);
 });
 
 it("alerts from the background task while the app has no socket", async () => {
-  const { device, present, answer } = await launchWithQuestion();
+  const { device, present, postStaffReply } = await launchWithQuestion();
   device.adapters.appState.setActive(false);
   await device.relaunch();
   await device.account.sync();
-  await answer();
+  await postStaffReply();
   expect(present).not.toHaveBeenCalled();
 
   await device.adapters.backgroundTask.run();
@@ -119,32 +119,32 @@ it("alerts from the background task while the app has no socket", async () => {
 });
 
 it("raises no alert for a muted kind", async () => {
-  const { device, sockets, present, answer } = await launchWithQuestion();
+  const { device, sockets, present, postStaffReply } = await launchWithQuestion();
   await device.user.api.PUT("/notifications/preferences/{kind}", {
     params: { path: { kind: "reply" } },
     body: { isMuted: true },
   });
 
-  await Promise.all([sockets.waitForMessage("notification"), answer()]);
+  await Promise.all([sockets.waitForMessage("notification"), postStaffReply()]);
   await device.account.notifications.poll();
 
   expect(present).not.toHaveBeenCalled();
 });
 
 it("raises no alert for the previous account on the device", async () => {
-  const { device, present, answer } = await launchWithQuestion();
+  const { device, present, postStaffReply } = await launchWithQuestion();
   await device.services.session.signOut();
   await device.signIn(await createAccount());
 
-  await answer();
+  await postStaffReply();
   await device.adapters.backgroundTask.run();
 
   expect(present).not.toHaveBeenCalled();
 });
 
 it("removes alerts and the background task at sign-out", async () => {
-  const { device, answer } = await launchWithQuestion();
-  await answer();
+  const { device, postStaffReply } = await launchWithQuestion();
+  await postStaffReply();
   await device.account.notifications.poll();
 
   await device.services.session.signOut();

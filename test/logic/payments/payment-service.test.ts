@@ -34,7 +34,7 @@ function countCharges(device: TestDevice) {
     .length;
 }
 
-async function loseOutcome(device: TestDevice) {
+async function buyWithUnknownOutcome(device: TestDevice) {
   dropNextPaymentResponse();
   const restoreRequests = device.requests.abort("GET /payments/");
   await buyCourse(device);
@@ -56,7 +56,7 @@ it("finds the success of a payment whose gateway did not answer", async () => {
 
 it("sends no second charge while the outcome is unknown", async () => {
   const device = await launchServices();
-  await loseOutcome(device);
+  await buyWithUnknownOutcome(device);
   await buyCourse(device);
   expect(countCharges(device)).toBe(1);
 });
@@ -69,7 +69,7 @@ it("sends one charge for two simultaneous taps", async () => {
 
 it("resolves an unknown outcome by its stored key after a force-quit", async () => {
   const device = await launchServices();
-  await loseOutcome(device);
+  await buyWithUnknownOutcome(device);
   await device.relaunch();
   await device.account.sync();
   expect(getState(device)).toEqual({ status: "succeeded" });
@@ -134,7 +134,7 @@ it("reports the decline of a payment that was pending at a force-quit", async ()
 
 it("stores no card number with an unresolved payment", async () => {
   const device = await launchServices();
-  await loseOutcome(device);
+  await buyWithUnknownOutcome(device);
   const stored = device.account.storage.getItem("paymentAttempts");
   expect(stored).toContain("idempotencyKey");
   expect(stored).not.toContain("42424242");

@@ -1,4 +1,4 @@
-import { getLocalDate } from "@/lib/focus/local-date";
+import { getLocalDate } from "@/lib/calendar/local-date";
 import { resolveEntry } from "@/lib/plans/entries";
 import { groupPlans, MAX_LECTURE_COUNT } from "@/lib/plans/plan";
 import { selectStudyTasks, selectVisibleTasks } from "@/lib/plans/study-tasks";
@@ -30,35 +30,35 @@ async function launchTwoDevices() {
   const first = await launchServices(user);
   const second = await launchServices(user);
 
-  async function syncBoth() {
+  async function syncDevices() {
     for (const device of [first, second, first]) await device.account.sync();
   }
 
-  return { id, first, second, syncBoth };
+  return { id, first, second, syncDevices };
 }
 
 describe("two devices", () => {
   it("sends an order changed offline, after a relaunch", async () => {
-    const { id, first, second, syncBoth } = await launchTwoDevices();
+    const { id, first, second, syncDevices } = await launchTwoDevices();
     second.goOffline();
     second.account.plans.moveLecture(id, "physiology-03", 0);
     second.account.plans.removeLecture(id, "physiology-01");
     await second.relaunch();
     second.goOnline();
-    await syncBoth();
+    await syncDevices();
 
     expect(getLectureIds(first)).toEqual(["physiology-03", "physiology-02"]);
   });
 
   it("keeps the later of two conflicting edits on both", async () => {
-    const { id, first, second, syncBoth } = await launchTwoDevices();
+    const { id, first, second, syncDevices } = await launchTwoDevices();
     first.goOffline();
     first.account.plans.update(id, { name: "Earlier" });
     second.adapters.clock.advance(1000);
     second.account.plans.update(id, { name: "Later" });
     await second.account.sync();
     first.goOnline();
-    await syncBoth();
+    await syncDevices();
 
     const names = [first, second].map(
       ({ account }) => account.plans.collection.get(id)?.name,
@@ -67,20 +67,20 @@ describe("two devices", () => {
   });
 
   it("deletes a plan on the other device", async () => {
-    const { id, first, second, syncBoth } = await launchTwoDevices();
+    const { id, first, second, syncDevices } = await launchTwoDevices();
     first.account.plans.collection.remove(id);
-    await syncBoth();
+    await syncDevices();
 
     expect(second.account.plans.collection.list()).toEqual([]);
   });
 
   it("keeps a plan that was moved into a group that the other deleted", async () => {
-    const { id, first, second, syncBoth } = await launchTwoDevices();
+    const { id, first, second, syncDevices } = await launchTwoDevices();
     const group = first.account.plans.groups.save({ name: "Finals" });
-    await syncBoth();
+    await syncDevices();
     first.account.plans.groups.remove(group.id);
     second.account.plans.update(id, { groupId: group.id });
-    await syncBoth();
+    await syncDevices();
 
     const { collection, groups } = first.account.plans;
     expect(groupPlans(collection.list(), groups.list())).toMatchObject([

@@ -2,7 +2,7 @@ import { getISODay } from "date-fns/getISODay";
 import { parseISO } from "date-fns/parseISO";
 import * as fc from "fast-check";
 
-import { shiftDate } from "@/lib/focus/local-date";
+import { shiftDate } from "@/lib/calendar/local-date";
 import { buildSchedule } from "@/lib/plans/schedule";
 
 const PARAMETERS = { seed: 2027, numRuns: 300 };

@@ -1,5 +1,5 @@
 import { readData } from "@/lib/api/client";
-import { shiftDate } from "@/lib/focus/local-date";
+import { shiftDate } from "@/lib/calendar/local-date";
 import type { SessionRecord } from "@/lib/focus/timer";
 
 import type { Account } from "../server/account";

@@ -1,29 +1,21 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { enterText, pressButton, pressControl } from "@/test/support/controls";
 
-export async function pressControl(
-  role: "button" | "radio" | "checkbox" | "tab" | "link",
-  name: string | RegExp,
-) {
-  await fireEvent.press(
-    await screen.findByRole(role, { name, disabled: false }),
-  );
-}
+
+
 
 /** Pays in the open payment sheet. */
 export async function payWithCard(cardNumber: string) {
   await pressControl("radio", "Test card");
-  await fireEvent.changeText(
-    await screen.findByLabelText("Card number"),
+  await enterText("Card number",
     cardNumber,
   );
-  await pressControl("button", /^Pay /);
+  await pressButton(/^Pay /);
 }
 
 /** Pays in the open payment sheet. */
 export async function payWithVoucher(code: string) {
-  await fireEvent.changeText(
-    await screen.findByLabelText("Voucher code"),
+  await enterText("Voucher code",
     code,
   );
-  await pressControl("button", /^Pay /);
+  await pressButton(/^Pay /);
 }

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { ExamScreen } from "@/components/plans/exam-screen";
+import { ExamDateScreen } from "@/components/plans/exam-date-screen";
 import { PlanBoundary } from "@/components/plans/plan-boundary";
 
 export default function ExamRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <PlanBoundary planId={id} screen={ExamScreen} />;
+  return <PlanBoundary planId={id} screen={ExamDateScreen} />;
 }

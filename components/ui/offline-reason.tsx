@@ -1,16 +1,20 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
-import { Text } from "@/components/ui/text";
 import { useIsOffline } from "@/hooks/use-is-offline";
+
+import { Text } from "./text";
+
 
 /** Says, while offline, why the actions beside it are disabled. */
 export function OfflineReason({
   message,
-}: Readonly<{ message: string }>): ReactNode {
+}: Readonly<{ message?: string }>): ReactNode {
+ const { t } = useTranslation();
   if (!useIsOffline()) return null;
   return (
     <Text variant="caption" tone="muted" align="center">
-      {message}
+      {message ?? t("offline.actionDisabled")}
     </Text>
   );
 }

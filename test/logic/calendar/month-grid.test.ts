@@ -1,6 +1,8 @@
 import * as fc from "fast-check";
 
-import { buildMonthGrid } from "@/lib/plans/calendar";
+import { buildMonthGrid } from "@/lib/calendar/month-grid";
+
+
 
 it("puts each day under its weekday, whichever day starts the week", () => {
   fc.assert(

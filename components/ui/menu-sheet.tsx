@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
 
-import { BottomSheet, type SheetProps } from "@/components/ui/bottom-sheet";
-import type { IconName } from "@/components/ui/icon";
-import { Row } from "@/components/ui/row";
-import { RowGroup } from "@/components/ui/row-group";
 import type { TileColor } from "@/constants/theme";
-import { useDeferredAction } from "@/hooks/plans/use-deferred-action";
+import { useDeferredAction } from "@/hooks/use-deferred-action";
+
+import { BottomSheet, type SheetProps } from "./bottom-sheet";
+import type { IconName } from "./icon";
+import { Row } from "./row";
+import { RowGroup } from "./row-group";
+
 
 export interface MenuAction {
   label: string;

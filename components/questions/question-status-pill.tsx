@@ -10,7 +10,7 @@ const STATUS_STYLES = {
   closed: { tone: "neutral", icon: "lock-closed" },
 } as const;
 
-export function StatusPill({
+export function QuestionStatusPill({
   status,
 }: Readonly<Pick<Question, "status">>): ReactNode {
   const { t } = useTranslation("questions");

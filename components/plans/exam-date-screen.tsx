@@ -1,22 +1,21 @@
 import { useRouter } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { Notice } from "@/components/ui/notice";
 import { PageScreen } from "@/components/ui/screen";
-import { SectionHeader } from "@/components/ui/section-header";
+import { WeekdayPicker } from "@/components/ui/weekday-picker";
 import { useCountdownLabel } from "@/hooks/plans/use-countdown-label";
-import { useDeferredAction } from "@/hooks/plans/use-deferred-action";
 import { usePlanEntries } from "@/hooks/plans/use-plan-entries";
 import { useStudyTasks } from "@/hooks/plans/use-study-tasks";
-import { useToday } from "@/hooks/plans/use-today";
 import { useAccount } from "@/hooks/use-account";
+import { useDeferredAction } from "@/hooks/use-deferred-action";
 import { useFormat } from "@/hooks/use-format";
 import { useGoBack } from "@/hooks/use-go-back";
-import type { LocalDate } from "@/lib/focus/local-date";
+import { useToday } from "@/hooks/use-today";
+import type { LocalDate } from "@/lib/calendar/local-date";
 import type { PlanEntry } from "@/lib/plans/entries";
 import { getPlanRoute } from "@/lib/plans/routes";
 import {
@@ -26,10 +25,9 @@ import {
   type Task,
 } from "@/lib/plans/schedule";
 
-import { CalendarPicker } from "./calendar-picker";
+import { ExamDatePicker } from "./exam-date-picker";
 import type { PlanProps } from "./plan-boundary";
 import { ScheduleNotice } from "./schedule-notice";
-import { WeekdayPicker } from "./weekday-picker";
 
 interface SchedulePreviewProps {
   examDate: LocalDate;
@@ -60,7 +58,7 @@ function SchedulePreview({
   );
 }
 
-export function ExamScreen({ plan }: Readonly<PlanProps>): ReactNode {
+export function ExamDateScreen({ plan }: Readonly<PlanProps>): ReactNode {
   const { t } = useTranslation(["plans", "common"]);
   const router = useRouter();
   const goBack = useGoBack();
@@ -99,11 +97,8 @@ export function ExamScreen({ plan }: Readonly<PlanProps>): ReactNode {
         />
       }
     >
-      <CalendarPicker value={examDate} today={today} onChange={setExamDate} />
-      <View className="gap-2">
-        <SectionHeader title={t("exam.studyDays")} />
-        <WeekdayPicker value={studyWeekdays} onChange={setStudyWeekdays} />
-      </View>
+      <ExamDatePicker value={examDate} today={today} onChange={setExamDate} />
+      <WeekdayPicker label={t("exam.studyDays")} value={studyWeekdays} onChange={setStudyWeekdays} />
       {examDate && schedule && (
         <SchedulePreview
           examDate={examDate}

@@ -2,13 +2,12 @@ import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
 import { endOfMonth } from "date-fns/endOfMonth";
 import { startOfMonth } from "date-fns/startOfMonth";
 
-import { getEpochDay, type LocalDate } from "@/lib/focus/local-date";
+
+
 
 const WEEK_LENGTH = 7;
 
-export function countDaysBetween(start: LocalDate, end: LocalDate): number {
-  return getEpochDay(end) - getEpochDay(start);
-}
+
 
 /** Rows of seven cells that start on `firstWeekday` (0 for Sunday); null is outside the month. */
 export function buildMonthGrid(

@@ -13,6 +13,10 @@ export function getEpochDay(date: LocalDate): number {
   return Date.parse(date) / millisecondsInDay;
 }
 
+export function countDaysBetween(start: LocalDate, end: LocalDate): number {
+  return getEpochDay(end) - getEpochDay(start);
+}
+
 export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
   const shiftedMs = (getEpochDay(date) + dayCount) * millisecondsInDay;
   return new Date(shiftedMs).toISOString().slice(0, 10);
