@@ -16,6 +16,7 @@ import { useIsOffline } from "@/hooks/use-is-offline";
 import { useServices } from "@/hooks/use-services";
 import { ERASURE_DELAY_DAYS } from "@/lib/account/erasure";
 import { ApiError } from "@/lib/api/errors";
+import { deleteAccount } from "@/services/privacy/delete-account";
 
 import { DeletionConsequences } from "./deletion-consequences";
 
@@ -34,14 +35,14 @@ export function DeletionScreen(): ReactNode {
 
   async function requestDeletion(): Promise<void> {
     try {
-      await account.privacy.requestDeletion();
+      await deleteAccount(session, account);
     } catch (error) {
       if (!isBlockedByBooking(error)) throw error;
       // A booking was confirmed after the list loaded; the page now shows it.
       await bookings.refetch({ throwOnError: true });
       return;
     }
-    await session.wipeAccount(account);
+    
     showToast(t("deletion.requested", { days: ERASURE_DELAY_DAYS }));
   }
 

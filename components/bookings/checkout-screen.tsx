@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { Redirect, useRouter } from "expo-router";
+import { Redirect, useNavigation, useRouter } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -36,6 +36,7 @@ interface CheckoutProps {
 function Checkout({ booking, slotId }: Readonly<CheckoutProps>): ReactNode {
   const { t } = useTranslation(["therapy", "payments"]);
   const router = useRouter();
+ const navigation = useNavigation();
   const { bookings } = useAccount();
   const isOffline = useIsOffline();
   const showError = useErrorToast();
@@ -55,12 +56,13 @@ function Checkout({ booking, slotId }: Readonly<CheckoutProps>): ReactNode {
 
   async function holdSlot(): Promise<Booking> {
     const hold = await bookings.holdSlot(slotId);
-    router.setParams({ id: hold.id });
+    if (navigation.isFocused()) router.setParams({ id: hold.id });
     return hold;
   }
 
   async function releaseSlot(): Promise<void> {
     await bookings.releaseSlot(slotId);
+ if (!navigation.isFocused()) return;
     const { therapist } = booking;
     router.dismissTo(
       therapist ? getTherapistRoute(therapist.userId) : "/therapists",

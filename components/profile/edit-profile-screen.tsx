@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { useNavigation, useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -14,10 +14,11 @@ import { ProfileFields } from "./profile-fields";
 export function EditProfileScreen(): ReactNode {
   const { t } = useTranslation(["profile", "common"]);
   const router = useRouter();
+ const navigation = useNavigation();
   const isOffline = useIsOffline();
   const form = useProfileForm(() => {
     showToast(t("edit.saved"));
-    router.dismissTo("/profile");
+    if (navigation.isFocused()) router.dismissTo("/profile");
   });
 
   return (

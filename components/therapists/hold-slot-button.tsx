@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { useNavigation, useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -18,6 +18,7 @@ export function HoldSlotButton({
 }: Readonly<{ slot: Slot | undefined }>): ReactNode {
   const { t } = useTranslation(["therapy", "common"]);
   const router = useRouter();
+ const navigation = useNavigation();
   const { bookings } = useAccount();
   const isOffline = useIsOffline();
   const showError = useErrorToast();
@@ -35,7 +36,10 @@ export function HoldSlotButton({
     if (!slot) return;
     return bookings
       .holdSlot(slot.id)
-      .then(({ id }) => router.push(getCheckoutRoute(id)), showError);
+      .then(({ id }) => {
+        // The student can leave during a slow request; Home then shows the hold.
+        if (navigation.isFocused()) router.push(getCheckoutRoute(id));
+      }, showError);
   }
 
   return (

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { useAccount } from "@/hooks/use-account";
 import { readData } from "@/lib/api/client";
@@ -22,29 +22,30 @@ export function useScheduleActions(): ScheduleActions {
   const { api, queryClient } = useAccount();
   const { queryKey } = getScheduleQuery(api);
 
-  async function applyChange(
-    request: Promise<{ data?: Schedule }>,
-  ): Promise<void> {
-    const schedule = await readData(request);
-    // A refetch in transit would bring back the previous schedule.
-    await queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData(queryKey, schedule);
-  }
+  const { mutateAsync: applyChange } = useMutation({
+    // Requests run in turn, so the last response holds every change.
+    scope: { id: "schedule" },
+    async mutationFn(sendRequest: () => Promise<{ data?: Schedule }>) {
+      const schedule = await readData(sendRequest());
+      // A refetch in transit would bring back the previous schedule.
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, schedule);
+    },
+    // The server may have applied a change whose response was lost.
+    onError: () => void queryClient.invalidateQueries({ queryKey }),
+  });
 
   return {
-    saveProfile: (body) => applyChange(api.PUT("/schedule/profile", { body })),
-    addRules: (body) => applyChange(api.POST("/schedule/rules", { body })),
+    saveProfile: (body) => applyChange(() => api.PUT("/schedule/profile", { body })),
+    addRules: (body) => applyChange(() => api.POST("/schedule/rules", { body })),
     removeRule: (id) =>
-      applyChange(
-        api.DELETE("/schedule/rules/{id}", { params: { path: { id } } }),
+      applyChange(() => api.DELETE("/schedule/rules/{id}", { params: { path: { id } } }),
       ),
     addException: (date) =>
-      applyChange(
-        api.PUT("/schedule/exceptions/{date}", { params: { path: { date } } }),
+      applyChange(() => api.PUT("/schedule/exceptions/{date}", { params: { path: { date } } }),
       ),
     removeException: (date) =>
-      applyChange(
-        api.DELETE("/schedule/exceptions/{date}", {
+      applyChange(() => api.DELETE("/schedule/exceptions/{date}", {
           params: { path: { date } },
         }),
       ),

@@ -156,7 +156,8 @@ export function createPaymentService(
         await readData(api.POST("/payments", { body })),
       );
     } catch (error) {
-      if (isPermanentRefusal(error)) {
+      // A reused key means that the earlier request arrived late, and may have charged.
+      if (isPermanentRefusal(error) && error.code !== "idempotency_key_reused") {
         return finishAttempt(attempt, { status: "failed", code: error.code });
       }
       setState(item, { status: "checking" });

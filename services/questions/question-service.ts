@@ -91,8 +91,11 @@ export function createQuestionService({
     saveDraft(key, draft);
     const thread = await send({ ...draft, body: normalizeBody(draft.body) });
     await storeThread(thread);
-    // An edit made during the request is not lost.
-    if (getDraft(key).postId === draft.postId) discardDraft(key);
+    // Text typed during the request remains, without the part that was posted.
+    const { body } = getDraft(key);
+    if (body.startsWith(draft.body)) {
+      saveDraft(key, { body: body.slice(draft.body.length).trimStart() });
+    }
     return thread;
   }
 

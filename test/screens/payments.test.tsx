@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { readData } from "@/lib/api/client";
 import { pressButton } from "@/test/support/controls";
-import { dropNextPaymentResponse } from "@/test/support/payments/drop-response";
+import { dropNextResponse } from "@/test/support/drop-response";
 import { payWithCard, payWithVoucher } from "@/test/support/payments/screen";
 import { TEST_CARDS } from "@/test/support/payments/test-card-method";
 import { launchApp } from "@/test/support/screens";
@@ -57,7 +57,7 @@ it("refuses an incomplete code without a request", async () => {
 
 it("makes one payment and one enrolment when the response is lost and the user taps again", async () => {
   const app = await openPaymentSheet();
-  dropNextPaymentResponse();
+  dropNextResponse("POST /payments");
   const restoreRequests = app.requests.abort("GET /payments/");
   await payWithCard(TEST_CARDS.succeeds);
   await screen.findByText("Payment not confirmed yet");

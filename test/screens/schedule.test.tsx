@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { readData } from "@/lib/api/client";
 import { pressButton, pressControl } from "@/test/support/controls";
+import { dropNextResponse } from "@/test/support/drop-response";
 import {
   createAccount,
   launchApp,
@@ -50,6 +51,20 @@ describe("availability", () => {
     const { rules } = await getSchedule(app);
     const addedRules = rules.filter(({ localTime }) => localTime === "19:30");
     expect(addedRules.map(({ weekday }) => weekday).sort()).toEqual([2, 7]);
+  });
+
+  it("lists a weekly slot whose response was lost", async () => {
+    await openSection("Slots");
+    await pressButton("Add a weekly slot");
+    await pressControl("checkbox", "Thu");
+    await pressControl("radio", "5");
+    dropNextResponse("POST /schedule/rules");
+
+    await pressButton("Add slot");
+    await screen.findByText(/We couldn’t reach Mudarraj/);
+    await pressButton("Close");
+
+    expect(await screen.findByRole("button", { name: "Remove Thursday at 5:00 AM" })).toBeOnTheScreen();
   });
 
   it("says that a slot overlaps another", async () => {

@@ -81,6 +81,21 @@ describe("finding a therapist", () => {
     expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
   });
 
+  it("stays on Home when a slow hold completes after the student went back", async () => {
+    const app = await launchApp();
+    await app.navigate(`/therapists/${THERAPIST_ID}`);
+    await selectSlot(app);
+    const releaseRequest = app.requests.hold("POST /slots/");
+    await pressButton("Continue");
+
+    await pressButton("Back");
+    releaseRequest();
+    
+
+    await screen.findByText(app.t("therapy:hold.finish"));
+    expect(screen.queryByText("This time is held for you")).toBeNull();
+  });
+
   it("removes a slot that another student took first", async () => {
     const app = await launchApp({ path: `/therapists/${THERAPIST_ID}` });
     const slot = await selectSlot(app);

@@ -1,8 +1,8 @@
 import { readData } from "@/lib/api/client";
 import { REQUEST_TIMEOUT_MS } from "@/lib/api/transport";
 import { getItemKey, type PaymentItem } from "@/lib/payments/payment";
+import { dropNextResponse } from "@/test/support/drop-response";
 import { server } from "@/test/support/jest/server";
-import { dropNextPaymentResponse } from "@/test/support/payments/drop-response";
 import { TEST_CARDS } from "@/test/support/payments/test-card-method";
 import {
   launchServices,
@@ -34,8 +34,17 @@ function countCharges(device: TestDevice) {
     .length;
 }
 
+/** Returns the idempotency key of a payment request that never reached the server. */
+async function buyWithAbortedRequest(device: TestDevice) {
+  const restoreRequests = device.requests.abort("POST /payments");
+  await buyCourse(device);
+  restoreRequests();
+  const statusRequest = device.requests.log.find((request) => request.includes("/by-key/"));
+  return statusRequest?.split("/").at(-1) ?? "";
+}
+
 async function buyWithUnknownOutcome(device: TestDevice) {
-  dropNextPaymentResponse();
+  dropNextResponse("POST /payments");
   const restoreRequests = device.requests.abort("GET /payments/");
   await buyCourse(device);
   restoreRequests();
@@ -43,7 +52,7 @@ async function buyWithUnknownOutcome(device: TestDevice) {
 
 it("finds the success of a payment whose response was lost", async () => {
   const device = await launchServices();
-  dropNextPaymentResponse();
+  dropNextResponse("POST /payments");
   await buyCourse(device);
   expect(getState(device)).toEqual({ status: "succeeded" });
 });
@@ -90,20 +99,27 @@ it("checks the status after a timeout, before it reports that nothing was charge
 
 it("sends the same key again when the server never saw the request", async () => {
   const device = await launchServices();
-  const restoreRequests = device.requests.abort("POST /payments");
+  const key = await buyWithAbortedRequest(device);
+
   await buyCourse(device);
-  restoreRequests();
-  await buyCourse(device);
-  const statusRequest = device.requests.log.find((request) =>
-    request.includes("/by-key/"),
-  );
-  const key = statusRequest?.split("/").at(-1) ?? "";
+
   const payment = await readData(
     device.user.api.GET("/payments/by-key/{key}", {
       params: { path: { key } },
     }),
   );
   expect(payment.status).toBe("succeeded");
+});
+
+it("reports the success of a late request when the retry uses another method", async () => {
+  const device = await launchServices();
+  const idempotencyKey = await buyWithAbortedRequest(device);
+  const token = TEST_CARDS.succeeds.replaceAll(" ", "");
+  await device.user.api.POST("/payments", { body: { idempotencyKey, courseId: COURSE.id, method: "test_card", token } });
+
+  await device.account.payments.pay(COURSE, { courseId: COURSE.id, method: "voucher", token: "DEMO202700000500" });
+
+  expect(getState(device)).toEqual({ status: "succeeded" });
 });
 
 it("makes a new payment after a decline", async () => {

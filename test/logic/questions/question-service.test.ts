@@ -1,5 +1,6 @@
 import type { PickedImage } from "@/lib/device/image-picker";
 import { getQuestionDraftKey, selectDraft } from "@/store/questions/drafts";
+import { dropNextResponse } from "@/test/support/drop-response";
 import {
   ANATOMY_ID,
   enrol,
@@ -33,16 +34,11 @@ function getDraft({ account }: TestDevice) {
 
 it("posts once when a lost response is retried after a relaunch", async () => {
   const device = await launchWithDraft();
-  await device.account.sync();
-  const sendRequest = globalThis.fetch;
-  globalThis.fetch = async (...args) => {
-    await sendRequest(...args);
-    throw new TypeError("Network request failed");
-  };
+  dropNextResponse("POST /questions");
   await expect(
     device.account.questions.postQuestion(SUBJECT),
   ).rejects.toThrow();
-  globalThis.fetch = sendRequest;
+  
 
   await device.relaunch();
   await device.account.questions.postQuestion(SUBJECT);
@@ -58,6 +54,16 @@ it("keeps text that is typed while a post is in transit", async () => {
   await posting;
 
   expect(getDraft(device).body).toBe("Another question");
+});
+
+it("removes the posted text from a draft that was continued in transit", async () => {
+  const device = await launchWithDraft();
+
+  const posting = device.account.questions.postQuestion(SUBJECT);
+  device.account.questions.editDraft(KEY, { body: `${QUESTION_BODY} And why?` });
+  await posting;
+
+  expect(getDraft(device).body).toBe("And why?");
 });
 
 it("deletes the image file once the question is posted", async () => {
