@@ -12,6 +12,7 @@ export function getPagedQuery<Result extends Page<unknown>>(
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: null as string | null,
     getNextPageParam: (page: Result) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap<Result["items"][number]>((page) => page.items),
+    select: ({ pages }) =>
+      pages.flatMap<Result["items"][number]>((page) => page.items),
   });
 }

@@ -10,7 +10,6 @@ import { useIsOffline } from "@/hooks/use-is-offline";
 import { usePendingAction } from "@/hooks/use-pending-action";
 import { useThemeColors } from "@/hooks/use-theme-colors";
 
-
 interface ActionRowProps {
   icon: IconName;
   color: TileColor;

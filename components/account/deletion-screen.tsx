@@ -42,7 +42,7 @@ export function DeletionScreen(): ReactNode {
       await bookings.refetch({ throwOnError: true });
       return;
     }
-    
+
     showToast(t("deletion.requested", { days: ERASURE_DELAY_DAYS }));
   }
 

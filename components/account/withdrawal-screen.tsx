@@ -13,7 +13,6 @@ import { useMe } from "@/hooks/use-me";
 import { useServices } from "@/hooks/use-services";
 import { getErasureDate } from "@/lib/account/erasure";
 
-
 /** Stands between sign-in and the app while the account awaits erasure. */
 export function WithdrawalScreen(): ReactNode {
   const { t } = useTranslation("account");

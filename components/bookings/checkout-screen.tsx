@@ -36,7 +36,7 @@ interface CheckoutProps {
 function Checkout({ booking, slotId }: Readonly<CheckoutProps>): ReactNode {
   const { t } = useTranslation(["therapy", "payments"]);
   const router = useRouter();
- const navigation = useNavigation();
+  const navigation = useNavigation();
   const { bookings } = useAccount();
   const isOffline = useIsOffline();
   const showError = useErrorToast();
@@ -62,7 +62,7 @@ function Checkout({ booking, slotId }: Readonly<CheckoutProps>): ReactNode {
 
   async function releaseSlot(): Promise<void> {
     await bookings.releaseSlot(slotId);
- if (!navigation.isFocused()) return;
+    if (!navigation.isFocused()) return;
     const { therapist } = booking;
     router.dismissTo(
       therapist ? getTherapistRoute(therapist.userId) : "/therapists",

@@ -26,9 +26,7 @@ export function NotificationListScreen(): ReactNode {
   const hasUnread = useUnreadCount() > 0 && Boolean(query.data?.length);
 
   function markAllRead(): Promise<void> {
-    return notifications
-      .markRead({})
-      .catch(showError);
+    return notifications.markRead({}).catch(showError);
   }
 
   return (

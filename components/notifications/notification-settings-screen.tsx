@@ -40,9 +40,7 @@ function KindSwitch({
       label={t(`settings.kinds.${kind}`)}
       value={!(isPending ? variables : mutedKinds.includes(kind))}
       disabled={isOffline}
-      onValueChange={(isEnabled) =>
-        mutate(!isEnabled, { onError: showError })
-      }
+      onValueChange={(isEnabled) => mutate(!isEnabled, { onError: showError })}
     />
   );
 }

@@ -16,16 +16,34 @@ interface ExamDatePickerProps {
 
 const MAX_DAYS_AHEAD = 2 * 365;
 
-export function ExamDatePicker({ value, today, onChange }: Readonly<ExamDatePickerProps>): ReactNode {
+export function ExamDatePicker({
+  value,
+  today,
+  onChange,
+}: Readonly<ExamDatePickerProps>): ReactNode {
   const { t } = useTranslation("plans");
   const weekStyle = useWeekRowStyle();
 
   return (
     <View style={weekStyle}>
-      <MonthCalendar role="radiogroup" label={t("exam.title")} firstDate={today} lastDate={shiftDate(today, MAX_DAYS_AHEAD)} initialDate={value ?? today}
+      <MonthCalendar
+        role="radiogroup"
+        label={t("exam.title")}
+        firstDate={today}
+        lastDate={shiftDate(today, MAX_DAYS_AHEAD)}
+        initialDate={value ?? today}
         renderDay={(date) => (
-          <CalendarDay role="radio" tone="accent" date={date} isToday={date === today} selected={date === value} disabled={date <= today} onPress={() => onChange(date)} />
-        )} />
+          <CalendarDay
+            role="radio"
+            tone="accent"
+            date={date}
+            isToday={date === today}
+            selected={date === value}
+            disabled={date <= today}
+            onPress={() => onChange(date)}
+          />
+        )}
+      />
     </View>
   );
 }

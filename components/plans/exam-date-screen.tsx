@@ -98,7 +98,11 @@ export function ExamDateScreen({ plan }: Readonly<PlanProps>): ReactNode {
       }
     >
       <ExamDatePicker value={examDate} today={today} onChange={setExamDate} />
-      <WeekdayPicker label={t("exam.studyDays")} value={studyWeekdays} onChange={setStudyWeekdays} />
+      <WeekdayPicker
+        label={t("exam.studyDays")}
+        value={studyWeekdays}
+        onChange={setStudyWeekdays}
+      />
       {examDate && schedule && (
         <SchedulePreview
           examDate={examDate}

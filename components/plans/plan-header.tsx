@@ -25,7 +25,7 @@ export function PlanHeader({
   const format = useFormat();
   const router = useRouter();
   const group = usePlanGroups().find(({ id }) => id === plan.groupId);
-  
+
   const editExam = (): void => router.push(getPlanEditorRoute(plan.id, "exam"));
 
   return (
@@ -46,7 +46,9 @@ export function PlanHeader({
             subtitle={
               isEveryDay(plan.studyWeekdays)
                 ? t("exam.everyDay")
-                : t("exam.someDays", { weekdays: formatWeekdays(plan.studyWeekdays, format) })
+                : t("exam.someDays", {
+                    weekdays: formatWeekdays(plan.studyWeekdays, format),
+                  })
             }
             icon="create-outline"
             onPress={editExam}

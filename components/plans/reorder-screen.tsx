@@ -33,7 +33,10 @@ export function ReorderScreen({ plan }: Readonly<PlanProps>): ReactNode {
 
   function moveLecture(lectureId: string, toIndex: number): void {
     plans.moveLecture(plan.id, lectureId, toIndex);
-    const message = t("reorder.moved", { number: toIndex + 1, total: entries.length });
+    const message = t("reorder.moved", {
+      number: toIndex + 1,
+      total: entries.length,
+    });
     const staysOnPage = Math.floor(toIndex / REORDER_PAGE_SIZE) === pageIndex;
     if (staysOnPage) AccessibilityInfo.announceForAccessibility(message);
     else showToast(message, "info");
@@ -45,13 +48,26 @@ export function ReorderScreen({ plan }: Readonly<PlanProps>): ReactNode {
       scroll={false}
       header={
         <>
-          <Text variant="caption" tone="muted" align="center">{t("reorder.hint")}</Text>
-          {pageCount > 1 && <Chips options={pageOptions} value={pageIndex} onChange={setSelectedPageIndex} />}
+          <Text variant="caption" tone="muted" align="center">
+            {t("reorder.hint")}
+          </Text>
+          {pageCount > 1 && (
+            <Chips
+              options={pageOptions}
+              value={pageIndex}
+              onChange={setSelectedPageIndex}
+            />
+          )}
         </>
       }
       footer={<Button label={t("common:actions.done")} onPress={goBack} />}
     >
-      <ReorderPage key={pageIndex} entries={entries} startIndex={pageIndex * REORDER_PAGE_SIZE} onMove={moveLecture} />
+      <ReorderPage
+        key={pageIndex}
+        entries={entries}
+        startIndex={pageIndex * REORDER_PAGE_SIZE}
+        onMove={moveLecture}
+      />
     </PageScreen>
   );
 }

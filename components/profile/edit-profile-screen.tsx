@@ -14,7 +14,7 @@ import { ProfileFields } from "./profile-fields";
 export function EditProfileScreen(): ReactNode {
   const { t } = useTranslation(["profile", "common"]);
   const router = useRouter();
- const navigation = useNavigation();
+  const navigation = useNavigation();
   const isOffline = useIsOffline();
   const form = useProfileForm(() => {
     showToast(t("edit.saved"));

@@ -18,7 +18,7 @@ export function HoldSlotButton({
 }: Readonly<{ slot: Slot | undefined }>): ReactNode {
   const { t } = useTranslation(["therapy", "common"]);
   const router = useRouter();
- const navigation = useNavigation();
+  const navigation = useNavigation();
   const { bookings } = useAccount();
   const isOffline = useIsOffline();
   const showError = useErrorToast();
@@ -34,12 +34,10 @@ export function HoldSlotButton({
       return router.push(getCheckoutRoute(hold.id));
     }
     if (!slot) return;
-    return bookings
-      .holdSlot(slot.id)
-      .then(({ id }) => {
-        // The student can leave during a slow request; Home then shows the hold.
-        if (navigation.isFocused()) router.push(getCheckoutRoute(id));
-      }, showError);
+    return bookings.holdSlot(slot.id).then(({ id }) => {
+      // The student can leave during a slow request; Home then shows the hold.
+      if (navigation.isFocused()) router.push(getCheckoutRoute(id));
+    }, showError);
   }
 
   return (

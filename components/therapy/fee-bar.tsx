@@ -8,7 +8,6 @@ import { type Fee, useFeeLabel } from "@/hooks/therapy/use-fee-label";
 import { useFormat } from "@/hooks/use-format";
 import { SESSION_DURATION_SEC } from "@/lib/therapy/types";
 
-
 /** A footer with the session's fee beside the button in `children`. */
 export function FeeBar({
   fee,

@@ -27,23 +27,45 @@ export const MAX_CALENDAR_TEXT_SCALE = 1.3;
 
 const TODAY_BORDERS = { accent: "border-accent", therapy: "border-therapy" };
 
-export function CalendarDay({ date, role, tone, isToday, selected, disabled, onPress }: Readonly<CalendarDayProps>): ReactNode {
+export function CalendarDay({
+  date,
+  role,
+  tone,
+  isToday,
+  selected,
+  disabled,
+  onPress,
+}: Readonly<CalendarDayProps>): ReactNode {
   const format = useFormat();
   const { isPending, run } = usePendingAction(onPress);
   const startOfDay = parseISO(date);
   const unselectedTone = disabled ? "muted" : "foreground";
 
   return (
-    <Pressable haptic role={role} aria-label={format.weekdayDate(startOfDay)} aria-checked={selected} disabled={disabled} onPress={run} className="h-11 items-center justify-center">
-      <View className={joinClasses(
+    <Pressable
+      haptic
+      role={role}
+      aria-label={format.weekdayDate(startOfDay)}
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={run}
+      className="h-11 items-center justify-center"
+    >
+      <View
+        className={joinClasses(
           "size-10 items-center justify-center rounded-full border-[1.5px]",
           isToday ? TODAY_BORDERS[tone] : "border-transparent",
           selected ? SOLID_BACKGROUNDS[tone] : "bg-transparent",
-        )}>
+        )}
+      >
         {isPending ? (
           <ActivityIndicator aria-hidden />
         ) : (
-          <Text maxFontSizeMultiplier={MAX_CALENDAR_TEXT_SCALE} weight={disabled ? "regular" : "semibold"} tone={selected ? "on-color" : unselectedTone}>
+          <Text
+            maxFontSizeMultiplier={MAX_CALENDAR_TEXT_SCALE}
+            weight={disabled ? "regular" : "semibold"}
+            tone={selected ? "on-color" : unselectedTone}
+          >
             {format.number(startOfDay.getDate())}
           </Text>
         )}

@@ -8,7 +8,6 @@ import type { IconName } from "./icon";
 import { Row } from "./row";
 import { RowGroup } from "./row-group";
 
-
 export interface MenuAction {
   label: string;
   description?: string;

@@ -24,25 +24,64 @@ interface MonthCalendarProps {
 }
 
 /** The system's picker follows the device's language, digits and calendar, not the app's. */
-export function MonthCalendar({ label, role, firstDate, lastDate, initialDate = firstDate, renderDay }: Readonly<MonthCalendarProps>): ReactNode {
+export function MonthCalendar({
+  label,
+  role,
+  firstDate,
+  lastDate,
+  initialDate = firstDate,
+  renderDay,
+}: Readonly<MonthCalendarProps>): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const getMonthOffset = (date: LocalDate): number => differenceInCalendarMonths(parseISO(date), parseISO(firstDate));
-  const [monthOffset, setMonthOffset] = useState(() => Math.max(getMonthOffset(initialDate), 0));
+  const getMonthOffset = (date: LocalDate): number =>
+    differenceInCalendarMonths(parseISO(date), parseISO(firstDate));
+  const [monthOffset, setMonthOffset] = useState(() =>
+    Math.max(getMonthOffset(initialDate), 0),
+  );
   const month = addMonths(parseISO(firstDate), monthOffset);
 
   return (
     <View className="gap-1">
       <View className="flex-row items-center">
-        <IconButton icon="chevron-back" size={22} label={t("calendar.previousMonth")} disabled={monthOffset === 0} onPress={() => setMonthOffset(monthOffset - 1)} />
-        <Text role="heading" aria-live="polite" variant="label" align="center" className="flex-1">
-          {t("calendar.month", { month: format.month(month), year: format.digits(String(month.getFullYear())) })}
+        <IconButton
+          icon="chevron-back"
+          size={22}
+          label={t("calendar.previousMonth")}
+          disabled={monthOffset === 0}
+          onPress={() => setMonthOffset(monthOffset - 1)}
+        />
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant="label"
+          align="center"
+          className="flex-1"
+        >
+          {t("calendar.month", {
+            month: format.month(month),
+            year: format.digits(String(month.getFullYear())),
+          })}
         </Text>
-        <IconButton icon="chevron-forward" size={22} label={t("calendar.nextMonth")} disabled={monthOffset >= getMonthOffset(lastDate)} onPress={() => setMonthOffset(monthOffset + 1)} />
+        <IconButton
+          icon="chevron-forward"
+          size={22}
+          label={t("calendar.nextMonth")}
+          disabled={monthOffset >= getMonthOffset(lastDate)}
+          onPress={() => setMonthOffset(monthOffset + 1)}
+        />
       </View>
       <View aria-hidden className="flex-row">
         {format.weekdays.map((weekday) => (
-          <Text key={weekday} maxFontSizeMultiplier={MAX_CALENDAR_TEXT_SCALE} variant="micro" tone="muted" align="center" numberOfLines={1} className="flex-1">
+          <Text
+            key={weekday}
+            maxFontSizeMultiplier={MAX_CALENDAR_TEXT_SCALE}
+            variant="micro"
+            tone="muted"
+            align="center"
+            numberOfLines={1}
+            className="flex-1"
+          >
             {format.weekday(weekday, "short")}
           </Text>
         ))}

@@ -16,7 +16,8 @@ export function useErrorToast(): (error: unknown) => void {
     haptics.playError();
     showToast(getErrorMessage(error), "error");
     // The other passkey codes describe the device's setup, not a defect.
-    if (error instanceof PasskeyError && error.code !== "passkey_failed") return;
+    if (error instanceof PasskeyError && error.code !== "passkey_failed")
+      return;
     reportUnexpectedError(errorReporter, error);
   };
 }

@@ -21,25 +21,62 @@ interface WeekdayPickerProps {
   error?: string;
 }
 
-export function WeekdayPicker({ label, value, onChange, tone = "accent", error }: Readonly<WeekdayPickerProps>): ReactNode {
+export function WeekdayPicker({
+  label,
+  value,
+  onChange,
+  tone = "accent",
+  error,
+}: Readonly<WeekdayPickerProps>): ReactNode {
   const format = useFormat();
   const weekStyle = useWeekRowStyle();
 
   return (
     <View className="gap-2">
-      <Text variant="caption" weight="semibold">{label}</Text>
-      <View role="group" aria-label={label} className="flex-row" style={weekStyle}>
+      <Text variant="caption" weight="semibold">
+        {label}
+      </Text>
+      <View
+        role="group"
+        aria-label={label}
+        className="flex-row"
+        style={weekStyle}
+      >
         {format.weekdays.map((weekday) => {
           const isoWeekday = toIsoWeekday(weekday);
           const name = format.weekday(weekday, "short");
           const isSelected = value.includes(isoWeekday);
           const contentTone = isSelected ? tone : "muted";
           return (
-            <Pressable key={weekday} haptic role="checkbox" aria-label={name} aria-checked={isSelected}
-              onPress={() => onChange(toggleItem(value, isoWeekday))} className="flex-1 px-0.5">
-              <View className={joinClasses("items-center gap-1 rounded-xl py-2.5", isSelected ? SOFT_BACKGROUNDS[tone] : "bg-fill")}>
-                <Text maxFontSizeMultiplier={1.1} variant="micro" weight="semibold" tone={contentTone} numberOfLines={1}>{name}</Text>
-                <Icon name={isSelected ? "checkmark-circle" : "ellipse-outline"} size={20} tone={contentTone} />
+            <Pressable
+              key={weekday}
+              haptic
+              role="checkbox"
+              aria-label={name}
+              aria-checked={isSelected}
+              onPress={() => onChange(toggleItem(value, isoWeekday))}
+              className="flex-1 px-0.5"
+            >
+              <View
+                className={joinClasses(
+                  "items-center gap-1 rounded-xl py-2.5",
+                  isSelected ? SOFT_BACKGROUNDS[tone] : "bg-fill",
+                )}
+              >
+                <Text
+                  maxFontSizeMultiplier={1.1}
+                  variant="micro"
+                  weight="semibold"
+                  tone={contentTone}
+                  numberOfLines={1}
+                >
+                  {name}
+                </Text>
+                <Icon
+                  name={isSelected ? "checkmark-circle" : "ellipse-outline"}
+                  size={20}
+                  tone={contentTone}
+                />
               </View>
             </Pressable>
           );

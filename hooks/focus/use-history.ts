@@ -6,5 +6,3 @@ import type { FocusHistory } from "@/lib/focus/history";
 export function useFocusHistory(): FocusHistory {
   return useStore(useAccount().focus.history.store);
 }
-
-

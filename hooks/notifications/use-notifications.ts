@@ -19,7 +19,9 @@ import {
 export function useNotifications(): UseInfiniteQueryResult<
   ServerNotification[]
 > {
-  return useInfiniteQuery(getNotificationListQuery(useAccount().api, useMe().locale));
+  return useInfiniteQuery(
+    getNotificationListQuery(useAccount().api, useMe().locale),
+  );
 }
 
 export function useUnreadCount(): number {

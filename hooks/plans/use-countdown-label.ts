@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { useToday } from "@/hooks/use-today";
 import { countDaysBetween, type LocalDate } from "@/lib/calendar/local-date";
 
-
 export function useCountdownLabel(examDate: LocalDate): string {
   const { t } = useTranslation("plans");
   const dayCount = countDaysBetween(useToday(), examDate);

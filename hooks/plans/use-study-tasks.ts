@@ -6,7 +6,6 @@ import type { PlanEntry } from "@/lib/plans/entries";
 import { selectStudyTasks, type StudyTask } from "@/lib/plans/study-tasks";
 import { selectBaselines } from "@/store/progress-baselines";
 
-
 export function useStudyTasks(entries: PlanEntry[]): StudyTask[] {
   const baselineState = useStore(useAccount().plans.baselineStore);
   return selectStudyTasks(entries, selectBaselines(baselineState, useToday()));

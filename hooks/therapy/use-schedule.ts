@@ -1,4 +1,8 @@
-import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+  useMutation,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 
 import { useAccount } from "@/hooks/use-account";
 import { readData } from "@/lib/api/client";
@@ -36,16 +40,21 @@ export function useScheduleActions(): ScheduleActions {
   });
 
   return {
-    saveProfile: (body) => applyChange(() => api.PUT("/schedule/profile", { body })),
-    addRules: (body) => applyChange(() => api.POST("/schedule/rules", { body })),
+    saveProfile: (body) =>
+      applyChange(() => api.PUT("/schedule/profile", { body })),
+    addRules: (body) =>
+      applyChange(() => api.POST("/schedule/rules", { body })),
     removeRule: (id) =>
-      applyChange(() => api.DELETE("/schedule/rules/{id}", { params: { path: { id } } }),
+      applyChange(() =>
+        api.DELETE("/schedule/rules/{id}", { params: { path: { id } } }),
       ),
     addException: (date) =>
-      applyChange(() => api.PUT("/schedule/exceptions/{date}", { params: { path: { date } } }),
+      applyChange(() =>
+        api.PUT("/schedule/exceptions/{date}", { params: { path: { date } } }),
       ),
     removeException: (date) =>
-      applyChange(() => api.DELETE("/schedule/exceptions/{date}", {
+      applyChange(() =>
+        api.DELETE("/schedule/exceptions/{date}", {
           params: { path: { date } },
         }),
       ),

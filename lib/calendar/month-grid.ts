@@ -2,12 +2,7 @@ import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
 import { endOfMonth } from "date-fns/endOfMonth";
 import { startOfMonth } from "date-fns/startOfMonth";
 
-
-
-
 const WEEK_LENGTH = 7;
-
-
 
 /** Rows of seven cells that start on `firstWeekday` (0 for Sunday); null is outside the month. */
 export function buildMonthGrid(

@@ -5,7 +5,10 @@ export function joinTimeOfDay(hour: number, minute: number): TimeOfDay {
   return [hour, minute].map((part) => String(part).padStart(2, "0")).join(":");
 }
 
-export function splitTimeOfDay(timeOfDay: TimeOfDay): { hour: number; minute: number } {
+export function splitTimeOfDay(timeOfDay: TimeOfDay): {
+  hour: number;
+  minute: number;
+} {
   const [hour, minute] = timeOfDay.split(":").map(Number);
   return { hour, minute };
 }

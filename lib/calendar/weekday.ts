@@ -19,7 +19,10 @@ export function isEveryDay(weekdays: IsoWeekday[]): boolean {
 }
 
 /** Lists the short names of `weekdays` in the order of the device's week. */
-export function formatWeekdays(weekdays: IsoWeekday[], format: Formatter): string {
+export function formatWeekdays(
+  weekdays: IsoWeekday[],
+  format: Formatter,
+): string {
   return format.list(
     format.weekdays
       .filter((weekday) => weekdays.includes(toIsoWeekday(weekday)))

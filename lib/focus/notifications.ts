@@ -61,7 +61,11 @@ export function buildReminderNotifications(
           ...content,
           // Reminders that coincide share an id, and so alert once.
           id: `${REMINDER_ID_PREFIX}${weekday}.${timeOfDay}`,
-          trigger: { type: "weekly", weekday: toDateWeekday(weekday), ...splitTimeOfDay(timeOfDay) },
+          trigger: {
+            type: "weekly",
+            weekday: toDateWeekday(weekday),
+            ...splitTimeOfDay(timeOfDay),
+          },
         })),
       )
   );

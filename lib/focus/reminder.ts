@@ -13,8 +13,6 @@ export const MAX_REMINDER_COUNT = 8;
 export const DEFAULT_TIME_OF_DAY = "18:00";
 const TIME_STEP_MIN = 15;
 
-
-
 /**
  * Converts a 24-hour time in any digits to `HH:mm`, or returns null. The colon
  * is optional, because a number pad has none.
@@ -35,8 +33,6 @@ export function stepTimeOfDay(text: string, direction: 1 | -1): string {
   const minuteOfDay = (stepped + minutesInDay) % minutesInDay;
   return joinTimeOfDay(Math.floor(minuteOfDay / 60), minuteOfDay % 60);
 }
-
-
 
 export function sortReminders(reminders: Reminder[]): Reminder[] {
   return [...reminders].sort(

@@ -1,4 +1,9 @@
-import { getEpochDay, getWeekday, type LocalDate, shiftDate } from "@/lib/calendar/local-date";
+import {
+  getEpochDay,
+  getWeekday,
+  type LocalDate,
+  shiftDate,
+} from "@/lib/calendar/local-date";
 
 import {
   CHARTED_WEEK_COUNT,

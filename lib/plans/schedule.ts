@@ -1,6 +1,10 @@
-import { countDaysBetween, getWeekday, type LocalDate, shiftDate } from "@/lib/calendar/local-date";
+import {
+  countDaysBetween,
+  getWeekday,
+  type LocalDate,
+  shiftDate,
+} from "@/lib/calendar/local-date";
 import { type IsoWeekday, toIsoWeekday } from "@/lib/calendar/weekday";
-
 
 export interface Exam {
   examDate: LocalDate;

@@ -68,8 +68,6 @@ export function createFocusService(context: AccountContext): FocusService {
     return selectSettings(settings.store.getState());
   }
 
-  
-
   const reconcileTimer = createScheduleReconciler(adapters, {
     idPrefix: TIMER_ID_PREFIX,
     isStopped: () => isStopped,
@@ -84,7 +82,10 @@ export function createFocusService(context: AccountContext): FocusService {
     idPrefix: REMINDER_ID_PREFIX,
     isStopped: () => isStopped,
     buildNotifications: () =>
-      buildReminderNotifications(reminders.list(), getCurrentLocalization(context)),
+      buildReminderNotifications(
+        reminders.list(),
+        getCurrentLocalization(context),
+      ),
   });
 
   async function refresh(): Promise<void> {

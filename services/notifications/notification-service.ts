@@ -52,7 +52,9 @@ export function createNotificationService(
     );
   });
 
-  async function handleNotification(notification: ServerNotification): Promise<void> {
+  async function handleNotification(
+    notification: ServerNotification,
+  ): Promise<void> {
     const { id, title, body, link, isRead, isSilent } = notification;
     const { alertedIds } = store.getState();
     // A response can arrive after sign-out, when the device is someone else's.
@@ -100,7 +102,8 @@ export function createNotificationService(
           // A poll omits silent notifications, which also change what screens show.
           void refreshQueries();
         },
-        onNotification: (item) => void handleNotification(item).catch(reportError),
+        onNotification: (item) =>
+          void handleNotification(item).catch(reportError),
       });
     },
     async sync() {

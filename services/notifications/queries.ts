@@ -8,8 +8,9 @@ export const NOTIFICATIONS_KEY = "notifications";
 
 /** The server writes the text in the account's `locale`. */
 export function getNotificationListQuery(api: ApiClient, locale: Language) {
-  return getPagedQuery([NOTIFICATIONS_KEY, "list", locale], (cursor) => 
-      readData(api.GET("/notifications", { params: { query: { cursor } } })));
+  return getPagedQuery([NOTIFICATIONS_KEY, "list", locale], (cursor) =>
+    readData(api.GET("/notifications", { params: { query: { cursor } } })),
+  );
 }
 
 export function getUnreadCountQuery(api: ApiClient) {

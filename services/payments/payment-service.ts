@@ -157,7 +157,10 @@ export function createPaymentService(
       );
     } catch (error) {
       // A reused key means that the earlier request arrived late, and may have charged.
-      if (isPermanentRefusal(error) && error.code !== "idempotency_key_reused") {
+      if (
+        isPermanentRefusal(error) &&
+        error.code !== "idempotency_key_reused"
+      ) {
         return finishAttempt(attempt, { status: "failed", code: error.code });
       }
       setState(item, { status: "checking" });

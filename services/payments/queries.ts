@@ -5,9 +5,10 @@ export const PAYMENTS_KEY = "payments";
 
 export function getPaymentHistoryQuery(api: ApiClient) {
   return {
-...getPagedQuery([PAYMENTS_KEY], (cursor) => 
-      readData(api.GET("/payments", { params: { query: { cursor } } }))),
-// An administrator's refund changes a payment without a notification.
+    ...getPagedQuery([PAYMENTS_KEY], (cursor) =>
+      readData(api.GET("/payments", { params: { query: { cursor } } })),
+    ),
+    // An administrator's refund changes a payment without a notification.
     staleTime: 0,
-};
+  };
 }

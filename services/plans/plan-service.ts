@@ -28,8 +28,6 @@ import {
 
 import { recordBaselines } from "./baseline-recorder";
 
-
-
 type PlanChanges = Partial<
   Pick<StudyPlan, "name" | "groupId" | "examDate" | "studyWeekdays">
 >;

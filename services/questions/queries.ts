@@ -7,10 +7,11 @@ import { getPagedQuery } from "@/services/paged-query";
 export const QUESTIONS_KEY = "questions";
 
 export function getQuestionListQuery(api: ApiClient, filter: QuestionFilter) {
-  return getPagedQuery([QUESTIONS_KEY, "list", filter], (cursor) => 
-      readData(
-        api.GET("/questions", { params: { query: { ...filter, cursor } } }),
-      ));
+  return getPagedQuery([QUESTIONS_KEY, "list", filter], (cursor) =>
+    readData(
+      api.GET("/questions", { params: { query: { ...filter, cursor } } }),
+    ),
+  );
 }
 
 export function getThreadQuery(api: ApiClient, id: string) {
@@ -24,8 +25,9 @@ export function getThreadQuery(api: ApiClient, id: string) {
 }
 
 export function getInboxQuery(api: ApiClient, filter: InboxFilter) {
-  return getPagedQuery([QUESTIONS_KEY, "inbox", filter], (cursor) => 
-      readData(api.GET("/inbox", { params: { query: { ...filter, cursor } } })));
+  return getPagedQuery([QUESTIONS_KEY, "inbox", filter], (cursor) =>
+    readData(api.GET("/inbox", { params: { query: { ...filter, cursor } } })),
+  );
 }
 
 export function getInboxSummaryQuery(api: ApiClient) {

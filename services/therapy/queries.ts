@@ -19,7 +19,9 @@ export function getOverviewQuery(api: ApiClient) {
 export function getTherapistListQuery(api: ApiClient, filter: TherapistFilter) {
   return {
     ...getPagedQuery([THERAPY_KEY, "therapists", filter], async (cursor) => {
-      const page = await readData(api.GET("/therapists", { params: { query: { ...filter, cursor } } }));
+      const page = await readData(
+        api.GET("/therapists", { params: { query: { ...filter, cursor } } }),
+      );
       const items = page.items.map((item) => ({ ...item, id: item.userId }));
       return { ...page, items };
     }),
@@ -55,11 +57,12 @@ export function getBookingListQuery(
   period: BookingPeriod,
 ) {
   return {
-...getPagedQuery([THERAPY_KEY, path, period], (cursor) => 
-      readData(api.GET(path, { params: { query: { period, cursor } } }))),
-// The permitted actions depend on the time.
+    ...getPagedQuery([THERAPY_KEY, path, period], (cursor) =>
+      readData(api.GET(path, { params: { query: { period, cursor } } })),
+    ),
+    // The permitted actions depend on the time.
     staleTime: 0,
-};
+  };
 }
 
 export function getBookingQuery(api: ApiClient, id: string) {

@@ -10,11 +10,8 @@ import {
   type TestApp,
 } from "@/test/support/screens";
 
-
 async function requestCode({ t }: TestApp, email: string) {
-  await enterText(t("auth:signIn.emailLabel"),
-    email,
-  );
+  await enterText(t("auth:signIn.emailLabel"), email);
   await pressButton(t("auth:signIn.submit"));
   return screen.findByLabelText(t("auth:verify.codeLabel"));
 }
@@ -34,9 +31,7 @@ it("acceptance 1: a new user chooses English, signs in by e-mail code and lands 
   await pressButton("Continue");
   const codeField = await requestCode(app, email);
   await fireEvent.changeText(codeField, await server.readSignInCode(email));
-  await enterText("Your name",
-    "Layla Nasser",
-  );
+  await enterText("Your name", "Layla Nasser");
   await pressButton("Continue");
 
   expect(
@@ -60,9 +55,7 @@ describe("the e-mail screen", () => {
   it("refuses a malformed address without calling the server", async () => {
     const app = await launchApp({ as: "signedOut" });
 
-    await enterText("E-mail",
-      "layla@",
-    );
+    await enterText("E-mail", "layla@");
     await pressButton("Send code");
 
     expect(
@@ -75,9 +68,7 @@ describe("the e-mail screen", () => {
     const app = await launchApp({ as: "signedOut" });
     app.requests.abort("POST /auth/code");
 
-    await enterText("E-mail",
-      "layla@mudarraj.example",
-    );
+    await enterText("E-mail", "layla@mudarraj.example");
     await pressButton("Send code");
 
     expect(
@@ -169,9 +160,7 @@ describe("profile set-up", () => {
   it("requires a name", async () => {
     await launchApp({ as: await createAccount({ displayName: null }) });
 
-    await enterText("Your name",
-      "   ",
-    );
+    await enterText("Your name", "   ");
     await pressButton("Continue");
 
     expect(await screen.findByText("Enter your name.")).toBeOnTheScreen();
@@ -190,9 +179,7 @@ describe("profile set-up", () => {
     )!.universityId;
     const university = universities.find(({ id }) => id === universityId)!;
 
-    await enterText("Your name",
-      " Layla ",
-    );
+    await enterText("Your name", " Layla ");
     await pressButton(/^University/);
     await fireEvent.press(screen.getByText(university.nameEn));
     await pressButton(/^Major/);

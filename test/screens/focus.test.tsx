@@ -21,7 +21,6 @@ jest.mock("expo-linking", () => ({
 
 const REMINDERS_PATH = "/focus?tab=reminders";
 
-
 async function enterFocusLength(text: string) {
   await pressButton(/^Timer settings/);
   await fireEvent.changeText(screen.getByDisplayValue("25"), text);

@@ -22,7 +22,6 @@ jest
   .spyOn(jest.requireMock("react-native-reanimated"), "useAnimatedRef")
   .mockImplementation(() => useRef(null));
 
-
 async function submitName(label: string, name: string, submitLabel: string) {
   await enterText(label, name);
   await pressButton(submitLabel);
@@ -122,7 +121,10 @@ describe("plans", () => {
   });
 
   describe("reordering 300 lectures", () => {
-    const lectureIds = Array.from({ length: 300 }, (_, index) => `withdrawn-${index}`);
+    const lectureIds = Array.from(
+      { length: 300 },
+      (_, index) => `withdrawn-${index}`,
+    );
 
     it("mounts one page of rows", async () => {
       await launchWithPlan({ lectureIds }, `${PLAN_PATH}/reorder`);
@@ -131,12 +133,18 @@ describe("plans", () => {
     });
 
     it("moves a page's first lecture to the previous page", async () => {
-      const app = await launchWithPlan({ lectureIds: lectureIds.with(20, "physiology-01") }, `${PLAN_PATH}/reorder`);
+      const app = await launchWithPlan(
+        { lectureIds: lectureIds.with(20, "physiology-01") },
+        `${PLAN_PATH}/reorder`,
+      );
 
       await pressControl("radio", "21 – 40");
       await pressButton("Move Homeostasis up");
 
-      await waitForLectureIds(app, lectureIds.toSpliced(19, 2, "physiology-01", "withdrawn-19"));
+      await waitForLectureIds(
+        app,
+        lectureIds.toSpliced(19, 2, "physiology-01", "withdrawn-19"),
+      );
     });
   });
 

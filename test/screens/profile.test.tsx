@@ -64,9 +64,7 @@ it("shows an edited name in the header", async () => {
   await launchApp({ path: "/profile" });
 
   await pressButton("Edit profile");
-  await enterText("Your name",
-    "Sara Odeh",
-  );
+  await enterText("Your name", "Sara Odeh");
   await fireEvent.press(screen.getByRole("button", { name: "Save" }));
 
   expect(

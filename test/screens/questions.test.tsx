@@ -22,8 +22,6 @@ const LECTURE_ID = `${ANATOMY_ID}-04`;
 const LECTURE_DURATION_SEC = 192;
 const ASK_PATH = `/questions/new?courseId=${ANATOMY_ID}`;
 
-
-
 async function launchEnrolled(path: string) {
   const student = await createAccount();
   await enrol(student);

@@ -64,7 +64,9 @@ describe("availability", () => {
     await screen.findByText(/We couldn’t reach Mudarraj/);
     await pressButton("Close");
 
-    expect(await screen.findByRole("button", { name: "Remove Thursday at 5:00 AM" })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole("button", { name: "Remove Thursday at 5:00 AM" }),
+    ).toBeOnTheScreen();
   });
 
   it("says that a slot overlaps another", async () => {

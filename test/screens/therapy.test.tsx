@@ -90,7 +90,6 @@ describe("finding a therapist", () => {
 
     await pressButton("Back");
     releaseRequest();
-    
 
     await screen.findByText(app.t("therapy:hold.finish"));
     expect(screen.queryByText("This time is held for you")).toBeNull();

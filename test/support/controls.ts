@@ -4,7 +4,9 @@ type ControlRole = "button" | "checkbox" | "link" | "radio" | "switch" | "tab";
 
 /** Waits until the control exists and is enabled. */
 export async function pressControl(role: ControlRole, name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await fireEvent.press(
+    await screen.findByRole(role, { name, disabled: false }),
+  );
 }
 
 export function pressButton(name: string | RegExp) {

@@ -24,7 +24,9 @@ export function ReminderCard({
   const format = useFormat();
   const saveReminder = useSaveReminder();
   const time = format.time(convertTimeOfDayToDate(reminder.timeOfDay));
-  const days = isEveryDay(reminder.weekdays) ? t("reminders.everyDay") : formatWeekdays(reminder.weekdays, format);
+  const days = isEveryDay(reminder.weekdays)
+    ? t("reminders.everyDay")
+    : formatWeekdays(reminder.weekdays, format);
   const summary = format.list([time, days]);
 
   return (

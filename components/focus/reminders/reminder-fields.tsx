@@ -94,7 +94,18 @@ export function TimeField({ control }: Readonly<FieldProps>): ReactNode {
 
 export function WeekdaysField({ control }: Readonly<FieldProps>): ReactNode {
   const { t } = useTranslation("focus");
-  const { field, fieldState } = useController({ control, name: "weekdays", rules: { required: t("reminders.daysRequired") } });
+  const { field, fieldState } = useController({
+    control,
+    name: "weekdays",
+    rules: { required: t("reminders.daysRequired") },
+  });
 
-  return <WeekdayPicker label={t("reminders.days")} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
+  return (
+    <WeekdayPicker
+      label={t("reminders.days")}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
 }

@@ -40,7 +40,7 @@ export function ReminderSheet({
   const { reminders } = useAccount().focus;
   const saveReminder = useSaveReminder();
   const deferred = useDeferredAction();
- const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const { control, handleSubmit, reset } = useForm<ReminderValues>({
     values: {
       id: reminder?.id,
@@ -48,7 +48,6 @@ export function ReminderSheet({
       weekdays: reminder?.weekdays ?? ISO_WEEKDAYS,
     },
   });
-  
 
   const submit = handleSubmit(({ id, time, weekdays }) => {
     const timeOfDay = parseTimeOfDay(time);
@@ -62,8 +61,6 @@ export function ReminderSheet({
     deferred.defer(() => setIsConfirmingDeletion(true));
     onClose();
   }
-
-  
 
   return (
     <>

@@ -67,7 +67,9 @@ export function AddRuleSheet({
         </>
       }
     >
-      <WeekdayPicker tone="therapy" label={t("rules.days")}
+      <WeekdayPicker
+        tone="therapy"
+        label={t("rules.days")}
         value={weekdays.field.value}
         onChange={weekdays.field.onChange}
         error={weekdays.fieldState.error?.message}

@@ -13,11 +13,17 @@ import { useScheduleActions } from "@/hooks/therapy/use-schedule";
 import { useServerTimeMs } from "@/hooks/therapy/use-server-time";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useWeekRowStyle } from "@/hooks/use-week-row-style";
-import { getLocalDate, type LocalDate, shiftDate } from "@/lib/calendar/local-date";
+import {
+  getLocalDate,
+  type LocalDate,
+  shiftDate,
+} from "@/lib/calendar/local-date";
 
 const MAX_DAYS_AHEAD = 365;
 
-export function DaysOff({ dates }: Readonly<{ dates: LocalDate[] }>): ReactNode {
+export function DaysOff({
+  dates,
+}: Readonly<{ dates: LocalDate[] }>): ReactNode {
   const { t } = useTranslation("therapy");
   const isOffline = useIsOffline();
   const showError = useErrorToast();
@@ -30,8 +36,15 @@ export function DaysOff({ dates }: Readonly<{ dates: LocalDate[] }>): ReactNode 
     const isDayOff = dates.includes(date);
     const toggleException = isDayOff ? removeException : addException;
     return (
-      <CalendarDay role="checkbox" tone="therapy" date={date} isToday={date === today} selected={isDayOff}
-        disabled={isOffline || date < today || date > lastDate} onPress={() => toggleException(date).catch(showError)} />
+      <CalendarDay
+        role="checkbox"
+        tone="therapy"
+        date={date}
+        isToday={date === today}
+        selected={isDayOff}
+        disabled={isOffline || date < today || date > lastDate}
+        onPress={() => toggleException(date).catch(showError)}
+      />
     );
   }
 
@@ -39,14 +52,25 @@ export function DaysOff({ dates }: Readonly<{ dates: LocalDate[] }>): ReactNode 
     <View className="gap-2">
       <View>
         <SectionHeader title={t("daysOff.title")} />
-        <Text variant="caption" tone="muted">{t("daysOff.message")}</Text>
+        <Text variant="caption" tone="muted">
+          {t("daysOff.message")}
+        </Text>
       </View>
       <View style={weekStyle}>
         <Card padded={false} className="py-2">
-          <MonthCalendar role="group" label={t("daysOff.title")} firstDate={today} lastDate={lastDate} renderDay={renderDay} />
+          <MonthCalendar
+            role="group"
+            label={t("daysOff.title")}
+            firstDate={today}
+            lastDate={lastDate}
+            renderDay={renderDay}
+          />
         </Card>
       </View>
-      <IconLine icon="information-circle-outline" text={t("daysOff.bookingsStay")} />
+      <IconLine
+        icon="information-circle-outline"
+        text={t("daysOff.bookingsStay")}
+      />
     </View>
   );
 }

@@ -7,11 +7,15 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/use-format";
 import { useWeekRowStyle } from "@/hooks/use-week-row-style";
-import { joinTimeOfDay, splitTimeOfDay, type TimeOfDay } from "@/lib/calendar/time-of-day";
+import {
+  joinTimeOfDay,
+  splitTimeOfDay,
+  type TimeOfDay,
+} from "@/lib/calendar/time-of-day";
 
 interface StartTimeFieldProps {
   value: TimeOfDay;
- onChange: (value: TimeOfDay) => void;
+  onChange: (value: TimeOfDay) => void;
 }
 
 const HOURS = Array.from({ length: 12 }, (_, index) => index);
@@ -38,7 +42,9 @@ export function StartTimeField({
           { value: 12, label: t("rules.afternoon") },
         ]}
         value={periodStart}
-        onChange={(start) => onChange(joinTimeOfDay(start + (hour % 12), minute))}
+        onChange={(start) =>
+          onChange(joinTimeOfDay(start + (hour % 12), minute))
+        }
       />
       <View
         role="radiogroup"

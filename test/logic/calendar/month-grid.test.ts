@@ -2,8 +2,6 @@ import * as fc from "fast-check";
 
 import { buildMonthGrid } from "@/lib/calendar/month-grid";
 
-
-
 it("puts each day under its weekday, whichever day starts the week", () => {
   fc.assert(
     fc.property(fc.nat(60), fc.nat(6), (monthIndex, firstWeekday) => {

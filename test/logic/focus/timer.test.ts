@@ -41,11 +41,16 @@ function runSteps(
 
 describe("phases", () => {
   it("starts a short break when a focus ends", () => {
-    expect(runSteps(["start", 25 * SECONDS_PER_MINUTE]).timer.run?.phase).toBe("short");
+    expect(runSteps(["start", 25 * SECONDS_PER_MINUTE]).timer.run?.phase).toBe(
+      "short",
+    );
   });
 
   it("records one focus and one break when a day passes without a tick", () => {
-    const { timer, sessions } = runSteps(["start", 24 * 60 * SECONDS_PER_MINUTE]);
+    const { timer, sessions } = runSteps([
+      "start",
+      24 * 60 * SECONDS_PER_MINUTE,
+    ]);
 
     expect(timer.run).toBeNull();
     expect(sessions).toMatchObject([
@@ -68,7 +73,12 @@ describe("phases", () => {
   });
 
   it("does not end while paused", () => {
-    const { timer, nowMs } = runSteps(["start", 10, "pause", 600 * SECONDS_PER_MINUTE]);
+    const { timer, nowMs } = runSteps([
+      "start",
+      10,
+      "pause",
+      600 * SECONDS_PER_MINUTE,
+    ]);
 
     expect(getElapsedMs(timer.run!, nowMs)).toBe(10_000);
   });
@@ -118,7 +128,13 @@ describe("records", () => {
   );
 
   it("starts a record before its end after the clock was set back", () => {
-    const steps: Step[] = ["start", 120, "pause", -60 * SECONDS_PER_MINUTE, "stop"];
+    const steps: Step[] = [
+      "start",
+      120,
+      "pause",
+      -60 * SECONDS_PER_MINUTE,
+      "stop",
+    ];
 
     const [{ startedAt, endedAt }] = runSteps(steps).sessions;
 
@@ -132,7 +148,9 @@ describe("any sequence of actions and clock advances", () => {
       fc.constantFrom<Step>("start", "pause", "resume", "skip", "stop", "tick"),
       fc.constant<Step>("start"),
       fc.integer({ min: 0, max: 120_000 }).map((ms) => ms / 1000),
-      fc.integer({ min: 0, max: 120 }).map((minutes) => minutes * SECONDS_PER_MINUTE),
+      fc
+        .integer({ min: 0, max: 120 })
+        .map((minutes) => minutes * SECONDS_PER_MINUTE),
     ),
     { maxLength: 60, size: "max" },
   );

@@ -80,7 +80,8 @@ it("alerts once for a reply that both the socket and a poll deliver", async () =
 });
 
 it("alerts once for a reply sent while offline, also after a relaunch", async () => {
-  const { device, sockets, present, postStaffReply } = await launchWithQuestion();
+  const { device, sockets, present, postStaffReply } =
+    await launchWithQuestion();
   device.goOffline();
   await postStaffReply();
   expect(present).not.toHaveBeenCalled();
@@ -119,7 +120,8 @@ it("alerts from the background task while the app has no socket", async () => {
 });
 
 it("raises no alert for a muted kind", async () => {
-  const { device, sockets, present, postStaffReply } = await launchWithQuestion();
+  const { device, sockets, present, postStaffReply } =
+    await launchWithQuestion();
   await device.user.api.PUT("/notifications/preferences/{kind}", {
     params: { path: { kind: "reply" } },
     body: { isMuted: true },

@@ -39,7 +39,9 @@ async function buyWithAbortedRequest(device: TestDevice) {
   const restoreRequests = device.requests.abort("POST /payments");
   await buyCourse(device);
   restoreRequests();
-  const statusRequest = device.requests.log.find((request) => request.includes("/by-key/"));
+  const statusRequest = device.requests.log.find((request) =>
+    request.includes("/by-key/"),
+  );
   return statusRequest?.split("/").at(-1) ?? "";
 }
 
@@ -115,9 +117,15 @@ it("reports the success of a late request when the retry uses another method", a
   const device = await launchServices();
   const idempotencyKey = await buyWithAbortedRequest(device);
   const token = TEST_CARDS.succeeds.replaceAll(" ", "");
-  await device.user.api.POST("/payments", { body: { idempotencyKey, courseId: COURSE.id, method: "test_card", token } });
+  await device.user.api.POST("/payments", {
+    body: { idempotencyKey, courseId: COURSE.id, method: "test_card", token },
+  });
 
-  await device.account.payments.pay(COURSE, { courseId: COURSE.id, method: "voucher", token: "DEMO202700000500" });
+  await device.account.payments.pay(COURSE, {
+    courseId: COURSE.id,
+    method: "voucher",
+    token: "DEMO202700000500",
+  });
 
   expect(getState(device)).toEqual({ status: "succeeded" });
 });

@@ -11,7 +11,9 @@ async function launchWithStorageSpy() {
 it("removes the device's data when the response to a deletion request is lost", async () => {
   const { device, deleteStorage } = await launchWithStorageSpy();
   const { account, services } = device;
-  const deletedStorageId = new Promise((resolve) => deleteStorage.mockImplementation(resolve));
+  const deletedStorageId = new Promise((resolve) =>
+    deleteStorage.mockImplementation(resolve),
+  );
   dropNextResponse("DELETE /me");
 
   await expect(deleteAccount(services.session, account)).rejects.toThrow();

@@ -1,10 +1,6 @@
 import * as fc from "fast-check";
 
-import {
-  validateBody,
-  measureBody,
-  normalizeBody,
-} from "@/lib/questions/body";
+import { validateBody, measureBody, normalizeBody } from "@/lib/questions/body";
 import { createAccount } from "@/test/support/jest/server";
 import { ANATOMY_ID, enrol } from "@/test/support/questions";
 import type { Account } from "@/test/support/server/account";

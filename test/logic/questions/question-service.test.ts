@@ -38,7 +38,6 @@ it("posts once when a lost response is retried after a relaunch", async () => {
   await expect(
     device.account.questions.postQuestion(SUBJECT),
   ).rejects.toThrow();
-  
 
   await device.relaunch();
   await device.account.questions.postQuestion(SUBJECT);
@@ -60,7 +59,9 @@ it("removes the posted text from a draft that was continued in transit", async (
   const device = await launchWithDraft();
 
   const posting = device.account.questions.postQuestion(SUBJECT);
-  device.account.questions.editDraft(KEY, { body: `${QUESTION_BODY} And why?` });
+  device.account.questions.editDraft(KEY, {
+    body: `${QUESTION_BODY} And why?`,
+  });
   await posting;
 
   expect(getDraft(device).body).toBe("And why?");

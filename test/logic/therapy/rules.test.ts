@@ -89,5 +89,3 @@ describe("slot days", () => {
     expect(groupSlotsByDay([createSlot(1, 11)], NOW_MS)[0].slots).toEqual([]);
   });
 });
-
-
