@@ -36,6 +36,14 @@ def find_own_booking(session: Session, actor: Actor, slot_id: str) -> Booking | 
     )
 
 
+def build_overlap_condition(student_id: str | None, start_at: datetime) -> ColumnElement[bool]:
+    return (
+        (Booking.student_id == student_id)
+        & (Booking.start_at > start_at - SESSION_DURATION)
+        & (Booking.start_at < start_at + SESSION_DURATION)
+    )
+
+
 def require_bookable_slot(
     session: Session, student_id: str, slot_id: str, now: datetime
 ) -> tuple[Slot, Therapist]:
@@ -52,10 +60,7 @@ def require_bookable_slot(
     if therapist.user_id == student_id:
         raise ConflictError("own_slot", "a therapist cannot book their own slot")
     has_overlap = exists().where(
-        Booking.student_id == student_id,
-        Booking.status == "confirmed",
-        Booking.start_at > slot.start_at - SESSION_DURATION,
-        Booking.start_at < slot.start_at + SESSION_DURATION,
+        build_overlap_condition(student_id, slot.start_at), Booking.status == "confirmed"
     )
     if session.scalar(select(has_overlap)):
         raise ConflictError("booking_overlap", "the caller has another booking at that time")
@@ -163,4 +168,6 @@ def confirm_paid_booking(
         return False
     booking.payment_id = payment_id
     confirm_booking(session, booking, meeting_base_url, now)
+    # After this hold expired, the student may have held another slot at the same time.
+    cancel_holds(session, "system", build_overlap_condition(booking.student_id, booking.start_at))
     return True

@@ -141,6 +141,17 @@ def test_late_payment_is_refunded_when_another_student_holds_the_slot(
     assert get_booking(other_student, other_hold)["status"] == "pending_payment"
 
 
+def test_late_payment_ends_the_students_overlapping_hold(factory, hold, student, clock):
+    other_slot = create_slot(create_therapist(factory), clock, timedelta(hours=48, minutes=30))
+    payment = pay_for_booking(student, hold, LATE_SUCCESS_CARD).json()
+    clock.advance(timedelta(minutes=11))
+    other_hold = hold_slot(student, other_slot).json()
+
+    get_payment(student, payment["id"])
+
+    assert_error(pay_for_booking(student, other_hold), 409, "hold_expired")
+
+
 def test_holding_again_with_a_pending_payment_does_not_charge_again(hold, student, slot, clock):
     payment = pay_for_booking(student, hold, LATE_SUCCESS_CARD).json()
     clock.advance(timedelta(minutes=10))
