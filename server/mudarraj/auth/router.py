@@ -10,7 +10,7 @@ from mudarraj.auth.schemas import (
     TokenPair,
     VerifyRequest,
 )
-from mudarraj.core.context import ContextDependency
+from mudarraj.core.context import ContextDependency, get_client_address
 from mudarraj.core.schemas import Id, Page
 
 router = APIRouter(tags=["auth"])
@@ -18,8 +18,7 @@ router = APIRouter(tags=["auth"])
 
 @router.post("/auth/code", status_code=204)
 async def send_code(body: CodeRequest, request: Request, context: ContextDependency) -> None:
-    client_address = request.client.host if request.client else ""
-    await codes.send_code(context, body.email, "app", body.locale, client_address)
+    await codes.send_code(context, body.email, "app", body.locale, get_client_address(request))
 
 
 @router.post("/auth/verify")

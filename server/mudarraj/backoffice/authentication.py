@@ -12,6 +12,7 @@ from mudarraj.backoffice.i18n import get_language
 from mudarraj.backoffice.urls import BASE_PATH
 from mudarraj.backoffice.values import normalize_token
 from mudarraj.backoffice.web import get_context, run_read
+from mudarraj.core.context import get_client_address
 from mudarraj.core.errors import UnavailableError
 from mudarraj.core.keys import derive_key
 from mudarraj.core.mailer import Mail, Mailer
@@ -65,9 +66,10 @@ class DeferredMailer:
 async def request_code(request: Request, email: str) -> BackgroundTasks | None:
     """Store a code for any address, so that limits apply alike. Return an administrator's mail."""
     context, tasks = get_context(request), BackgroundTasks()
-    client_address = request.client.host if request.client else ""
     deferred_context = replace(context, mailer=DeferredMailer(context.mailer, tasks))
-    await codes.send_code(deferred_context, email, "backoffice", get_language(), client_address)
+    await codes.send_code(
+        deferred_context, email, "backoffice", get_language(), get_client_address(request)
+    )
     return tasks if await run_read(request, administrators.find_administrator, email) else None
 
 

@@ -41,3 +41,7 @@ async def get_context(connection: HTTPConnection) -> Context:
 
 
 ContextDependency = Annotated[Context, Depends(get_context)]
+
+
+def get_client_address(connection: HTTPConnection) -> str:
+    return connection.client.host if connection.client else ""

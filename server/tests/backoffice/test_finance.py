@@ -97,17 +97,15 @@ def test_paying_a_therapist_changes_no_page_but_the_overview(
 
 
 @pytest.mark.parametrize(("method", "page"), [("GET", "details"), ("POST", "refund")])
-def test_therapy_payment_cannot_be_reached_by_id(
-    admin, context, factory, student, clock, method, page
-):
-    book_slot(student, create_slot(create_therapist(factory), clock))
+def test_therapy_payment_cannot_be_reached_by_id(admin, context, student, slot, method, page):
+    book_slot(student, slot)
 
     response = admin.request(method, f"/payment/{page}/{find_row(context, Payment).id}")
 
     assert response.status_code == 404
 
 
-def test_overview_shows_therapy_payments_as_a_total(admin, factory, student, clock):
-    book_slot(student, create_slot(create_therapist(factory), clock))
+def test_overview_shows_therapy_payments_as_a_total(admin, student, slot):
+    book_slot(student, slot)
 
     assert "Therapy payments Paid 20.000 JOD" in read_text(admin.get("/"))

@@ -9,7 +9,7 @@ from tests.support.assertions import assert_error
 
 @pytest.fixture
 def request_failing_route(context):
-    def request(error):
+    def request_failing_route(error):
         app = create_app(context)
 
         @app.get("/failing")
@@ -18,7 +18,7 @@ def request_failing_route(context):
 
         return TestClient(app, raise_server_exceptions=False).get("/failing")
 
-    return request
+    return request_failing_route
 
 
 def test_unhandled_exception_reports_only_the_request_id(request_failing_route):

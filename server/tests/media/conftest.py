@@ -29,14 +29,14 @@ def enrolled_student(factory, course):
 def publish_demo_video(context):
     """Give a lecture real files without running ffmpeg, and return the media id."""
 
-    def publish(lecture):
+    def publish_demo_video(lecture):
         media_id = generate_id()
         directory = context.settings.media_directory / media_id
         package = copy_deck_media("medicine", read_decks()["medicine"], directory)
         context.database.write(publish_media, lecture.id, media_id, package, context.clock.now())
         return media_id
 
-    return publish
+    return publish_demo_video
 
 
 @pytest.fixture
@@ -53,8 +53,8 @@ def lecture(factory, course, publish_demo_video):
 
 @pytest.fixture
 def upload_video(context):
-    def upload(lecture, source_path):
+    def upload_video(lecture, source_path):
         path = shutil.copy(source_path, create_upload_path(context.settings))
         context.database.write(enqueue_video, lecture.id, path, "week 1.mp4", context.clock.now())
 
-    return upload
+    return upload_video
