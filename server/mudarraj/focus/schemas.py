@@ -3,13 +3,11 @@ from typing import Annotated, Self
 
 from pydantic import AfterValidator, Field, StringConstraints, model_validator
 
-from mudarraj.core.schemas import AnyDigits, Id, LocalTime, Timestamp
+from mudarraj.core.schemas import AnyDigits, Id, LocalTime, Timestamp, Weekday
 from mudarraj.focus.models import Phase
 from mudarraj.sync.schemas import SyncedItem
 
 MAX_FOCUS_MIN = 90
-
-Weekday = Annotated[int, Field(ge=1, le=7, description="ISO 8601: Monday is 1 and Sunday is 7.")]
 
 
 def sort_distinct(weekdays: list[int]) -> list[int]:

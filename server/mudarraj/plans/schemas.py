@@ -3,13 +3,12 @@ from typing import Annotated, Self
 
 from pydantic import ConfigDict, Field, field_validator, model_validator
 
-from mudarraj.core.schemas import Id, NonNegativeInteger, Schema, limit_text
+from mudarraj.core.schemas import Id, NonNegativeInteger, Schema, Weekday, limit_text
 from mudarraj.sync.schemas import SyncedItem
 
 MAX_NAME_LENGTH = 80
 MAX_LECTURE_COUNT = 300
 
-IsoWeekday = Annotated[int, Field(ge=1, le=7)]
 ExamDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2200, 12, 31))]
 
 
@@ -40,7 +39,7 @@ class StudyPlanItem(NamedItem):
     group_id: Id | None
     items: Annotated[list[PlanLecture], Field(max_length=MAX_LECTURE_COUNT)]
     exam_date: ExamDate | None
-    study_weekdays: Annotated[list[IsoWeekday], Field(max_length=7)]
+    study_weekdays: Annotated[list[Weekday], Field(max_length=7)]
 
     @field_validator("items")
     @classmethod

@@ -12,6 +12,7 @@ from mudarraj.core.schemas import (
     LocalTime,
     NonNegativeInteger,
     Schema,
+    Weekday,
     limit_text,
 )
 from mudarraj.payments.models import RefundStatus
@@ -41,7 +42,6 @@ def remove_duplicates(items: list[Item]) -> list[Item]:
 
 Distinct = AfterValidator(remove_duplicates)
 Bio = Annotated[str, limit_text(1000, min_length=0)]
-Weekday = Annotated[int, Field(ge=1, le=7, description="ISO 8601: Monday is 1 and Sunday is 7.")]
 MeetingUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["https"], max_length=500)]
 
 
