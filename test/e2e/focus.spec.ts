@@ -33,7 +33,7 @@ test("acceptance 8: a focus of 120 minutes is refused", async ({
   page,
 }) => {
   await app.launch({ path: "/focus" });
-  await page.getByRole("button", { name: /^Timer settings/ }).click();
+  await page.getByRole("button", { name: /Cycles/ }).click();
 
   await page.getByRole("textbox", { name: "Focus" }).fill("120");
   await page.getByRole("button", { name: "Save" }).click();

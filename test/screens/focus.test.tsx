@@ -22,7 +22,7 @@ jest.mock("expo-linking", () => ({
 const REMINDERS_PATH = "/focus?tab=reminders";
 
 async function enterFocusLength(text: string) {
-  await pressButton(/^Timer settings/);
+  await pressButton(/Cycles/);
   await fireEvent.changeText(screen.getByDisplayValue("25"), text);
   await pressButton("Save");
 }

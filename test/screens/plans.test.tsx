@@ -1,6 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getISODay } from "date-fns/getISODay";
-import { useRef } from "react";
 
 import type { StudyPlan } from "@/lib/plans/plan";
 import { enterText, pressButton, pressControl } from "@/test/support/controls";
@@ -16,11 +15,6 @@ import { createAccount, launchApp } from "@/test/support/screens";
 
 const LECTURE_IDS = ["physiology-01", "physiology-02", "physiology-03"];
 const PLAN_PATH = "/plans/midterm";
-
-// Reanimated's mock returns a new ref on each render, unlike the library, and Sortable warns of that.
-jest
-  .spyOn(jest.requireMock("react-native-reanimated"), "useAnimatedRef")
-  .mockImplementation(() => useRef(null));
 
 async function submitName(label: string, name: string, submitLabel: string) {
   await enterText(label, name);

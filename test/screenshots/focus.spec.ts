@@ -69,7 +69,9 @@ test("timer", async ({ app, page, t, createAccount, capture }) => {
 
 test("settings", async ({ app, page, t, capture }) => {
   await app.launch({ path: "/focus" });
-  await page.getByRole("button", { name: t("focus:settings.title") }).click();
+  await page
+    .getByRole("button", { name: t("focus:settings.names.cyclesBeforeLong") })
+    .click();
   await page.getByRole("textbox").first().fill("120");
   await expect(page.getByRole("alert")).toBeVisible();
   await capture("settings-error");

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
+import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { usePomodoroSettings } from "@/hooks/focus/use-timer";
 import { useFormat } from "@/hooks/use-format";
@@ -23,14 +23,10 @@ export function SettingsSummary(): ReactNode {
 
   return (
     <View>
-      <Card
-        padded={false}
-        accessibilityLabel={format.list([
-          t("settings.title"),
-          ...items.map(({ label, value }) => `${value} ${label}`),
-        ])}
+      <Pressable
+        accessibilityHint={t("settings.title")}
         onPress={() => setIsEditing(true)}
-        className="flex-row items-center gap-1 px-3 py-3"
+        className="flex-row items-center gap-1 rounded-2xl bg-fill p-3"
       >
         <View className="flex-1 flex-row justify-around gap-2">
           {items.map(({ label, value }) => (
@@ -50,7 +46,7 @@ export function SettingsSummary(): ReactNode {
           ))}
         </View>
         <Icon name="chevron-forward" size={18} tone="muted" />
-      </Card>
+      </Pressable>
       <SettingsSheet visible={isEditing} onClose={() => setIsEditing(false)} />
     </View>
   );
