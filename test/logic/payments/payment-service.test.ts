@@ -72,6 +72,15 @@ it("sends no second charge while the outcome is unknown", async () => {
   expect(countCharges(device)).toBe(1);
 });
 
+it("sends no second charge while the first is pending", async () => {
+  const device = await launchServices();
+  await buyCourse(device, TEST_CARDS.succeedsAfterOneMinute);
+
+  await buyCourse(device);
+
+  expect(countCharges(device)).toBe(1);
+});
+
 it("sends one charge for two simultaneous taps", async () => {
   const device = await launchServices();
   await Promise.all([buyCourse(device), buyCourse(device)]);
