@@ -3,6 +3,8 @@ import type { Clock } from "@/lib/device/clock";
 import { ApiError, CLIENT_ERROR_CODES } from "./errors";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+/** A scaled photo of 500 kB takes 40 s on an uplink of 100 kbit/s. */
+const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** Resolves with any HTTP response; rejects with an `ApiError` when none arrives. */
 export type Transport = (request: Request) => Promise<Response>;
@@ -20,7 +22,10 @@ export function createTransport({
   return async (request) => {
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
-    const cancelTimeout = clock.startTimer(abortRequest, REQUEST_TIMEOUT_MS);
+    const timeoutMs = request.url.endsWith("/uploads")
+      ? UPLOAD_TIMEOUT_MS
+      : REQUEST_TIMEOUT_MS;
+    const cancelTimeout = clock.startTimer(abortRequest, timeoutMs);
     request.signal.addEventListener("abort", abortRequest);
     const startMs = clock.getMonotonicMs();
     try {
@@ -40,7 +45,7 @@ export function createTransport({
         ? new ApiError(
             CLIENT_ERROR_CODES.timeout,
             0,
-            `No response within ${REQUEST_TIMEOUT_MS} ms`,
+            `No response within ${timeoutMs} ms`,
           )
         : new ApiError(CLIENT_ERROR_CODES.network, 0, String(error));
     } finally {

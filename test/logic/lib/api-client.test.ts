@@ -66,6 +66,17 @@ it("times out when the body stalls", async () => {
   await expect(api.GET("/me")).rejects.toMatchObject({ code: "timeout" });
 });
 
+it("gives an upload longer than other requests", async () => {
+  const { api, clock } = await createClient((_, response) => {
+    clock.advance(REQUEST_TIMEOUT_MS);
+    response.end('{"id":"photo"}');
+  });
+
+  const { data } = await api.POST("/uploads", { body: { file: "" } });
+
+  expect(data).toEqual({ id: "photo" });
+});
+
 it("passes on the caller's cancellation", async () => {
   const controller = new AbortController();
   const { api } = await createClient(() => controller.abort());
