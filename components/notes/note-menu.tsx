@@ -1,17 +1,13 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { BottomSheet } from "@/components/ui/bottom-sheet";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
-import { Row } from "@/components/ui/row";
-import { RowGroup } from "@/components/ui/row-group";
+import { MenuSheet } from "@/components/ui/menu-sheet";
 import { useAccount } from "@/hooks/use-account";
 import { useFormat } from "@/hooks/use-format";
 import type { Note } from "@/lib/notes/note";
 
 import { NoteEditor } from "./note-editor";
-
-type NoteAction = "edit" | "share" | "delete";
 
 interface NoteMenuProps {
   note: Note;
@@ -29,53 +25,38 @@ export function NoteMenu({
   const { t } = useTranslation(["notes", "common"]);
   const format = useFormat();
   const { notes } = useAccount();
-  const [chosenAction, setChosenAction] = useState<NoteAction | null>(null);
-  const [activeAction, setActiveAction] = useState<NoteAction | null>(null);
-
-  function chooseAction(action: NoteAction): void {
-    setChosenAction(action);
-    onClose();
-  }
-
-  function startChosenAction(): void {
-    if (chosenAction === "share") onShare();
-    else setActiveAction(chosenAction);
-    setChosenAction(null);
-  }
+  const [activeAction, setActiveAction] = useState<"edit" | "delete" | null>(
+    null,
+  );
 
   return (
     <>
-      <BottomSheet
+      <MenuSheet
         visible={visible}
         title={t("noteAt", { time: format.clock(note.positionSec) })}
         onClose={onClose}
-        onDismissed={startChosenAction}
-      >
-        <RowGroup>
-          <Row
-            icon="create"
-            color="orange"
-            label={t("common:actions.edit")}
-            showsChevron={false}
-            onPress={() => chooseAction("edit")}
-          />
-          <Row
-            icon="share-social"
-            color="blue"
-            label={t("share")}
-            showsChevron={false}
-            onPress={() => chooseAction("share")}
-          />
-          <Row
-            destructive
-            icon="trash"
-            color="red"
-            label={t("common:actions.delete")}
-            showsChevron={false}
-            onPress={() => chooseAction("delete")}
-          />
-        </RowGroup>
-      </BottomSheet>
+        actions={[
+          {
+            icon: "create",
+            color: "orange",
+            label: t("common:actions.edit"),
+            onSelect: () => setActiveAction("edit"),
+          },
+          {
+            icon: "share-social",
+            color: "blue",
+            label: t("share"),
+            onSelect: onShare,
+          },
+          {
+            icon: "trash",
+            color: "red",
+            label: t("common:actions.delete"),
+            destructive: true,
+            onSelect: () => setActiveAction("delete"),
+          },
+        ]}
+      />
       <NoteEditor
         draft={note}
         visible={activeAction === "edit"}

@@ -67,7 +67,7 @@ export function Button({
       disabled={disabled || isBusy}
       onPress={run}
       className={joinClasses(
-        "flex-row items-center justify-center gap-2 py-2",
+        "max-w-full flex-row items-center justify-center gap-2 py-2",
         isLarge
           ? "min-h-[54px] rounded-button px-6"
           : "min-h-11 rounded-xl px-4",

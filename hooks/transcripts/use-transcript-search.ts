@@ -6,6 +6,7 @@ import { readData } from "@/lib/api/client";
 import type { Page } from "@/lib/api/pagination";
 import type { Course } from "@/lib/catalogue/course";
 import type { TranscriptMatch } from "@/lib/transcripts/search";
+import { getPagedQuery } from "@/services/paged-query";
 
 /** Searches on the server, or offline in the transcripts of saved lectures. */
 export function useTranscriptSearch(course: Course, query: string) {
@@ -27,11 +28,10 @@ export function useTranscriptSearch(course: Course, query: string) {
   }
 
   return useInfiniteQuery({
-    queryKey: ["transcriptSearch", course.id, query, isOffline],
-    queryFn: ({ pageParam }) => fetchMatches(pageParam),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...getPagedQuery(
+      ["transcriptSearch", course.id, query, isOffline],
+      fetchMatches,
+    ),
     placeholderData: keepPreviousData,
     meta: { persist: false },
     gcTime: 0,
