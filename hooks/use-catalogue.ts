@@ -41,7 +41,6 @@ export function useCourseList(filter: CourseFilter): CourseList {
   const options = getCourseListQuery(api, filter);
   const query = useInfiniteQuery({
     ...options,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
     placeholderData: keepPreviousData,
   });
 

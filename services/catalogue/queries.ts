@@ -1,7 +1,8 @@
-import { infiniteQueryOptions, queryOptions } from "@tanstack/react-query";
+import { queryOptions } from "@tanstack/react-query";
 
 import type { Language } from "@/constants/preferences";
 import { type ApiClient, readData } from "@/lib/api/client";
+import { getPagedQuery } from "@/services/paged-query";
 
 export interface CourseFilter {
   majorId?: string;
@@ -19,17 +20,15 @@ export function getCatalogueQuery(api: ApiClient) {
 
 export function getCourseListQuery(api: ApiClient, filter: CourseFilter) {
   const isNarrowed = Boolean(filter.query || filter.language || filter.free);
-  return infiniteQueryOptions({
-    queryKey: ["courses", filter],
-    queryFn: ({ pageParam: cursor }) =>
+  return {
+    ...getPagedQuery(["courses", filter], (cursor) =>
       readData(
         api.GET("/courses", { params: { query: { ...filter, cursor } } }),
       ),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ),
     // Only a major's whole list is kept: the set of searches has no bound.
     ...(isNarrowed && { gcTime: 0, meta: { persist: false } }),
-  });
+  };
 }
 
 export function getCourseQuery(api: ApiClient, id: string) {
