@@ -48,7 +48,10 @@ function getErrorCode(error: unknown): string {
     : "unknown";
 }
 
-function createLocalization(settings: LocaleSettings, firstWeekday: number): Localization {
+function createLocalization(
+  settings: LocaleSettings,
+  firstWeekday: number,
+): Localization {
   const instance = createInstance().use(createValueFormatter(settings));
   void instance.init({
     lng: settings.language,
@@ -75,13 +78,14 @@ function createLocalization(settings: LocaleSettings, firstWeekday: number): Loc
 const localizations = new Map<string, Localization>();
 
 /** Returns the immutable translator and formatter for `settings`. Usable outside React. */
-export function getLocalization({
-  language,
-  digits,
-}: LocaleSettings, firstWeekday = 0): Localization {
+export function getLocalization(
+  { language, digits }: LocaleSettings,
+  firstWeekday = 0,
+): Localization {
   const key = `${language}:${digits}:${firstWeekday}`;
   const localization =
-    localizations.get(key) ?? createLocalization({ language, digits }, firstWeekday);
+    localizations.get(key) ??
+    createLocalization({ language, digits }, firstWeekday);
   localizations.set(key, localization);
   return localization;
 }

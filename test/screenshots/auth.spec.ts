@@ -8,7 +8,9 @@ test("language and sign-in", async ({ app, page, t, server, capture }) => {
   await capture("language");
 
   await page.getByRole("button", { name: t("actions.continue") }).click();
-  const sendButton = page.getByRole("button", { name: t("auth:signIn.submit") });
+  const sendButton = page.getByRole("button", {
+    name: t("auth:signIn.submit"),
+  });
   await expect(sendButton).toBeVisible();
   await capture("sign-in");
 
@@ -31,13 +33,17 @@ test("language and sign-in", async ({ app, page, t, server, capture }) => {
 
 test("profile set-up", async ({ app, page, t, createAccount, capture }) => {
   await app.launch({ as: await createAccount({ displayName: null }) });
-  const universityField = page.getByRole("button", { name: t("profile:study.university") });
+  const universityField = page.getByRole("button", {
+    name: t("profile:study.university"),
+  });
   await expect(universityField).toBeVisible();
   await capture("profile-setup");
 
   await universityField.click();
   await page.getByRole("radio").first().click();
   await page.getByRole("button", { name: t("profile:study.major") }).click();
-  await expect(page.getByRole("heading", { name: t("profile:study.chooseMajor") })).toBeVisible();
+  await expect(
+    page.getByRole("heading", { name: t("profile:study.chooseMajor") }),
+  ).toBeVisible();
   await capture("profile-setup-majors");
 });

@@ -39,13 +39,14 @@ it.each([
 });
 
 it("trims the same characters as the server", async () => {
-  const student = await createStudent();
   const unit = fc.constantFrom(
     ..." \t\n\v\f\r\u001c\u0085\u00a0\u1680\u180e\u2003\u200b\u200f\u2028\u202f\u3000\ufeffa😀",
   );
 
   await fc.assert(
     fc.asyncProperty(fc.string({ unit, maxLength: 4 }), async (text) => {
+      // One student would reach the hourly limit on questions.
+      const student = await createStudent();
       expect(await postBody(student, text)).toBe(predictBody(text));
     }),
     { seed: 1, numRuns: 80 },
