@@ -9,6 +9,9 @@ from mudarraj.core.schemas import Locale
 
 Role = Literal["student", "staff", "therapist"]
 
+# With backups kept for at most 14 days, no copy of a user outlives the 30-day limit.
+ERASURE_DELAY_DAYS = 14
+
 
 class User(Base):
     __tablename__ = "users"

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.orm import Session
 
-from mudarraj.accounts.models import User
+from mudarraj.accounts.models import ERASURE_DELAY_DAYS, User
 from mudarraj.auth.models import SignInCode
 from mudarraj.catalogue.models import Course, CourseStaff
 from mudarraj.catalogue.search import refresh_search_text
@@ -13,8 +13,7 @@ from mudarraj.therapy.administration import close_user_bookings
 from mudarraj.therapy.locking import lock_bookings
 from mudarraj.therapy.models import Booking, build_party_condition
 
-# With backups kept for at most 14 days, no copy outlives the 30-day limit.
-ERASURE_DELAY = timedelta(days=14)
+ERASURE_DELAY = timedelta(days=ERASURE_DELAY_DAYS)
 
 
 def build_due_condition(now: datetime) -> ColumnElement[bool]:

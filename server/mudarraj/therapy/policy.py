@@ -4,10 +4,12 @@ from datetime import datetime, timedelta
 
 from mudarraj.therapy.models import SESSION_DURATION, Booking, BookingStatus
 
-HOLD_DURATION = timedelta(minutes=10)
+HOLD_DURATION_MIN = 10
+HOLD_DURATION = timedelta(minutes=HOLD_DURATION_MIN)
 BOOKING_WINDOW = timedelta(days=14)
-REFUND_NOTICE = timedelta(hours=24)
-NO_SHOW_EARLIEST = timedelta(minutes=15)
+REFUND_NOTICE_HOURS = 24
+NO_SHOW_DELAY_MIN = 15
+NO_SHOW_EARLIEST = timedelta(minutes=NO_SHOW_DELAY_MIN)
 NO_SHOW_LATEST = timedelta(hours=48)
 
 
@@ -21,7 +23,7 @@ def get_status(booking: Booking, now: datetime) -> BookingStatus:
 
 
 def get_refund_deadline(start_at: datetime) -> datetime:
-    return start_at - REFUND_NOTICE
+    return start_at - timedelta(hours=REFUND_NOTICE_HOURS)
 
 
 def is_refundable(booking: Booking, user_id: str, now: datetime) -> bool:

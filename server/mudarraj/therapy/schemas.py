@@ -24,6 +24,7 @@ from mudarraj.therapy.models import (
     Language,
     Specialty,
 )
+from mudarraj.therapy.policy import HOLD_DURATION_MIN, NO_SHOW_DELAY_MIN, REFUND_NOTICE_HOURS
 
 Item = TypeVar("Item")
 
@@ -62,6 +63,7 @@ class TherapistProfile(TherapistName):
 
 class TherapistCard(TherapistProfile):
     next_slot_at: datetime | None
+    duration_min: int = SESSION_DURATION_MIN
 
 
 class OwnTherapistProfile(TherapistProfile):
@@ -91,6 +93,7 @@ class SlotDetail(Schema):
     state: Literal["open", "held"]
     """A slot is listed as held only to the student who holds it."""
     refund_deadline: datetime
+    refund_notice_hours: int = REFUND_NOTICE_HOURS
 
 
 class BookingDetail(Schema):
@@ -104,17 +107,21 @@ class BookingDetail(Schema):
     fee_minor: int
     currency: str
     hold_expires_at: datetime
+    hold_duration_min: int = HOLD_DURATION_MIN
     payment_id: str | None
     meeting_url: str | None
     accepted_at: datetime | None
     cancelled_by: Canceller | None
     refund_status: RefundStatus
     refund_deadline: datetime
+    refund_notice_hours: int = REFUND_NOTICE_HOURS
     is_refundable: bool
     """A cancellation by the caller now would refund the fee."""
     can_cancel: bool
     can_confirm: bool
     can_mark_no_show: bool
+    no_show_delay_min: int = NO_SHOW_DELAY_MIN
+    """The time from the start until the therapist can mark a no-show."""
 
 
 class BookingQuery(Schema):
@@ -158,3 +165,4 @@ class Schedule(Schema):
     profile: OwnTherapistProfile | None
     rules: list[RuleDetail]
     exception_dates: list[date]
+    duration_min: int = SESSION_DURATION_MIN

@@ -37,3 +37,7 @@ def test_changing_university_clears_the_major(factory, student):
     student.patch("/me", json={"majorId": factory.create_major().id})
     profile = student.patch("/me", json={"universityId": factory.create_university().id}).json()
     assert profile["majorId"] is None
+
+
+def test_profile_states_the_erasure_delay(student):
+    assert student.get("/me").json()["erasureDelayDays"] == 14

@@ -191,3 +191,8 @@ def test_both_parties_get_one_reminder(context, booking, student, therapist, clo
     run_due_jobs()
 
     assert list_recipient_ids(context, "booking_reminder") == sorted([therapist.id, student.id])
+
+
+def test_booking_states_its_time_limits(booking):
+    names = ["durationMin", "holdDurationMin", "noShowDelayMin", "refundNoticeHours"]
+    assert [booking[name] for name in names] == [50, 10, 15, 24]

@@ -68,3 +68,11 @@ def test_withdrawal_cancels_and_refunds_future_bookings(
     run_due_jobs()
     cancelled = get_booking(student, booking)
     assert (cancelled["status"], cancelled["refundStatus"]) == ("cancelled", "refunded")
+
+
+def test_card_states_the_session_duration(student, therapist):
+    assert student.get(f"/therapists/{therapist.id}").json()["durationMin"] == 50
+
+
+def test_slot_states_the_refund_notice(slot):
+    assert slot["refundNoticeHours"] == 24
