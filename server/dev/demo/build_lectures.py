@@ -1,7 +1,7 @@
 """Rebuilds the committed demo lectures from `lectures/decks.toml`. Needs ffmpeg and `npm ci`.
 
-Each deck gets its HLS files in `streams/` and its download sources in `renditions/`. The latter
-are encrypted when the demo data loads, so that no content key is committed.
+Each deck gets its HLS files in `streams.zip` and its download sources in `renditions/`. The
+latter are encrypted when the demo data loads, so that no content key is committed.
 """
 
 import shutil
@@ -50,13 +50,13 @@ def render_deck(deck: Deck, directory: Path) -> Path:
 def build_lecture(deck: Deck, output_directory: Path) -> None:
     shutil.rmtree(output_directory, ignore_errors=True)
     rendition_directory = output_directory / "renditions"
-    stream_directory = output_directory / "streams"
     rendition_directory.mkdir(parents=True)
-    stream_directory.mkdir()
-    with tempfile.TemporaryDirectory() as temporary_directory:
-        source = probe_video(render_deck(deck, Path(temporary_directory)))
+    with tempfile.TemporaryDirectory() as slide_directory:
+        source = probe_video(render_deck(deck, Path(slide_directory)))
         encode_renditions(source, rendition_directory, DEMO_PROFILE)
-    write_streams(source, rendition_directory, stream_directory, DEMO_PROFILE)
+    with tempfile.TemporaryDirectory() as stream_directory:
+        write_streams(source, rendition_directory, Path(stream_directory), DEMO_PROFILE)
+        shutil.make_archive(str(output_directory / "streams"), "zip", stream_directory)
     (rendition_directory / "low.mp4").unlink()
 
 

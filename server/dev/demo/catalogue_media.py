@@ -4,7 +4,6 @@ import shutil
 from collections.abc import Mapping, Sequence
 from pathlib import Path
 
-from sqlalchemy import insert
 from sqlalchemy.orm import Session
 
 from dev.demo.decks import LECTURES_DIRECTORY, Deck, read_decks
@@ -12,9 +11,8 @@ from mudarraj.catalogue.models import Lecture
 from mudarraj.core.schemas import Locale
 from mudarraj.media.assets import attach_package, create_asset
 from mudarraj.media.packaging import MediaPackage, write_downloads
-from mudarraj.transcripts.models import TranscriptCue
 from mudarraj.transcripts.schemas import Cue
-from mudarraj.transcripts.service import build_cue_rows
+from mudarraj.transcripts.service import save_transcript
 
 LANGUAGES: list[Locale] = ["ar", "en"]
 
@@ -31,23 +29,20 @@ def load_lecture_media(
             attach_package(lecture, media_id, package)
         session.add_all(lectures)
         session.flush()
-        insert_transcripts(session, decks[name], lectures)
+        save_transcripts(session, decks[name], lectures)
 
 
 def copy_deck_media(name: str, deck: Deck, output_directory: Path) -> MediaPackage:
-    shutil.copytree(LECTURES_DIRECTORY / name / "streams", output_directory, dirs_exist_ok=True)
+    shutil.unpack_archive(LECTURES_DIRECTORY / name / "streams.zip", output_directory)
     downloads = write_downloads(LECTURES_DIRECTORY / name / "renditions", output_directory)
     return MediaPackage(deck.duration_sec, downloads)
 
 
-def insert_transcripts(session: Session, deck: Deck, lectures: Sequence[Lecture]) -> None:
-    rows = [
-        row | {"lecture_id": lecture.id, "language": language}
-        for language in LANGUAGES
-        for row in build_cue_rows(build_cues(deck, language))
-        for lecture in lectures
-    ]
-    session.connection().execute(insert(TranscriptCue), rows)
+def save_transcripts(session: Session, deck: Deck, lectures: Sequence[Lecture]) -> None:
+    for language in LANGUAGES:
+        cues = build_cues(deck, language)
+        for lecture in lectures:
+            save_transcript(session, lecture.id, language, cues)
 
 
 def build_cues(deck: Deck, language: Locale) -> list[Cue]:

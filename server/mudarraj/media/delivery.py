@@ -1,15 +1,18 @@
 """Serves the files of a media directory, without touching the database."""
 
+import re
+
 from fastapi import Response
 from fastapi.responses import FileResponse
 
 from mudarraj.core.errors import NotFoundError
 from mudarraj.core.settings import Settings
-from mudarraj.media.renditions import MEDIA_FILE_NAMES
 
+FILE_NAME_PATTERN = re.compile(r"[a-z0-9-]{1,32}(\.m3u8|\.mp4|\.m4s|\.enc)")
 CONTENT_TYPES = {
     ".m3u8": "application/vnd.apple.mpegurl",
     ".mp4": "video/mp4",
+    ".m4s": "video/mp4",
     ".enc": "application/octet-stream",
 }
 # Keeps lectures out of HTTP caches, and spares Chromium a revalidation of each partial entry.
@@ -24,7 +27,7 @@ def build_file_response(
     settings: Settings, media_id: str, file_name: str, accepts_gzip: bool
 ) -> Response:
     path = settings.media_directory / media_id / file_name
-    if file_name not in MEDIA_FILE_NAMES or not path.is_file():
+    if not FILE_NAME_PATTERN.fullmatch(file_name) or not path.is_file():
         raise NotFoundError("media_not_found", f"media {media_id!r} has no such file")
     content_type = CONTENT_TYPES[path.suffix]
 

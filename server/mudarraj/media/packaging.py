@@ -9,12 +9,7 @@ from pathlib import Path
 from mudarraj.media.encoding import encode_renditions
 from mudarraj.media.encryption import EncryptedFile, encrypt_file
 from mudarraj.media.ffmpeg import SourceVideo, build_input_arguments, probe_video, run_ffmpeg
-from mudarraj.media.playlists import (
-    Variant,
-    build_master_playlist,
-    compact_media_playlist,
-    detach_init_section,
-)
+from mudarraj.media.playlists import Variant, build_master_playlist
 from mudarraj.media.renditions import (
     DEFAULT_PROFILE,
     MASTER_PLAYLIST,
@@ -54,12 +49,13 @@ def write_streams(
     for rendition in profile.videos:
         rendition_path = rendition_directory / f"{rendition.name}.mp4"
         # The shortest target duration makes ffmpeg start a segment at every keyframe.
-        playlist = _write_stream(rendition_path, output_directory, segment_sec=0.5)
-        width, height = rendition.fit_size(source.width, source.height)
-        variants.append(Variant(f"{rendition.name}.m3u8", width, height, playlist))
+        playlist_path = _write_stream(rendition_path, output_directory, segment_sec=0.5)
+        variants.append(Variant(playlist_path, *rendition.fit_size(source.width, source.height)))
     audio_path = rendition_directory / f"{DownloadQuality.AUDIO}.mp4"
     _write_stream(audio_path, output_directory, profile.segment_sec)
-    _write_playlist(output_directory / MASTER_PLAYLIST, build_master_playlist(variants))
+    (output_directory / MASTER_PLAYLIST).write_bytes(build_master_playlist(variants).encode())
+    for path in output_directory.glob("*.m3u8"):
+        path.with_name(f"{path.name}.gz").write_bytes(gzip.compress(path.read_bytes(), mtime=0))
 
 
 def write_downloads(
@@ -73,27 +69,21 @@ def write_downloads(
     }
 
 
-def _write_stream(rendition_path: Path, output_directory: Path, segment_sec: float) -> str:
-    playlist_path = output_directory / f"{rendition_path.stem}.m3u8"
+def _write_stream(rendition_path: Path, output_directory: Path, segment_sec: float) -> Path:
+    """Write one file per segment, and return the path of their playlist.
+
+    With byte ranges of a single file, a player that reads ahead wastes a slow link on each seek.
+    """
+    name = rendition_path.stem
+    playlist_path = output_directory / f"{name}.m3u8"
     run_ffmpeg(
         [
             *build_input_arguments(rendition_path),
             *("-c", "copy", "-f", "hls", "-hls_time", str(segment_sec)),
-            *("-hls_playlist_type", "vod", "-hls_segment_type", "fmp4"),
-            *("-hls_flags", "single_file+independent_segments"),
-            *("-hls_segment_filename", rendition_path.name, playlist_path.name),
+            *("-hls_playlist_type", "vod", "-hls_flags", "independent_segments"),
+            *("-hls_segment_type", "fmp4", "-hls_fmp4_init_filename", f"{name}-init.mp4"),
+            *("-hls_segment_filename", f"{name}-%d.m4s", playlist_path.name),
         ],
         working_directory=output_directory,
     )
-    init_path = playlist_path.with_suffix(".init.mp4")
-    playlist, init_size = detach_init_section(playlist_path.read_text("ascii"), init_path.name)
-    with (output_directory / rendition_path.name).open("rb") as stream:
-        init_path.write_bytes(stream.read(init_size))
-    _write_playlist(playlist_path, compact_media_playlist(playlist))
-    return playlist
-
-
-def _write_playlist(path: Path, playlist: str) -> None:
-    content = playlist.encode("ascii")
-    path.write_bytes(content)
-    path.with_name(f"{path.name}.gz").write_bytes(gzip.compress(content, mtime=0))
+    return playlist_path

@@ -64,13 +64,3 @@ def get_playlist_name(quality: StreamQuality) -> str:
 
 def get_download_name(quality: DownloadQuality) -> str:
     return f"{quality}.enc"
-
-
-STREAM_NAMES = [*(rendition.name for rendition in DEFAULT_PROFILE.videos), StreamQuality.AUDIO]
-MEDIA_FILE_NAMES = frozenset(
-    [
-        MASTER_PLAYLIST,
-        *(f"{name}{suffix}" for name in STREAM_NAMES for suffix in (".m3u8", ".init.mp4", ".mp4")),
-        *map(get_download_name, DownloadQuality),
-    ]
-)

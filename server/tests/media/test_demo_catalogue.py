@@ -16,7 +16,7 @@ def test_committed_videos_last_as_long_as_their_decks():
 
     actual = {
         path.parents[1].name: round(float(probe_file(path)["format"]["duration"]))
-        for path in LECTURES_DIRECTORY.glob("*/streams/sd.m3u8")
+        for path in LECTURES_DIRECTORY.glob("*/renditions/sd.mp4")
     }
 
     assert actual == expected

@@ -14,7 +14,7 @@ def master_url(enrolled_student, lecture):
 
 @pytest.mark.parametrize(
     ("quality", "expected_uri"),
-    [("auto", "low.m3u8"), ("sd", "sd.mp4"), ("hd", "hd.mp4"), ("audio", "audio.mp4")],
+    [("auto", "low.m3u8"), ("sd", "sd-0.m4s"), ("hd", "hd-0.m4s"), ("audio", "audio-0.m4s")],
 )
 def test_url_serves_the_playlist_of_the_quality(
     client, enrolled_student, lecture, quality, expected_uri
@@ -70,9 +70,9 @@ def test_lecture_without_media_is_not_found(enrolled_student, hidden_lecture):
 
 
 def test_range_request_returns_those_bytes(client, settings, lecture, master_url):
-    content = (settings.media_directory / lecture.media_id / "sd.mp4").read_bytes()
+    content = (settings.media_directory / lecture.media_id / "sd-0.m4s").read_bytes()
 
-    response = client.get(urljoin(master_url, "sd.mp4"), headers={"Range": "bytes=100-199"})
+    response = client.get(urljoin(master_url, "sd-0.m4s"), headers={"Range": "bytes=100-199"})
 
     assert (response.status_code, response.content) == (206, content[100:200])
 
@@ -91,7 +91,7 @@ def test_segment_request_opens_no_database_connection(client, context, master_ur
     for engine in [context.database.read_engine, context.database.write_engine]:
         event.listen(engine, "checkout", lambda *arguments: checkouts.append(arguments))
 
-    client.get(urljoin(master_url, "sd.mp4")).raise_for_status()
+    client.get(urljoin(master_url, "sd-0.m4s")).raise_for_status()
 
     assert checkouts == []
 
@@ -99,9 +99,9 @@ def test_segment_request_opens_no_database_connection(client, context, master_ur
 def test_accel_prefix_hands_the_file_to_the_proxy(client, settings, lecture, master_url):
     settings.media_accel_prefix = "/protected-media/"
 
-    response = client.get(urljoin(master_url, "sd.mp4"))
+    response = client.get(urljoin(master_url, "sd-0.m4s"))
 
-    assert response.headers["X-Accel-Redirect"] == f"/protected-media/{lecture.media_id}/sd.mp4"
+    assert response.headers["X-Accel-Redirect"] == f"/protected-media/{lecture.media_id}/sd-0.m4s"
     assert response.content == b""
 
 
@@ -135,13 +135,13 @@ def test_tampered_token_is_refused(client, master_url, template):
 
 
 @pytest.mark.parametrize(
-    "file_name", ["..%2F..%2Fmudarraj.sqlite3", "%2E%2E", "sd.mp4%00", "master.m3u8.gz"]
+    "file_name", ["..%2F..%2Fmudarraj.sqlite3", "%2E%2E", "sd-0.m4s%00", "master.m3u8.gz"]
 )
 def test_only_known_file_names_are_served(client, master_url, file_name):
     assert client.get(master_url.replace("master.m3u8", file_name)).status_code == 404
 
 
 def test_missing_file_is_not_found(client, settings, lecture, master_url):
-    (settings.media_directory / lecture.media_id / "sd.mp4").unlink()
+    (settings.media_directory / lecture.media_id / "sd-0.m4s").unlink()
 
-    assert_error(client.get(urljoin(master_url, "sd.mp4")), 404, "media_not_found")
+    assert_error(client.get(urljoin(master_url, "sd-0.m4s")), 404, "media_not_found")
