@@ -1,6 +1,7 @@
 import "@/global.css";
 
 import { preventAutoHideAsync } from "expo-splash-screen";
+import type { ReactNode } from "react";
 
 import { AppProviders } from "@/components/layout/app-providers";
 import { RootStack } from "@/components/layout/root-stack";
@@ -10,7 +11,7 @@ export { RootErrorBoundary as ErrorBoundary } from "@/components/layout/root-err
 
 void preventAutoHideAsync();
 
-export default function RootLayout() {
+export default function RootLayout(): ReactNode {
   const isReady = useLaunch();
   if (!isReady) return null;
 

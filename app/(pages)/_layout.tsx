@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
+import type { ReactNode } from "react";
 
-export default function PagesLayout() {
+export default function PagesLayout(): ReactNode {
   return <Stack screenOptions={{ headerShown: false }} />;
 }

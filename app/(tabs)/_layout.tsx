@@ -1,4 +1,5 @@
 import { Tabs } from "expo-router/js-tabs";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PasskeyOffer } from "@/components/account/passkey-offer";
@@ -8,7 +9,7 @@ import { useInboxBadge } from "@/hooks/questions/use-inbox";
 import { useMe } from "@/hooks/use-me";
 import { useNotificationLinks } from "@/hooks/use-notification-links";
 
-export default function TabsLayout() {
+export default function TabsLayout(): ReactNode {
   const { t } = useTranslation("common");
   const { role } = useMe();
   useNotificationLinks();

@@ -1,5 +1,1 @@
-import { ScheduleScreen } from "@/components/therapy/schedule/schedule-screen";
-
-export default function ScheduleTab() {
-  return <ScheduleScreen />;
-}
+export { ScheduleScreen as default } from "@/components/therapy/schedule/schedule-screen";

@@ -3,10 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { QueryState } from "@/components/ui/query-state";
 import { TabScreen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
-import { SkeletonList } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useBrowse } from "@/hooks/use-browse";
 import { useCatalogueTree } from "@/hooks/use-catalogue";
@@ -37,13 +35,14 @@ export function BrowseScreen(): ReactNode {
       scroll={false}
       action={
         node && (
-          <Button
-            label={t("allUniversities")}
-            variant="plain"
-            size="small"
-            onPress={() => openPath([])}
-            className="-me-2 max-w-40"
-          />
+          <View className="-me-2 max-w-40">
+            <Button
+              label={t("allUniversities")}
+              variant="plain"
+              size="small"
+              onPress={() => openPath([])}
+            />
+          </View>
         )
       }
       header={
@@ -84,24 +83,12 @@ export function BrowseScreen(): ReactNode {
           onClearFilters={() => browse.setRefinement({})}
         />
       ) : (
-        <QueryState
+        <NodeList
+          key={node?.id}
           query={treeQuery}
-          skeleton={
-            <View className="px-6">
-              <SkeletonList />
-            </View>
-          }
-        >
-          {(tree) => (
-            <NodeList
-              key={node?.id}
-              tree={tree}
-              parent={node}
-              onOpen={openPath}
-              onRefresh={() => treeQuery.refetch()}
-            />
-          )}
-        </QueryState>
+          parent={node}
+          onOpen={openPath}
+        />
       )}
     </TabScreen>
   );

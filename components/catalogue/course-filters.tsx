@@ -1,17 +1,15 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Chip } from "@/components/ui/chips";
+import { Chip, FilterChips } from "@/components/ui/chips";
 import { HorizontalScroll } from "@/components/ui/horizontal-scroll";
-import type { Language } from "@/constants/preferences";
+import { LANGUAGES } from "@/constants/preferences";
 import type { CourseRefinement } from "@/hooks/use-browse";
 
 interface CourseFiltersProps {
   value: CourseRefinement;
   onChange: (value: CourseRefinement) => void;
 }
-
-const COURSE_LANGUAGES: Language[] = ["ar", "en"];
 
 /** "Free" combines with either language. An unset filter is undefined, so that equal filters share a query key. */
 export function CourseFilters({
@@ -34,19 +32,14 @@ export function CourseFilters({
           onChange({ ...value, free: value.free ? undefined : true })
         }
       />
-      {COURSE_LANGUAGES.map((language) => (
-        <Chip
-          key={language}
-          label={t(`common:languages.${language}`)}
-          selected={value.language === language}
-          onPress={() =>
-            onChange({
-              ...value,
-              language: value.language === language ? undefined : language,
-            })
-          }
-        />
-      ))}
+      <FilterChips
+        options={LANGUAGES.map((language) => ({
+          value: language,
+          label: t(`common:languages.${language}`),
+        }))}
+        value={value.language}
+        onChange={(language) => onChange({ ...value, language })}
+      />
     </HorizontalScroll>
   );
 }

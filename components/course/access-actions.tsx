@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
+import { OfflineReason } from "@/components/ui/offline-reason";
 import { Text } from "@/components/ui/text";
 import { useNextLecture } from "@/hooks/use-course";
 import { useFormat } from "@/hooks/use-format";
@@ -67,11 +68,9 @@ export function AccessActions({
           )}
         </View>
       </View>
-      {isOffline && (
-        <Text variant="caption" tone="muted" align="center">
-          {t(isFree ? "course.enrolOffline" : "course.buyOffline")}
-        </Text>
-      )}
+      <OfflineReason
+        message={t(isFree ? "course.enrolOffline" : "course.buyOffline")}
+      />
     </>
   );
 }

@@ -1,18 +1,19 @@
-import { type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { LectureDownloadButton } from "@/components/downloads/lecture-download-button";
-import { SaveCourseButton } from "@/components/downloads/save-course-button";
-import { CourseNotes } from "@/components/notes/course-notes";
-import { AddCourseToPlanButton } from "@/components/plans/add-course-to-plan-button";
+import {
+  CourseNoteRow,
+  type GroupedNote,
+  listGroupedNotes,
+} from "@/components/notes/course-note-row";
+import { CourseNotesHeader } from "@/components/notes/course-notes-header";
+import { useNoteMenu } from "@/components/notes/note-menu";
 import { CourseQuestions } from "@/components/questions/course-questions";
-import { TranscriptSearchLink } from "@/components/transcripts/transcript-search-link";
-import { EmptyState } from "@/components/ui/empty-state";
+import { ContentTabs } from "@/components/ui/content-tabs";
 import { List } from "@/components/ui/list";
-import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
-import { Tabs } from "@/components/ui/tabs";
 import { useCourseNotes } from "@/hooks/notes/use-notes";
 import { useQuestionCount } from "@/hooks/questions/use-questions";
 import { type ContentTab, useContentTabs } from "@/hooks/use-content-tabs";
@@ -22,50 +23,24 @@ import {
   type Course,
   hasCourseAccess,
   isCourseLocked,
+  type Lecture,
 } from "@/lib/catalogue/course";
 
 import { CourseFooter } from "./course-footer";
 import { CourseHeader } from "./course-header";
 import { CourseTopBar } from "./course-top-bar";
 import { LectureRow } from "./lecture-row";
+import { LecturesHeader } from "./lectures-header";
 
 interface CourseContentProps {
   course: Course;
   onRefresh: () => Promise<unknown>;
 }
 
-const LECTURES_TAB = "lectures";
+type ListRow = Lecture | GroupedNote;
+
 /** The scroll offset at which the cover has passed under the top bar. */
 const COLLAPSE_OFFSET = 104;
-
-/** What the Lectures tab shows above its rows. */
-function LecturesHeader({ course }: Readonly<{ course: Course }>): ReactNode {
-  const { t } = useTranslation("catalogue");
-
-  if (course.lectures.length === 0) {
-    return (
-      <EmptyState
-        icon="videocam"
-        title={t("course.noLecturesTitle")}
-        message={t("course.noLecturesMessage")}
-      />
-    );
-  }
-  if (isCourseLocked(course)) {
-    return <Notice icon="lock-closed" message={t("course.locked")} />;
-  }
-  return (
-    hasCourseAccess(course) && (
-      <View className="gap-2">
-        <View className="flex-row flex-wrap gap-2">
-          <SaveCourseButton course={course} />
-          <AddCourseToPlanButton courseId={course.id} />
-        </View>
-        <TranscriptSearchLink courseId={course.id} />
-      </View>
-    )
-  );
-}
 
 export function CourseContent({
   course,
@@ -74,14 +49,15 @@ export function CourseContent({
   const { t } = useTranslation(["catalogue", "notes", "questions"]);
   const format = useFormat();
   const nextLecture = useNextLecture(course);
-  const noteCount = useCourseNotes(course.id).length;
+  const notes = useCourseNotes(course.id);
+  const { noteMenu, openNoteMenu } = useNoteMenu(course);
   const hasAccess = hasCourseAccess(course);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const questionCount = useQuestionCount({ courseId: course.id }, hasAccess);
   // A tab's content scrolls with the header, so it must not scroll itself.
   const tabs: ContentTab[] = [
     {
-      value: LECTURES_TAB,
+      value: "lectures",
       label: t("course.lectures"),
       count: course.lectures.length,
       content: <LecturesHeader course={course} />,
@@ -95,17 +71,36 @@ export function CourseContent({
       content: <CourseQuestions course={course} />,
     });
   }
-  // Notes outlive a refund.
-  if (hasAccess || noteCount > 0) {
+  // Notes remain after a refund.
+  if (hasAccess || notes.length > 0) {
     tabs.push({
       value: "notes",
       label: t("notes:title"),
-      count: noteCount,
-      content: <CourseNotes course={course} />,
+      count: notes.length,
+      content: <CourseNotesHeader course={course} notes={notes} />,
     });
   }
-  const { selectedTab, selectTab } = useContentTabs(tabs);
+  const { selectedTab } = useContentTabs(tabs);
   const hasFooter = !hasAccess || course.lectures.length > 0;
+
+  function listRows(): ListRow[] {
+    if (selectedTab.value === "lectures") return course.lectures;
+    return selectedTab.value === "notes" ? listGroupedNotes(course, notes) : [];
+  }
+
+  function renderRow(row: ListRow, index: number): ReactElement {
+    if ("note" in row)
+      return <CourseNoteRow {...row} onOpenMenu={openNoteMenu} />;
+    return (
+      <LectureRow
+        lecture={row}
+        number={index + 1}
+        isLocked={isCourseLocked(course)}
+        isNext={hasAccess && row.id === nextLecture?.id}
+        trailing={hasAccess && <LectureDownloadButton lecture={row} />}
+      />
+    );
+  }
 
   return (
     <Screen
@@ -118,37 +113,26 @@ export function CourseContent({
         isCollapsed={isCollapsed}
       />
       <List
-        data={selectedTab.value === LECTURES_TAB ? course.lectures : []}
+        data={listRows()}
         gutter={0}
         contentContainerStyle={{ paddingTop: 0 }}
-        keyExtractor={({ id }) => id}
+        keyExtractor={(row) => ("note" in row ? row.note.id : row.id)}
+        getItemType={(row) => ("note" in row ? "note" : "lecture")}
         onRefresh={onRefresh}
         onScroll={({ nativeEvent }) =>
           setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
         }
-        renderItem={({ item, index }) => (
-          <LectureRow
-            lecture={item}
-            number={index + 1}
-            isLocked={isCourseLocked(course)}
-            isNext={hasAccess && item.id === nextLecture?.id}
-            trailing={hasAccess && <LectureDownloadButton lecture={item} />}
-          />
-        )}
+        renderItem={({ item, index }) => renderRow(item, index)}
         ListHeaderComponent={
           <>
             <CourseHeader course={course} />
             <View className="gap-3 px-6 py-2">
-              <Tabs
-                options={tabs}
-                value={selectedTab.value}
-                onChange={selectTab}
-              />
-              {selectedTab.content}
+              <ContentTabs tabs={tabs} />
             </View>
           </>
         }
       />
+      {noteMenu}
     </Screen>
   );
 }

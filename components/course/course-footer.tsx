@@ -10,7 +10,7 @@ export function CourseFooter({
 }: Readonly<{ course: Course }>): ReactNode {
   const [isBuying, setIsBuying] = useState(false);
 
-  // The sheet reports the purchase after the Buy button has given way to Continue.
+  // The sheet reports the purchase after the Buy button has been replaced by Continue.
   return (
     <>
       <AccessActions course={course} onBuy={() => setIsBuying(true)} />

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { BackButton } from "@/components/ui/back-button";
 import { LightStatusBar } from "@/components/ui/light-status-bar";
-import { Text } from "@/components/ui/text";
+import { PageTitle } from "@/components/ui/page-title";
 import { MOTION_DURATION_MS } from "@/constants/theme";
 
 interface CourseTopBarProps {
@@ -38,15 +38,9 @@ export function CourseTopBar({
       <View className="min-h-14 flex-row items-center gap-2 pe-16 ps-3">
         <BackButton variant={isCollapsed ? "plain" : "overlay"} />
         {isCollapsed && (
-          <Text
-            variant="section"
-            weight="semibold"
-            align="center"
-            numberOfLines={1}
-            className="flex-1"
-          >
-            {title}
-          </Text>
+          <View className="flex-1">
+            <PageTitle>{title}</PageTitle>
+          </View>
         )}
       </View>
     </View>

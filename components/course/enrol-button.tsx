@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
 import { showToast } from "@/components/ui/toast";
+import { useErrorToast } from "@/components/ui/use-error-toast";
 import { useAccount } from "@/hooks/use-account";
-import { useErrorMessage } from "@/hooks/use-error-message";
 import { useHaptics } from "@/hooks/use-haptics";
 
 interface EnrolButtonProps {
@@ -18,21 +18,24 @@ export function EnrolButton({
 }: Readonly<EnrolButtonProps>): ReactNode {
   const { t } = useTranslation("catalogue");
   const { catalogue } = useAccount();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const haptics = useHaptics();
 
-  async function enrol(): Promise<void> {
+  async function enrolInCourse(): Promise<void> {
     try {
       await catalogue.enrol(courseId);
       haptics.playSuccess();
       showToast(t("course.enrolSuccess"), "success");
     } catch (error) {
-      haptics.playError();
-      showToast(getErrorMessage(error), "error");
+      showErrorToast(error);
     }
   }
 
   return (
-    <Button label={t("course.enrol")} disabled={disabled} onPress={enrol} />
+    <Button
+      label={t("course.enrol")}
+      disabled={disabled}
+      onPress={enrolInCourse}
+    />
   );
 }

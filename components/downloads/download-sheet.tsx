@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { BottomSheet } from "@/components/ui/bottom-sheet";
 import { Button, type ButtonAction } from "@/components/ui/button";
-import { Text } from "@/components/ui/text";
+import { RowText } from "@/components/ui/row-text";
 import { useDownloadDescription } from "@/hooks/downloads/use-download-description";
 import { useDownload } from "@/hooks/downloads/use-downloads";
 import { useMobileDataAction } from "@/hooks/downloads/use-mobile-data-action";
@@ -77,16 +77,12 @@ function DownloadSheet({
     >
       <View className="flex-row items-center gap-3 rounded-2xl bg-fill p-4">
         <DownloadStatusIcon download={download} />
-        <View className="flex-1">
-          <Text weight="semibold" tone={tone === "muted" ? "foreground" : tone}>
-            {summary}
-          </Text>
-          {explanation ? (
-            <Text variant="caption" tone="muted">
-              {explanation}
-            </Text>
-          ) : null}
-        </View>
+        <RowText
+          label={summary}
+          description={explanation}
+          weight="semibold"
+          tone={tone === "muted" ? "foreground" : tone}
+        />
       </View>
     </BottomSheet>
   );

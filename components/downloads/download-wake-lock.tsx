@@ -11,6 +11,8 @@ function WakeLock(): ReactNode {
 
 /** Keeps the screen on during a download, because iOS suspends the app when the screen locks. */
 export function DownloadWakeLock(): ReactNode {
-  const active = useDownloadLectures(({ status }) => status === "downloading");
-  return active.length > 0 && <WakeLock />;
+  const activeLectures = useDownloadLectures(
+    ({ status }) => status === "downloading",
+  );
+  return activeLectures.length > 0 && <WakeLock />;
 }

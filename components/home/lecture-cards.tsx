@@ -20,7 +20,7 @@ function LectureDetails({
   positionSec,
   showsNumber = false,
 }: Readonly<LectureSuggestion & { showsNumber?: boolean }>): ReactNode {
-  const { t } = useTranslation(["home", "catalogue"]);
+  const { t } = useTranslation("catalogue");
   const format = useFormat();
   const number = course.lectures.indexOf(lecture) + 1;
   const duration = format.duration(lecture.durationSec - positionSec);
@@ -40,7 +40,7 @@ function LectureDetails({
         >
           {format.details([
             format.localize(course, "title"),
-            showsNumber && t("catalogue:lecture.number", { number }),
+            showsNumber && t("lecture.number", { number }),
           ])}
         </Text>
         <Text variant="caption" tone="muted">
@@ -50,7 +50,7 @@ function LectureDetails({
       {isStarted && (
         <ProgressBar
           value={positionSec / lecture.durationSec}
-          label={t("catalogue:lecture.progress")}
+          label={t("lecture.progress")}
           className="mt-1.5"
         />
       )}

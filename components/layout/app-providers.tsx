@@ -1,5 +1,5 @@
 import { QueryClientProvider } from "@tanstack/react-query";
-import { type PropsWithChildren, useState } from "react";
+import { type PropsWithChildren, type ReactNode, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
@@ -12,7 +12,9 @@ import { useSession } from "@/hooks/use-session";
 import { createQueryClient } from "@/services/account/query-cache";
 import { selectLanguage } from "@/store/preferences";
 
-export function AppProviders({ children }: Readonly<PropsWithChildren>) {
+export function AppProviders({
+  children,
+}: Readonly<PropsWithChildren>): ReactNode {
   const { deviceInfo } = useServices().adapters;
   const preferences = usePreferences();
   const { isOnline } = useNetwork();

@@ -1,4 +1,5 @@
 import { Stack } from "expo-router";
+import type { ReactNode } from "react";
 
 import { type EntryStage, useEntryStage } from "@/hooks/use-entry-stage";
 
@@ -11,7 +12,7 @@ const FIRST_ROUTES: Record<EntryStage, string> = {
 };
 
 /** Only the current stage's routes exist, so no screen navigates after sign-in or sign-out. */
-export function RootStack() {
+export function RootStack(): ReactNode {
   const stage = useEntryStage();
   const redirectTo = { name: FIRST_ROUTES[stage] };
 

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
+import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { TabButton, type TabStyle } from "./tab-button";
@@ -23,7 +24,7 @@ export function TabBar({
   emitter,
   navigateToTab,
   insets,
-}: Readonly<BottomTabBarProps>) {
+}: Readonly<BottomTabBarProps>): ReactNode {
   const { width } = useWindowDimensions();
   const hasEqualWidth = width / state.routes.length >= MIN_EQUAL_TAB_WIDTH;
   const selectedKey = state.routes[state.index].key;

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { joinClasses } from "@/components/ui/class-names";
@@ -37,7 +38,7 @@ export function TabButton({
   hasEqualWidth,
   isSelected,
   onPress,
-}: Readonly<TabButtonProps>) {
+}: Readonly<TabButtonProps>): ReactNode {
   const currentTone = isSelected ? tone : "muted";
 
   // As in the system's tab bars, text keeps its size and a long press on iOS enlarges it.

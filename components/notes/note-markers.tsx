@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
 
+import { clampFraction } from "@/components/ui/progress";
 import { THEME_COLORS } from "@/constants/theme";
 import { useLectureNotes } from "@/hooks/notes/use-notes";
 import type { Lecture } from "@/lib/catalogue/course";
@@ -13,6 +14,12 @@ export function NoteMarkers({
   thumbSize,
 }: Readonly<{ lecture: Lecture; thumbSize: number }>): ReactNode {
   const notes = useLectureNotes(lecture.id);
+  // Notes within one percent of the duration share a marker, which limits the number of views.
+  const percentages = new Set(
+    notes.map(({ positionSec }) =>
+      Math.round(clampFraction(positionSec / lecture.durationSec) * 100),
+    ),
+  );
   const inset =
     Platform.OS === "android" ? ANDROID_TRACK_PADDING : thumbSize / 2;
 
@@ -21,14 +28,14 @@ export function NoteMarkers({
       className="absolute inset-0 justify-center"
       style={{ marginHorizontal: inset, pointerEvents: "none" }}
     >
-      {notes.map(({ id, positionSec }) => (
+      {[...percentages].map((percentage) => (
         <View
-          key={id}
+          key={percentage}
           testID="note-marker"
           className="absolute -ms-1 size-2 rounded-full"
           style={{
             backgroundColor: THEME_COLORS.dark.warning,
-            start: `${Math.min(positionSec / lecture.durationSec, 1) * 100}%`,
+            start: `${percentage}%`,
           }}
         />
       ))}

@@ -5,9 +5,11 @@ import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { MenuSheet } from "@/components/ui/menu-sheet";
 import { useAccount } from "@/hooks/use-account";
 import { useFormat } from "@/hooks/use-format";
+import type { Course } from "@/lib/catalogue/course";
 import type { Note } from "@/lib/notes/note";
 
 import { NoteEditor } from "./note-editor";
+import { useShareNotes } from "./use-share-notes";
 
 interface NoteMenuProps {
   note: Note;
@@ -16,7 +18,7 @@ interface NoteMenuProps {
   onShare: () => void;
 }
 
-export function NoteMenu({
+function NoteMenu({
   note,
   visible,
   onClose,
@@ -68,9 +70,32 @@ export function NoteMenu({
         title={t("delete.title")}
         message={t("delete.message")}
         confirmLabel={t("delete.confirm")}
-        onConfirm={async () => notes.remove(note.id)}
+        onConfirm={() => notes.remove(note.id)}
         onClose={() => setActiveAction(null)}
       />
     </>
   );
+}
+
+/** One menu for a whole list. Render it outside the list, which recycles its rows. */
+export function useNoteMenu(course: Course): {
+  noteMenu: ReactNode;
+  openNoteMenu: (note: Note) => void;
+} {
+  const shareNotes = useShareNotes(course);
+  // The note is kept after the menu closes, for the sheets that the menu opens.
+  const [menu, setMenu] = useState<{ note: Note; isOpen: boolean }>();
+
+  return {
+    noteMenu: menu && (
+      <NoteMenu
+        key={menu.note.id}
+        note={menu.note}
+        visible={menu.isOpen}
+        onClose={() => setMenu({ note: menu.note, isOpen: false })}
+        onShare={() => shareNotes([menu.note])}
+      />
+    ),
+    openNoteMenu: (note) => setMenu({ note, isOpen: true }),
+  };
 }

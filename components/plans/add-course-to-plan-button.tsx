@@ -2,7 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
 import { getCourseSelectionRoute } from "@/lib/plans/routes";
 
 export function AddCourseToPlanButton({
@@ -12,14 +12,12 @@ export function AddCourseToPlanButton({
   const router = useRouter();
 
   return (
-    <Button
-      variant="tinted"
-      size="small"
-      tone="success"
+    <IconButton
+      variant="filled"
+      size={22}
       icon="list-outline"
       label={t("add.toPlan")}
       onPress={() => router.push(getCourseSelectionRoute(courseId))}
-      className="grow"
     />
   );
 }

@@ -78,7 +78,7 @@ function LectureContent({
   planId,
   entry,
 }: Readonly<{ planId: string; entry: LectureEntry }>): ReactNode {
-  const { t } = useTranslation(["plans", "catalogue"]);
+  const { t } = useTranslation("catalogue");
   const format = useFormat();
   const router = useRouter();
   const { course, lecture } = entry;
@@ -103,13 +103,13 @@ function LectureContent({
         entry={entry}
         details={format.details([
           format.localize(course, "title"),
-          status ? t(`catalogue:lecture.status.${status}`) : timeLabel,
+          status ? t(`lecture.status.${status}`) : timeLabel,
         ])}
       >
         {isStarted && (
           <ProgressBar
             value={1 - remainingSec / lecture.durationSec}
-            label={t("catalogue:lecture.progress")}
+            label={t("lecture.progress")}
             className="mt-1"
           />
         )}

@@ -92,15 +92,17 @@ export function LectureSelector({
   const query = useCourse(courseId);
   const addedIds = new Set(existingItems.map(({ lectureId }) => lectureId));
   const selectedIds = new Set(selection.map(({ id }) => id));
-  const selectable =
+  const selectableLectures =
     query.data?.lectures.filter(({ id }) => !addedIds.has(id)) ?? [];
-  const isAllSelected = selectable.every(({ id }) => selectedIds.has(id));
+  const isAllSelected = selectableLectures.every(({ id }) =>
+    selectedIds.has(id),
+  );
 
   /** Keeps a course's lectures in its own order, whatever the order of the taps. */
   function selectLectures(isSelected: (lecture: Lecture) => boolean): void {
     onChange([
       ...selection.filter((lecture) => lecture.courseId !== courseId),
-      ...selectable.filter(isSelected),
+      ...selectableLectures.filter(isSelected),
     ]);
   }
 
@@ -134,7 +136,9 @@ export function LectureSelector({
           <View className="py-2">
             <SectionHeader
               title={format.localize(query.data, "title")}
-              action={selectable.length > 0 ? toggleAllAction : undefined}
+              action={
+                selectableLectures.length > 0 ? toggleAllAction : undefined
+              }
             />
           </View>
         )

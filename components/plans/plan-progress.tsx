@@ -33,7 +33,9 @@ export function PlanProgress({
         >
           {isFinished
             ? t("plan.finished")
-            : t("timeLeft", { duration: format.duration(remainingSec) })}
+            : t("catalogue:timeLeft", {
+                duration: format.duration(remainingSec),
+              })}
         </Text>
       </View>
       <ProgressBar

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { LectureDownloadButton } from "@/components/downloads/lecture-download-button";
+import { ContentTabs } from "@/components/ui/content-tabs";
 import { List } from "@/components/ui/list";
 import { PageScreen } from "@/components/ui/screen";
-import { Tabs } from "@/components/ui/tabs";
 import { usePlanEntries } from "@/hooks/plans/use-plan-entries";
 import { useStudyTasks } from "@/hooks/plans/use-study-tasks";
 import { type ContentTab, useContentTabs } from "@/hooks/use-content-tabs";
@@ -49,7 +49,7 @@ export function PlanScreen({ plan }: Readonly<PlanProps>): ReactNode {
     ),
   };
   const tabs = scheduleTab ? [lecturesTab, scheduleTab] : [lecturesTab];
-  const { selectedTab, selectTab } = useContentTabs(tabs);
+  const { selectedTab } = useContentTabs(tabs);
   const showsSchedule = schedule && selectedTab === scheduleTab;
   const rows: ListRow[] = showsSchedule
     ? schedule.days.flatMap((day) => [day, ...day.tasks])
@@ -83,14 +83,7 @@ export function PlanScreen({ plan }: Readonly<PlanProps>): ReactNode {
         ListHeaderComponent={
           <View className="gap-3 pb-2">
             <PlanHeader plan={plan} entries={entries} />
-            {tabs.length > 1 && (
-              <Tabs
-                options={tabs}
-                value={selectedTab.value}
-                onChange={selectTab}
-              />
-            )}
-            {selectedTab.content}
+            {scheduleTab ? <ContentTabs tabs={tabs} /> : lecturesTab.content}
           </View>
         }
       />

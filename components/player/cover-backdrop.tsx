@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Cover } from "@/components/ui/cover";
 
-/** Takes the place of the picture, in the colour of the course. */
+/** Replaces the video frame with the course's cover gradient. */
 export function CoverBackdrop({
   courseId,
 }: Readonly<{ courseId: string }>): ReactNode {

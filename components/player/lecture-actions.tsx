@@ -13,7 +13,7 @@ export function LectureActions(props: Readonly<LectureActionProps>): ReactNode {
   const { store } = usePlaybackSession();
 
   return (
-    <View className="-mx-5 flex-row gap-1 items-start">
+    <View className="-mx-5 flex-row items-start gap-1">
       <SaveLectureAction {...props} />
       <AskQuestionAction
         {...props}

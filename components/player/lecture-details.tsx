@@ -1,15 +1,19 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
-import { LectureNotes } from "@/components/notes/lecture-notes";
+import { NoLectureNotes } from "@/components/notes/no-lecture-notes";
+import { NoteCard } from "@/components/notes/note-card";
+import { useNoteMenu } from "@/components/notes/note-menu";
 import {
   LectureQuestions,
   useLectureQuestionCount,
 } from "@/components/questions/lecture-questions";
 import { LectureTranscript } from "@/components/transcripts/lecture-transcript";
+import { List } from "@/components/ui/list";
 import { Tabs } from "@/components/ui/tabs";
 import { useLectureNotes } from "@/hooks/notes/use-notes";
+import { usePlaybackSession } from "@/hooks/player/use-playback";
 import type { Lecture } from "@/lib/catalogue/course";
 
 import type { LectureActionProps } from "./lecture-action-props";
@@ -29,6 +33,8 @@ export function LectureDetails({
   nextLecture,
 }: Readonly<LectureDetailsProps>): ReactNode {
   const { t } = useTranslation("player");
+  const session = usePlaybackSession();
+  const { noteMenu, openNoteMenu } = useNoteMenu(course);
   const notes = useLectureNotes(lecture.id);
   const questionCount = useLectureQuestionCount(course.id, lecture.id);
   const [tab, setTab] = useState<DetailsTab>("notes");
@@ -49,7 +55,7 @@ export function LectureDetails({
     />
   );
 
-  // The transcript scrolls by itself, so it takes the heading's room and pins the tabs.
+  // The transcript scrolls by itself, so the heading is hidden and the tabs are fixed above it.
   if (tab === "transcript") {
     return (
       <>
@@ -59,22 +65,35 @@ export function LectureDetails({
     );
   }
   return (
-    <ScrollView
-      className="flex-1"
-      contentContainerClassName="gap-4 px-6 pb-6 pt-4"
-      keyboardShouldPersistTaps="handled"
-    >
-      <LectureHeading course={course} lecture={lecture} />
-      <LectureActions course={course} lecture={lecture} />
-      <View className="gap-3">
-        {tabs}
-        {tab === "notes" ? (
-          <LectureNotes course={course} notes={notes} />
-        ) : (
-          <LectureQuestions course={course} lecture={lecture} />
+    <>
+      <List
+        data={tab === "notes" ? notes : []}
+        gap={8}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <NoteCard
+            note={item}
+            onPlay={() => session.seekTo(item.positionSec)}
+            onOpenMenu={openNoteMenu}
+          />
         )}
-      </View>
-      {nextLecture && <UpNext lecture={nextLecture} />}
-    </ScrollView>
+        ListHeaderComponent={
+          <View className="gap-4 pb-3 pt-2">
+            <LectureHeading course={course} lecture={lecture} />
+            <LectureActions course={course} lecture={lecture} />
+            {tabs}
+          </View>
+        }
+        ListEmptyComponent={
+          tab === "notes" ? (
+            <NoLectureNotes />
+          ) : (
+            <LectureQuestions course={course} lecture={lecture} />
+          )
+        }
+        ListFooterComponent={nextLecture && <UpNext lecture={nextLecture} />}
+      />
+      {noteMenu}
+    </>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
 import { AccessActions } from "@/components/course/access-actions";
-import { Text } from "@/components/ui/text";
+import { UserText } from "@/components/ui/text";
 import { useFormat } from "@/hooks/use-format";
 
 import type { LectureActionProps } from "./lecture-action-props";
@@ -23,7 +23,9 @@ export function LockedDetails({
         contentContainerClassName="gap-4 px-6 py-4"
       >
         <LectureHeading course={course} lecture={lecture} />
-        <Text tone="muted">{format.localize(course, "description")}</Text>
+        <UserText tone="muted">
+          {format.localize(course, "description")}
+        </UserText>
       </ScrollView>
       <View className="gap-2 px-6 py-3">
         <AccessActions course={course} onBuy={onBuy} />

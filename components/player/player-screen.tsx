@@ -10,6 +10,7 @@ import { useCaptureBlock } from "@/hooks/player/use-capture-block";
 import { useFullscreen } from "@/hooks/player/use-fullscreen";
 import { useCourse } from "@/hooks/use-course";
 import { useGoBack } from "@/hooks/use-go-back";
+import { isPermanentRefusal } from "@/lib/api/errors";
 
 import { LecturePlayer } from "./lecture-player";
 
@@ -31,16 +32,28 @@ function PlayerSkeleton(): ReactNode {
   );
 }
 
+function MissingLecture(): ReactNode {
+  const { t } = useTranslation(["player", "common"]);
+  const goBack = useGoBack();
+
+  return (
+    <EmptyState
+      icon="videocam-off"
+      title={t("missing.title")}
+      message={t("missing.message")}
+      action={{ label: t("common:actions.back"), onPress: goBack }}
+    />
+  );
+}
+
 export function PlayerScreen({
   lectureId,
   courseId,
   planId,
   startPositionSec,
 }: Readonly<PlayerScreenProps>): ReactNode {
-  const { t } = useTranslation(["player", "common"]);
   const courseQuery = useCourse(courseId);
   const fullscreen = useFullscreen();
-  const closePlayer = useGoBack();
   useCaptureBlock();
 
   const course = courseQuery.data;
@@ -60,21 +73,16 @@ export function PlayerScreen({
 
   return (
     <PageScreen>
-      <QueryState query={courseQuery} skeleton={<PlayerSkeleton />}>
-        {() =>
-          // The stored course may be older than the lecture.
-          courseQuery.isFetching ? (
-            <PlayerSkeleton />
-          ) : (
-            <EmptyState
-              icon="videocam-off"
-              title={t("missing.title")}
-              message={t("missing.message")}
-              action={{ label: t("common:actions.back"), onPress: closePlayer }}
-            />
-          )
-        }
-      </QueryState>
+      {isPermanentRefusal(courseQuery.error) ? (
+        <MissingLecture />
+      ) : (
+        <QueryState query={courseQuery} skeleton={<PlayerSkeleton />}>
+          {() =>
+            // The stored course may be older than the lecture.
+            courseQuery.isFetching ? <PlayerSkeleton /> : <MissingLecture />
+          }
+        </QueryState>
+      )}
     </PageScreen>
   );
 }

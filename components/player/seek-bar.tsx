@@ -12,7 +12,7 @@ import type { Lecture } from "@/lib/catalogue/course";
 
 import { SKIP_SEC } from "./skip-button";
 
-// The ground is dark in both themes.
+// The background is dark in both themes.
 const COLORS = THEME_COLORS.dark;
 const THUMB_SIZE = 16;
 const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];

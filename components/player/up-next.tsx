@@ -12,7 +12,7 @@ import { useFormat } from "@/hooks/use-format";
 import type { Lecture } from "@/lib/catalogue/course";
 
 export function UpNext({ lecture }: Readonly<{ lecture: Lecture }>): ReactNode {
-  const { t } = useTranslation("player");
+  const { t } = useTranslation(["player", "catalogue"]);
   const format = useFormat();
   const openLecture = useOpenLecture();
   // In a study plan the next lecture can belong to another course.
@@ -20,7 +20,7 @@ export function UpNext({ lecture }: Readonly<{ lecture: Lecture }>): ReactNode {
   const number = lectures.findIndex(({ id }) => id === lecture.id) + 1;
 
   return (
-    <View className="gap-2">
+    <View className="gap-2 pt-4">
       <SectionHeader title={t("upNext")} />
       <Pressable
         onPress={() => openLecture(lecture)}
@@ -38,7 +38,7 @@ export function UpNext({ lecture }: Readonly<{ lecture: Lecture }>): ReactNode {
           </Text>
           <Text variant="caption" tone="muted">
             {format.details([
-              number > 0 ? t("lectureNumber", { number }) : "",
+              number > 0 && t("catalogue:lecture.number", { number }),
               format.duration(lecture.durationSec),
             ])}
           </Text>

@@ -1,4 +1,3 @@
-import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
@@ -7,7 +6,6 @@ import type { LectureActionProps } from "@/components/player/lecture-action-prop
 import { Chip } from "@/components/ui/chips";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
-import { IconButton } from "@/components/ui/icon-button";
 import { QueryState } from "@/components/ui/query-state";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { GRADIENTS } from "@/constants/theme";
@@ -16,16 +14,15 @@ import { useTranscripts } from "@/hooks/transcripts/use-transcripts";
 import { useAccount } from "@/hooks/use-account";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { hasCourseAccess } from "@/lib/catalogue/course";
-import { getTranscriptSearchRoute } from "@/lib/transcripts/routes";
 
 import { CueList } from "./cue-list";
+import { TranscriptSearchButton } from "./transcript-search-button";
 
 export function LectureTranscript({
   course,
   lecture,
 }: Readonly<LectureActionProps>): ReactNode {
   const { t } = useTranslation(["transcripts", "common"]);
-  const router = useRouter();
   const { settings } = useAccount().player;
   const isOffline = useIsOffline();
   const session = usePlaybackSession();
@@ -33,31 +30,37 @@ export function LectureTranscript({
   const { query, transcript } = useTranscripts(course, lecture.id);
 
   // A free course has no enrolment, and so no transcript, until its video has loaded.
-  if (hasFailed && !hasCourseAccess(course) && !isOffline)
-    return <ErrorState onRetry={session.play} />;
-  if (!transcript) {
+  const isEnrolmentBlocked =
+    hasFailed && !hasCourseAccess(course) && !isOffline;
+  if (!transcript || isEnrolmentBlocked) {
     return (
       <ScrollView contentContainerClassName="grow px-6 py-3">
-        <QueryState
-          query={query}
-          skeleton={<SkeletonList rowCount={5} thumbnailClassName="h-5 w-10" />}
-        >
-          {() => (
-            <EmptyState
-              icon="document-text"
-              gradient={GRADIENTS.teal}
-              title={t("empty.title")}
-              message={t("empty.message")}
-            />
-          )}
-        </QueryState>
+        {isEnrolmentBlocked ? (
+          <ErrorState onRetry={session.play} />
+        ) : (
+          <QueryState
+            query={query}
+            skeleton={
+              <SkeletonList rowCount={5} thumbnailClassName="h-5 w-10" />
+            }
+          >
+            {() => (
+              <EmptyState
+                icon="document-text"
+                gradient={GRADIENTS.teal}
+                title={t("empty.title")}
+                message={t("empty.message")}
+              />
+            )}
+          </QueryState>
+        )}
       </ScrollView>
     );
   }
 
   return (
     <>
-      <View className="flex-row items-center gap-2 border-b border-border py-2 pe-4 ps-6">
+      <View className="flex-row items-center gap-2 border-b border-border px-6 py-2">
         <View className="flex-1 flex-row gap-2">
           {query.data?.map(({ language }) => (
             <Chip
@@ -70,12 +73,7 @@ export function LectureTranscript({
             />
           ))}
         </View>
-        <IconButton
-          icon="search"
-          size={22}
-          label={t("search.title")}
-          onPress={() => router.push(getTranscriptSearchRoute(course.id))}
-        />
+        <TranscriptSearchButton courseId={course.id} />
       </View>
       <CueList key={transcript.language} transcript={transcript} />
     </>

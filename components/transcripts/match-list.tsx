@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -24,12 +24,8 @@ interface MatchListProps {
   query: string;
 }
 
-export function MatchListSkeleton(): ReactNode {
-  return (
-    <View className="px-6 pt-2">
-      <SkeletonList rowCount={6} thumbnailClassName="h-6 w-12" />
-    </View>
-  );
+export function MatchSkeletons(): ReactNode {
+  return <SkeletonList rowCount={6} thumbnailClassName="h-6 w-12" />;
 }
 
 function MatchCard({
@@ -72,13 +68,24 @@ export function MatchList({
   const search = useTranscriptSearch(course, query);
   const { error, hasNextPage, isFetching } = search;
 
-  if (!search.data) {
+  function renderEmptyState(): ReactElement {
+    if (search.data) {
+      return (
+        <EmptyState
+          icon="search"
+          gradient={GRADIENTS.purple}
+          title={t("search.noResults.title")}
+          message={t("search.noResults.message")}
+        />
+      );
+    }
     return error ? (
       <ErrorState error={error} onRetry={() => search.refetch()} />
     ) : (
-      <MatchListSkeleton />
+      <MatchSkeletons />
     );
   }
+
   return (
     <List
       data={search.data}
@@ -90,14 +97,7 @@ export function MatchList({
       onEndReached={() => {
         if (hasNextPage && !isFetching && !error) void search.fetchNextPage();
       }}
-      ListEmptyComponent={
-        <EmptyState
-          icon="search"
-          gradient={GRADIENTS.purple}
-          title={t("search.noResults.title")}
-          message={t("search.noResults.message")}
-        />
-      }
+      ListEmptyComponent={renderEmptyState()}
       ListFooterComponent={
         search.isFetchNextPageError ? (
           <ErrorState error={error} onRetry={() => search.fetchNextPage()} />

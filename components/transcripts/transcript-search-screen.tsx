@@ -12,9 +12,9 @@ import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { MAX_QUERY_LENGTH, parseSearchQuery } from "@/lib/i18n/search-text";
 
-import { MatchList, MatchListSkeleton } from "./match-list";
+import { MatchList, MatchSkeletons } from "./match-list";
 
-const SEARCH_DELAY_MS = 250;
+const SEARCH_DEBOUNCE_MS = 250;
 
 export function TranscriptSearchScreen({
   courseId,
@@ -23,12 +23,12 @@ export function TranscriptSearchScreen({
   const isOffline = useIsOffline();
   const courseQuery = useCourse(courseId);
   const [input, setInput] = useState("");
-  const query = useDebouncedValue(parseSearchQuery(input), SEARCH_DELAY_MS);
+  const query = useDebouncedValue(parseSearchQuery(input), SEARCH_DEBOUNCE_MS);
 
   return (
     <PageScreen
       title={t("search.title")}
-      scroll={!query}
+      scroll={!query || !courseQuery.data}
       header={
         <>
           <SearchField
@@ -47,7 +47,7 @@ export function TranscriptSearchScreen({
       }
     >
       {query ? (
-        <QueryState query={courseQuery} skeleton={<MatchListSkeleton />}>
+        <QueryState query={courseQuery} skeleton={<MatchSkeletons />}>
           {(course) => <MatchList course={course} query={query} />}
         </QueryState>
       ) : (

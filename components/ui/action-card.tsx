@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import type { TileColor } from "@/constants/theme";
 
 import { Card } from "./card";
 import { Icon, type IconName } from "./icon";
 import { IconTile } from "./icon-tile";
-import { Text } from "./text";
+import { RowText } from "./row-text";
 
 interface ActionCardProps {
   title: string;
@@ -36,14 +35,7 @@ export function ActionCard({
       className="min-h-16 flex-row items-center gap-3 px-4 py-3"
     >
       {leading ?? (icon && <IconTile icon={icon} color={color} size={36} />)}
-      <View className="flex-1">
-        <Text weight="semibold">{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" tone="muted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <RowText label={title} description={subtitle} weight="semibold" />
       {trailing ?? <Icon name="chevron-forward" size={18} tone="muted" />}
     </Card>
   );

@@ -14,8 +14,10 @@ interface ActionTileProps {
   label: string;
   tone?: Tone;
   onPress: () => void;
-  disabled?: boolean;
 }
+
+// At a larger scale, a word is wider than a quarter of the screen and breaks.
+const MAX_TEXT_SCALE = 1.3;
 
 /** Shares the width of a row equally with its siblings. */
 export function ActionTile({
@@ -23,26 +25,24 @@ export function ActionTile({
   label,
   tone = "accent",
   onPress,
-  disabled = false,
 }: Readonly<ActionTileProps>): ReactNode {
   return (
     <Pressable
       aria-label={label}
-      disabled={disabled}
       onPress={() => onPress()}
       className="flex-1 items-center gap-1.5 px-1"
     >
       <View
         className={joinClasses(
           "size-12 items-center justify-center rounded-2xl",
-          disabled ? "bg-fill" : SOFT_BACKGROUNDS[tone],
+          SOFT_BACKGROUNDS[tone],
         )}
       >
-        <Icon name={icon} tone={disabled ? "muted" : tone} />
+        <Icon name={icon} tone={tone} />
       </View>
       <Text
         variant="micro"
-        tone={disabled ? "muted" : "foreground"}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         align="center"
       >
         {label}

@@ -68,3 +68,21 @@ export function Chips<Value>({
     </HorizontalScroll>
   );
 }
+
+/** Chips for a parent's row that select one option or none: a press on the selected chip clears `value`. */
+export function FilterChips<Value>({
+  options,
+  value,
+  onChange,
+}: Readonly<SelectionProps<Value | undefined>>): ReactNode {
+  return options.map((option) => (
+    <Chip
+      key={String(option.value)}
+      label={option.label}
+      selected={option.value === value}
+      onPress={() =>
+        onChange(option.value === value ? undefined : option.value)
+      }
+    />
+  ));
+}

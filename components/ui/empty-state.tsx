@@ -4,10 +4,10 @@ import { View } from "react-native";
 import { GRADIENTS, type Gradient } from "@/constants/theme";
 
 import { Button, type ButtonAction } from "./button";
+import { CenteredMessage } from "./centered-message";
 import { DirectionView } from "./direction-view";
 import { GradientSurface } from "./gradient-surface";
 import { Icon, type IconName } from "./icon";
-import { Text } from "./text";
 
 interface IllustrationProps {
   icon: IconName;
@@ -90,16 +90,7 @@ export function EmptyState({
   return (
     <View className="grow items-center justify-center gap-5 px-4 py-8">
       <Illustration {...illustration} />
-      <View className="max-w-80 gap-1.5">
-        <Text role="heading" variant="section" align="center">
-          {title}
-        </Text>
-        {message ? (
-          <Text tone="muted" align="center">
-            {message}
-          </Text>
-        ) : null}
-      </View>
+      <CenteredMessage title={title} message={message} />
       {action && <Button {...action} className="min-w-56" />}
     </View>
   );

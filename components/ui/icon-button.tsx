@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import type { ColorToken } from "@/constants/theme";
 
@@ -23,7 +22,6 @@ interface IconButtonProps {
   tone?: ColorToken;
   /** The icon's size; the target is at least 44 points. */
   size?: number;
-  showsDot?: boolean;
   disabled?: boolean;
   className?: string;
 }
@@ -35,7 +33,6 @@ export function IconButton({
   variant = "plain",
   tone,
   size = 24,
-  showsDot = false,
   disabled = false,
   className,
 }: Readonly<IconButtonProps>): ReactNode {
@@ -56,9 +53,6 @@ export function IconButton({
         size={size}
         tone={tone ?? (variant === "overlay" ? "on-color" : "foreground")}
       />
-      {showsDot && (
-        <View className="absolute end-2 top-2 size-3 rounded-full border-2 border-background bg-focus" />
-      )}
     </Pressable>
   );
 }

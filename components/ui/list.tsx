@@ -3,7 +3,8 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from "@shopify/flash-list";
-import type { ReactNode, Ref } from "react";
+import { useScrollToTop } from "expo-router";
+import { type ReactNode, type RefObject, useRef } from "react";
 import { View } from "react-native";
 
 import { GUTTER } from "@/constants/theme";
@@ -18,7 +19,7 @@ interface ListProps<Item> extends Omit<
   /** The space between items. */
   gap?: number;
   gutter?: number;
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: RefObject<FlashListRef<Item> | null>;
 }
 
 export function List<Item>({
@@ -26,9 +27,13 @@ export function List<Item>({
   gap = 0,
   gutter = GUTTER,
   contentContainerStyle,
+  ref,
   ...props
 }: Readonly<ListProps<Item>>): ReactNode {
   const refresh = usePendingAction(onRefresh);
+  const defaultRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? defaultRef;
+  useScrollToTop(listRef);
 
   return (
     <FlashList
@@ -39,6 +44,7 @@ export function List<Item>({
         gap > 0 ? () => <View style={{ height: gap }} /> : undefined
       }
       {...props}
+      ref={listRef}
       contentContainerStyle={[
         { paddingHorizontal: gutter, paddingTop: 8, paddingBottom: GUTTER },
         contentContainerStyle,

@@ -31,7 +31,7 @@ export function MenuSheet({
 
   return (
     <BottomSheet {...sheetProps} onDismissed={deferred.run}>
-      <RowGroup>
+      <RowGroup filled>
         {actions.map(({ onSelect, ...rowProps }, index) => (
           <Row
             key={index}

@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { useFormat } from "@/hooks/use-format";
 
 import { joinClasses } from "./class-names";
 import { Icon, type IconName } from "./icon";
 import { Pressable } from "./pressable";
-import { Text } from "./text";
+import { RowText } from "./row-text";
 
 export interface OptionDetails {
   description?: string;
@@ -46,20 +45,13 @@ export function OptionRow({
       )}
     >
       {icon && <Icon name={icon} tone={selected ? "accent" : "muted"} />}
-      <View className="flex-1">
-        <Text
-          variant="label"
-          weight={selected ? "semibold" : "medium"}
-          tone={disabled ? "muted" : "foreground"}
-        >
-          {label}
-        </Text>
-        {description ? (
-          <Text variant="caption" tone="muted">
-            {description}
-          </Text>
-        ) : null}
-      </View>
+      <RowText
+        label={label}
+        description={description}
+        variant="label"
+        weight={selected ? "semibold" : "medium"}
+        tone={disabled ? "muted" : "foreground"}
+      />
       <Icon
         name={selected ? "checkmark-circle" : "ellipse-outline"}
         size={24}

@@ -8,7 +8,7 @@ import { useHaptics } from "@/hooks/use-haptics";
 
 import { joinClasses } from "./class-names";
 
-export interface PressableProps extends NativePressableProps {
+interface PressableProps extends NativePressableProps {
   /** Plays the selection haptic; for controls that change a value. */
   haptic?: boolean;
 }

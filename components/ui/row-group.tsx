@@ -7,17 +7,21 @@ import {
 } from "react";
 import { View } from "react-native";
 
+import { joinClasses } from "./class-names";
 import { Divider } from "./divider";
 import { Text } from "./text";
 
 interface RowGroupProps extends PropsWithChildren {
   title?: string;
   footer?: string;
+  /** For a sheet, whose light background is the colour of the default surface. */
+  filled?: boolean;
 }
 
 export function RowGroup({
   title,
   footer,
+  filled = false,
   children,
 }: Readonly<RowGroupProps>): ReactNode {
   const rows = Children.toArray(children).filter(isValidElement);
@@ -29,7 +33,12 @@ export function RowGroup({
           {title}
         </Text>
       ) : null}
-      <View className="overflow-hidden rounded-xl bg-surface">
+      <View
+        className={joinClasses(
+          "overflow-hidden rounded-xl",
+          filled ? "bg-fill" : "bg-surface",
+        )}
+      >
         {rows.map((row, index) => (
           <Fragment key={row.key}>
             {index > 0 && <Divider className="mx-4" />}

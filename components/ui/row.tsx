@@ -7,6 +7,7 @@ import { useFormat } from "@/hooks/use-format";
 import { Icon, type IconName } from "./icon";
 import { IconTile } from "./icon-tile";
 import { Pressable } from "./pressable";
+import { RowText } from "./row-text";
 import { Switch } from "./switch";
 import { Text } from "./text";
 
@@ -49,20 +50,13 @@ function RowLabel({
       {icon && (
         <IconTile icon={icon} color={color ?? (destructive ? "red" : "blue")} />
       )}
-      <View className="flex-1">
-        <Text
-          variant="label"
-          weight="regular"
-          tone={disabled ? "muted" : enabledTone}
-        >
-          {label}
-        </Text>
-        {description ? (
-          <Text variant="caption" tone="muted">
-            {description}
-          </Text>
-        ) : null}
-      </View>
+      <RowText
+        label={label}
+        description={description}
+        variant="label"
+        weight="regular"
+        tone={disabled ? "muted" : enabledTone}
+      />
     </>
   );
 }

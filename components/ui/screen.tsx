@@ -1,3 +1,4 @@
+import { useScrollToTop } from "expo-router";
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
 import { use, type PropsWithChildren, type ReactNode } from "react";
 import {
@@ -15,6 +16,7 @@ import { useThemeColors } from "@/hooks/use-theme-colors";
 import { BackButton } from "./back-button";
 import { joinClasses } from "./class-names";
 import { OfflineBanner } from "./offline-banner";
+import { PageTitle } from "./page-title";
 import { Text } from "./text";
 
 interface ScreenProps extends PropsWithChildren {
@@ -26,7 +28,7 @@ interface ScreenProps extends PropsWithChildren {
   footer?: ReactNode;
   /** False when the content scrolls itself, such as a List. */
   scroll?: boolean;
-  /** The grey ground and narrower gutter of RowGroup lists. */
+  /** The grey background and narrower gutter of RowGroup lists. */
   grouped?: boolean;
   /** Content starts under the status bar and has no gutter; the offline banner moves to the bottom. */
   edgeToEdge?: boolean;
@@ -35,7 +37,6 @@ interface ScreenProps extends PropsWithChildren {
 
 interface TabScreenProps extends ScreenProps {
   title: string;
-  subtitle?: string;
   action?: ReactNode;
 }
 
@@ -63,6 +64,7 @@ export function Screen({
   const refresh = usePendingAction(onRefresh);
   const scrollViewProps = useScrollToFocusedInput();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  useScrollToTop(scrollViewProps.ref);
 
   return (
     <View
@@ -122,7 +124,6 @@ export function Screen({
 
 export function TabScreen({
   title,
-  subtitle,
   action,
   header,
   ...props
@@ -132,21 +133,18 @@ export function TabScreen({
       {...props}
       header={
         <View className="gap-2 px-6 pb-2 pt-4">
-          <View>
-            <View className="flex-row items-center gap-2">
-              <Text
-                role="heading"
-                variant="title"
-                numberOfLines={2}
-                className="flex-1"
-              >
-                {title}
-              </Text>
-              {action && (
-                <View className="-me-2 flex-row items-center">{action}</View>
-              )}
-            </View>
-            {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
+          <View className="flex-row items-center gap-2">
+            <Text
+              role="heading"
+              variant="title"
+              numberOfLines={2}
+              className="flex-1"
+            >
+              {title}
+            </Text>
+            {action && (
+              <View className="-me-2 flex-row items-center">{action}</View>
+            )}
           </View>
           {header}
         </View>
@@ -170,17 +168,7 @@ export function PageScreen({
           <View className="min-h-14 flex-row items-center gap-1 px-2">
             <BackButton onPress={onBack} />
             <View className="flex-1">
-              {title ? (
-                <Text
-                  role="heading"
-                  variant="section"
-                  weight="semibold"
-                  align="center"
-                  numberOfLines={1}
-                >
-                  {title}
-                </Text>
-              ) : null}
+              {title ? <PageTitle>{title}</PageTitle> : null}
             </View>
             <View className="min-w-11 flex-row items-center justify-end">
               {action}

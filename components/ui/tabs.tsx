@@ -5,42 +5,35 @@ import { useFormat } from "@/hooks/use-format";
 
 import { joinClasses } from "./class-names";
 import { HorizontalScroll } from "./horizontal-scroll";
+import { OptionButtons } from "./option-buttons";
 import { Pill } from "./pill";
-import { Pressable } from "./pressable";
 import type { SelectionProps } from "./selection";
 import { Text } from "./text";
 
-export function Tabs<Value>({
-  options,
-  value,
-  onChange,
-}: Readonly<SelectionProps<Value, { count?: number }>>): ReactNode {
+export function Tabs<Value>(
+  props: Readonly<SelectionProps<Value, { count?: number }>>,
+): ReactNode {
   const format = useFormat();
 
   return (
     <HorizontalScroll role="tablist" className="gap-5">
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Pressable
-            key={String(option.value)}
-            haptic
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
-            className="min-h-11 min-w-11"
-          >
+      <OptionButtons
+        {...props}
+        role="tab"
+        className="min-h-11 min-w-11"
+        renderOption={({ label, count }, isSelected) => (
+          <>
             <View className="grow flex-row items-center justify-center gap-1.5">
               <Text
                 variant="label"
                 weight={isSelected ? "bold" : "medium"}
                 tone={isSelected ? "foreground" : "muted"}
               >
-                {option.label}
+                {label}
               </Text>
-              {option.count ? (
+              {count ? (
                 <Pill
-                  label={format.number(option.count)}
+                  label={format.number(count)}
                   tone={isSelected ? "accent" : "neutral"}
                 />
               ) : null}
@@ -51,9 +44,9 @@ export function Tabs<Value>({
                 isSelected ? "bg-accent" : "bg-transparent",
               )}
             />
-          </Pressable>
-        );
-      })}
+          </>
+        )}
+      />
     </HorizontalScroll>
   );
 }

@@ -36,7 +36,7 @@ const OPPOSITE_ALIGNMENTS = {
   end: "start",
 } as const;
 
-export type TextVariant = keyof typeof VARIANTS;
+type TextVariant = keyof typeof VARIANTS;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

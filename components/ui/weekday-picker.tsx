@@ -6,7 +6,7 @@ import { useWeekRowStyle } from "@/hooks/use-week-row-style";
 import { type IsoWeekday, toIsoWeekday } from "@/lib/calendar/weekday";
 
 import { joinClasses } from "./class-names";
-import { FieldError } from "./field-error";
+import { FieldGroup } from "./field-group";
 import { Icon } from "./icon";
 import { Pressable } from "./pressable";
 import { Text } from "./text";
@@ -32,57 +32,51 @@ export function WeekdayPicker({
   const weekStyle = useWeekRowStyle();
 
   return (
-    <View className="gap-2">
-      <Text variant="caption" weight="semibold">
-        {label}
-      </Text>
-      <View
-        role="group"
-        aria-label={label}
-        className="flex-row"
-        style={weekStyle}
-      >
-        {format.weekdays.map((weekday) => {
-          const isoWeekday = toIsoWeekday(weekday);
-          const name = format.weekday(weekday, "short");
-          const isSelected = value.includes(isoWeekday);
-          const contentTone = isSelected ? tone : "muted";
-          return (
-            <Pressable
-              key={weekday}
-              haptic
-              role="checkbox"
-              aria-label={name}
-              aria-checked={isSelected}
-              onPress={() => onChange(toggleItem(value, isoWeekday))}
-              className="flex-1 px-0.5"
+    <FieldGroup
+      label={label}
+      error={error}
+      className="flex-row"
+      style={weekStyle}
+    >
+      {format.weekdays.map((weekday) => {
+        const isoWeekday = toIsoWeekday(weekday);
+        const name = format.weekday(weekday, "short");
+        const isSelected = value.includes(isoWeekday);
+        const contentTone = isSelected ? tone : "muted";
+        return (
+          <Pressable
+            key={weekday}
+            haptic
+            role="checkbox"
+            aria-label={name}
+            aria-checked={isSelected}
+            onPress={() => onChange(toggleItem(value, isoWeekday))}
+            className="flex-1 px-0.5"
+          >
+            <View
+              className={joinClasses(
+                "items-center gap-1 rounded-xl py-2.5",
+                isSelected ? SOFT_BACKGROUNDS[tone] : "bg-fill",
+              )}
             >
-              <View
-                className={joinClasses(
-                  "items-center gap-1 rounded-xl py-2.5",
-                  isSelected ? SOFT_BACKGROUNDS[tone] : "bg-fill",
-                )}
+              <Text
+                maxFontSizeMultiplier={1.1}
+                variant="micro"
+                weight="semibold"
+                tone={contentTone}
+                numberOfLines={1}
               >
-                <Text
-                  maxFontSizeMultiplier={1.1}
-                  variant="micro"
-                  weight="semibold"
-                  tone={contentTone}
-                  numberOfLines={1}
-                >
-                  {name}
-                </Text>
-                <Icon
-                  name={isSelected ? "checkmark-circle" : "ellipse-outline"}
-                  size={20}
-                  tone={contentTone}
-                />
-              </View>
-            </Pressable>
-          );
-        })}
-      </View>
-      {error ? <FieldError message={error} /> : null}
-    </View>
+                {name}
+              </Text>
+              <Icon
+                name={isSelected ? "checkmark-circle" : "ellipse-outline"}
+                size={20}
+                tone={contentTone}
+              />
+            </View>
+          </Pressable>
+        );
+      })}
+    </FieldGroup>
   );
 }

@@ -1,5 +1,1 @@
-import { BookingListScreen } from "@/components/bookings/booking-list-screen";
-
-export default function BookingsRoute() {
-  return <BookingListScreen />;
-}
+export { BookingListScreen as default } from "@/components/bookings/booking-list-screen";

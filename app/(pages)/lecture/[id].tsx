@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
 
 import { PlayerScreen } from "@/components/player/player-screen";
 
-export default function LectureRoute() {
+export default function LectureRoute(): ReactNode {
   const { id, courseId, positionSec, planId } = useLocalSearchParams<{
     id: string;
     courseId: string;

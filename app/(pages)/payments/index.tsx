@@ -1,5 +1,1 @@
-import { PaymentHistoryScreen } from "@/components/payments/payment-history-screen";
-
-export default function PaymentsRoute() {
-  return <PaymentHistoryScreen />;
-}
+export { PaymentHistoryScreen as default } from "@/components/payments/payment-history-screen";

@@ -1,5 +1,1 @@
-import { TherapistListScreen } from "@/components/therapists/therapist-list-screen";
-
-export default function TherapistsRoute() {
-  return <TherapistListScreen />;
-}
+export { TherapistListScreen as default } from "@/components/therapists/therapist-list-screen";

@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
 
-import { ReorderScreen } from "@/components/plans/reorder-screen";
 import { PlanBoundary } from "@/components/plans/plan-boundary";
+import { ReorderScreen } from "@/components/plans/reorder-screen";
 
-export default function ReorderRoute() {
+export default function ReorderRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return <PlanBoundary planId={id} screen={ReorderScreen} />;
 }
