@@ -20,7 +20,7 @@ const INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
 const MIXED_TITLE = "مقدمة في C++ (CS101)";
 const timeoutError = new ApiError("timeout", 0, "no response within 15 s");
 
-function withProvider(
+function wrapInProviders(
   children: ReactNode,
   props?: Partial<ComponentProps<typeof UiProvider>>,
 ) {
@@ -42,12 +42,12 @@ function withProvider(
 describe("tokens", () => {
   it("restyles classes when the appearance changes", async () => {
     const view = <View testID="card" className="bg-fill" />;
-    await render(withProvider(view));
+    await render(wrapInProviders(view));
     expect(screen.getByTestId("card")).toHaveStyle({
       backgroundColor: THEME_COLORS.light.fill,
     });
 
-    await screen.rerender(withProvider(view, { appearance: "dark" }));
+    await screen.rerender(wrapInProviders(view, { appearance: "dark" }));
     expect(screen.getByTestId("card")).toHaveStyle({
       backgroundColor: THEME_COLORS.dark.fill,
     });
@@ -56,7 +56,7 @@ describe("tokens", () => {
 
 describe("Text", () => {
   it("keeps the order of an Arabic title and the alignment of an English layout", async () => {
-    await render(withProvider(<Text>{MIXED_TITLE}</Text>));
+    await render(wrapInProviders(<Text>{MIXED_TITLE}</Text>));
     expect(screen.getByText(MIXED_TITLE)).toHaveStyle({
       writingDirection: "rtl",
       direction: "rtl",
@@ -65,7 +65,7 @@ describe("Text", () => {
   });
 
   it("aligns a user's paragraph with its own script", async () => {
-    await render(withProvider(<UserText>{MIXED_TITLE}</UserText>));
+    await render(wrapInProviders(<UserText>{MIXED_TITLE}</UserText>));
     expect(screen.getByText(MIXED_TITLE)).toHaveStyle({
       direction: "rtl",
       textAlign: "start",
@@ -75,7 +75,7 @@ describe("Text", () => {
 
 it("aligns an input to a physical edge in an Arabic layout", async () => {
   await render(
-    withProvider(<TextInput aria-label="Name" />, { language: "ar" }),
+    wrapInProviders(<TextInput aria-label="Name" />, { language: "ar" }),
   );
 
   expect(screen.getByLabelText("Name")).toHaveStyle({ textAlign: "right" });
@@ -84,7 +84,7 @@ it("aligns an input to a physical edge in an Arabic layout", async () => {
 it("ignores a second tap on a button until its action settles", async () => {
   const { promise, resolve } = Promise.withResolvers<void>();
   const onPress = jest.fn(() => promise);
-  await render(withProvider(<Button label="Enrol" onPress={onPress} />));
+  await render(wrapInProviders(<Button label="Enrol" onPress={onPress} />));
 
   await fireEvent.press(screen.getByRole("button"));
   await fireEvent.press(screen.getByRole("button", { busy: true }));
@@ -96,7 +96,7 @@ it("ignores a second tap on a button until its action settles", async () => {
 it("toggles a switch from anywhere on its row", async () => {
   const onValueChange = jest.fn();
   await render(
-    withProvider(
+    wrapInProviders(
       <SwitchRow
         label="Wi-Fi only"
         value={false}
@@ -123,7 +123,7 @@ describe("QueryState", () => {
         {(data) => <Text>{data}</Text>}
       </QueryState>
     );
-    return render(withProvider(state, { isOffline }));
+    return render(wrapInProviders(state, { isOffline }));
   }
 
   it("keeps data on screen when a refresh fails", async () => {
@@ -148,7 +148,7 @@ describe("sheets", () => {
   it("leaves no content under the keyboard", async () => {
     const keyboardHeight = Dimensions.get("window").height * 0.6;
     await render(
-      withProvider(<BottomSheet visible title="Note" onClose={jest.fn()} />),
+      wrapInProviders(<BottomSheet visible title="Note" onClose={jest.fn()} />),
     );
 
     await act(() =>
@@ -167,7 +167,7 @@ describe("sheets", () => {
   it("keeps a confirmation open and shows the error when its action fails", async () => {
     const onClose = jest.fn();
     await render(
-      withProvider(
+      wrapInProviders(
         <ConfirmSheet
           visible
           title="Delete?"
@@ -188,7 +188,7 @@ describe("sheets", () => {
 
   it("keeps a prompt's draft when the sheet is dismissed and opened again", async () => {
     const createPrompt = (visible: boolean) =>
-      withProvider(
+      wrapInProviders(
         <PromptSheet
           visible={visible}
           title="New plan"

@@ -3,6 +3,7 @@ import * as KeepAwake from "expo-keep-awake";
 
 import * as TextModule from "@/components/ui/text";
 import { DOWNLOAD_LIMIT_BYTES } from "@/lib/downloads/space";
+import { pressButton, pressControl } from "@/test/support/controls";
 import { enrolInCourses, watchLectures } from "@/test/support/courses";
 import {
   corruptFile,
@@ -21,7 +22,6 @@ import {
 import {
   createEnrolledAccount,
   launchPlayer,
-  pressControl,
 } from "@/test/support/player/screen";
 import { createAccount, launchApp, type TestApp } from "@/test/support/screens";
 import { fetchServerProgress } from "@/test/support/services/free-course";
@@ -43,20 +43,20 @@ afterEach(() => jest.restoreAllMocks());
 
 it("acceptance 6: a downloaded lecture plays in airplane mode, and its progress syncs on reconnect", async () => {
   const app = await launchPlayer();
-  await pressControl("Save for offline");
+  await pressButton("Save for offline");
   await screen.findByRole("button", { name: "Saved" });
   await app.requests.waitUntilIdle();
   await app.goOffline();
   await app.relaunch(DOWNLOADS_PATH);
 
-  await pressControl(`${TITLE}, ${SAVED_SUMMARY}`);
+  await pressButton(`${TITLE}, ${SAVED_SUMMARY}`);
   await app.video.load(LECTURE_DURATION_SEC);
   expect(app.video.getPlayer()).toMatchObject({
     playing: true,
     source: { uri: expect.stringMatching(/^blob:/) },
   });
   await app.video.jumpTo(120);
-  await pressControl("Close the player");
+  await pressButton("Close the player");
 
   await app.goOnline();
   await waitFor(async () =>
@@ -78,7 +78,7 @@ it("syncs 2 of 5 lectures completed offline on reconnecting at Home", async () =
     await app.navigate(`/lecture/${lecture.id}?courseId=data-structures`);
     await app.video.load(lecture.durationSec);
     await app.video.jumpTo(lecture.durationSec * 0.95);
-    await pressControl("Close the player");
+    await pressButton("Close the player");
   }
 
   await app.goOnline();
@@ -97,9 +97,9 @@ it("shows a course's size before it saves the course at the chosen quality", asy
     as: account,
     path: "/course/first-aid-essentials",
   });
-  await pressControl(/^Save course · [\d.]+ [KM]B$/);
-  await pressControl(/^Audio only · \d+ KB/, "radio");
-  await pressControl(/^Download \d+ KB$/);
+  await pressButton(/^Save course · [\d.]+ [KM]B$/);
+  await pressControl("radio", /^Audio only · \d+ KB/);
+  await pressButton(/^Download \d+ KB$/);
 
   await screen.findByRole("button", { name: "Saved on this device" });
   expect(
@@ -110,7 +110,7 @@ it("shows a course's size before it saves the course at the chosen quality", asy
 it("says that the device is full and starts nothing", async () => {
   const app = await launchEnrolled(COURSE_PATH);
   app.adapters.downloadFiles.setAvailableBytes(0);
-  await pressControl(`Download ${TITLE}`);
+  await pressButton(`Download ${TITLE}`);
 
   await screen.findByText("Not enough space");
   expect(screen.getByText(/This device’s storage is full/)).toBeOnTheScreen();
@@ -124,7 +124,7 @@ it("names the 5 GB limit when queued lectures have reached it", async () => {
   getDownloads(app).enqueue([
     { ...lecture, sizeSdBytes: DOWNLOAD_LIMIT_BYTES },
   ]);
-  await pressControl(`Download ${TITLE}`);
+  await pressButton(`Download ${TITLE}`);
 
   expect(
     await screen.findByText(/over the 5 GB download limit/),
@@ -136,7 +136,7 @@ it("waits for Wi-Fi until the user allows mobile data", async () => {
   await app.goOnline({ isWifi: false });
   await enqueueLectures(app.services, LECTURE_ID);
   await screen.findByText("Waiting for Wi-Fi · 735 KB");
-  await pressControl("Allow mobile data");
+  await pressButton("Allow mobile data");
 
   expect(await screen.findByText(SAVED_SUMMARY)).toBeOnTheScreen();
 });
@@ -147,10 +147,10 @@ it("pauses and resumes a download", async () => {
   const stalled = parts.stallFrom(1);
   await enqueueLectures(app.services, LECTURE_ID);
   await stalled;
-  await pressControl(`Pause ${TITLE}`);
+  await pressButton(`Pause ${TITLE}`);
   await screen.findByText("Paused · 128 KB of 735 KB");
   parts.reset();
-  await pressControl(`Resume ${TITLE}`);
+  await pressButton(`Resume ${TITLE}`);
 
   expect(await screen.findByText(SAVED_SUMMARY)).toBeOnTheScreen();
 });
@@ -176,7 +176,7 @@ it("offers Retry when the transfer ends 100 bytes short", async () => {
   await enqueueLectures(app.services, LECTURE_ID);
   await screen.findByText("Download failed");
   parts.reset();
-  await pressControl(`Retry ${TITLE}`);
+  await pressButton(`Retry ${TITLE}`);
 
   expect(await screen.findByText(SAVED_SUMMARY)).toBeOnTheScreen();
 });
@@ -185,7 +185,7 @@ it("streams a lecture whose saved file is damaged, and marks the download as fai
   const app = await launchEnrolled();
   const [{ localPath }] = await saveLectures(app.services, LECTURE_ID);
   await corruptFile(app.services, localPath, 400_000);
-  await pressControl(`${TITLE}, ${SAVED_SUMMARY}`);
+  await pressButton(`${TITLE}, ${SAVED_SUMMARY}`);
   await app.video.load(LECTURE_DURATION_SEC);
 
   expect(app.video.getPlayer().source).toMatchObject({
@@ -202,7 +202,7 @@ it("needs a connection to play an expired download", async () => {
   await app.requests.waitUntilIdle();
   await app.goOffline();
   app.adapters.clock.advance(31 * 24 * 3600 * 1000);
-  await pressControl(`${TITLE}, Expired · connect to renew`);
+  await pressButton(`${TITLE}, Expired · connect to renew`);
 
   expect(
     await screen.findByText("Your saved copy has expired"),
@@ -212,8 +212,8 @@ it("needs a connection to play an expired download", async () => {
 it("deletes a download from its sheet", async () => {
   const app = await launchEnrolled();
   await saveLectures(app.services, LECTURE_ID);
-  await pressControl(`Download options for ${TITLE}`);
-  await pressControl("Delete download");
+  await pressButton(`Download options for ${TITLE}`);
+  await pressButton("Delete download");
 
   await screen.findByText("No downloads yet");
   expect(await app.adapters.downloadFiles.listPaths()).toEqual([]);
@@ -224,9 +224,9 @@ it("deletes only the completed lectures after a confirmation", async () => {
   await watchLectures(account, { [LECTURE_ID]: 1 });
   const app = await launchApp({ as: account, path: DOWNLOADS_PATH });
   await saveLectures(app.services, LECTURE_ID, OTHER_LECTURE_ID);
-  await pressControl("Manage downloads");
-  await pressControl(/^Delete completed lectures, 1 lecture/);
-  await pressControl("Delete");
+  await pressButton("Manage downloads");
+  await pressButton(/^Delete completed lectures, 1 lecture/);
+  await pressButton("Delete");
 
   await screen.findByText("Deleted from this device");
   expect(Object.keys(getDownloads(app).store.getState().byLectureId)).toEqual([
@@ -236,8 +236,8 @@ it("deletes only the completed lectures after a confirmation", async () => {
 
 it("stores the quality and Wi-Fi settings of Profile", async () => {
   const app = await launchApp({ path: "/profile" });
-  await pressControl("Download quality, SD");
-  await pressControl(/^HD/, "radio");
+  await pressButton("Download quality, SD");
+  await pressControl("radio", /^HD/);
   await fireEvent.press(
     await screen.findByRole("switch", { name: "Download on Wi-Fi only" }),
   );

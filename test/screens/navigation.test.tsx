@@ -1,5 +1,7 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 
+import { pressControl } from "@/test/support/controls";
 import { createAccount, launchApp } from "@/test/support/screens";
 
 const STUDENT_TABS = ["Home", "Browse", "My Learning", "Focus"];
@@ -28,10 +30,28 @@ it.each([
 it("selects a pressed tab", async () => {
   await launchApp();
 
-  await fireEvent.press(await screen.findByRole("tab", { name: "Focus" }));
+  await pressControl("tab", "Focus");
 
   expect(await findSelectedTab("Focus")).toBeOnTheScreen();
 });
+
+it.each([
+  ["Home", "/"],
+  ["Browse", "/browse"],
+])(
+  "scrolls %s to the top when its tab is pressed again",
+  async (name, path) => {
+    const app = await launchApp({ path });
+    await app.requests.waitUntilIdle();
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+    await pressControl("tab", name);
+
+    await waitFor(() =>
+      expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 })),
+    );
+  },
+);
 
 it("sends a student who opens the inbox's link to Home", async () => {
   await launchApp({ path: "/inbox" });

@@ -5,6 +5,7 @@ import { Platform } from "react-native";
 import * as TextModule from "@/components/ui/text";
 import { PORTRAIT_LOCK_MS } from "@/hooks/player/use-fullscreen";
 import { readData } from "@/lib/api/client";
+import { pressButton, pressControl } from "@/test/support/controls";
 import { payWithCard } from "@/test/support/payments/screen";
 import { TEST_CARDS } from "@/test/support/payments/test-card-method";
 import {
@@ -19,20 +20,19 @@ import {
   createEnrolledAccount,
   dragSeekBar,
   launchPlayer,
-  pressControl,
 } from "@/test/support/player/screen";
 import { createAccount, launchApp } from "@/test/support/screens";
 
 it("acceptance 3: a lecture played to 95% is completed and the course shows 1/12", async () => {
   const app = await launchApp({ path: "/browse" });
   await fireEvent.changeText(await screen.findByRole("searchbox"), "MED101");
-  await pressControl(/Human Anatomy I/);
-  await pressControl("Enrol");
+  await pressButton(/Human Anatomy I/);
+  await pressButton("Enrol");
   await screen.findByText("0/12 lectures completed");
-  await pressControl(/^Lecture 1,/);
+  await pressButton(/^Lecture 1,/);
   await app.video.load(LECTURE_DURATION_SEC);
   await app.video.jumpTo(LECTURE_DURATION_SEC * 0.95);
-  await pressControl("Close the player");
+  await pressButton("Close the player");
 
   await screen.findByRole("button", { name: /^Lecture 1,.*Completed/ });
   expect(screen.getByText("1/12 lectures completed")).toBeOnTheScreen();
@@ -43,7 +43,7 @@ it("acceptance 5: playback resumes at 3:20 after a force-quit", async () => {
   await app.video.jumpTo(180);
   await app.video.playFor(20);
   await app.relaunch(COURSE_PATH);
-  await pressControl(/^Lecture 1,/);
+  await pressButton(/^Lecture 1,/);
   await app.video.load(LECTURE_DURATION_SEC);
 
   const { currentTime } = app.video.getPlayer();
@@ -51,16 +51,18 @@ it("acceptance 5: playback resumes at 3:20 after a force-quit", async () => {
 });
 
 it("resumes at 200 s on a second device", async () => {
-  const first = await launchPlayer();
-  await first.video.jumpTo(200);
-  await pressControl("Close the player");
+  const firstDevice = await launchPlayer();
+  await firstDevice.video.jumpTo(200);
+  await pressButton("Close the player");
   await waitFor(async () =>
-    expect(await fetchLectureProgress(first.account)).toBeDefined(),
+    expect(await fetchLectureProgress(firstDevice.account)).toBeDefined(),
   );
-  await first.quit();
+  await firstDevice.quit();
 
-  const second = await launchPlayer({ as: first.account });
-  await waitFor(() => expect(second.video.getPlayer().currentTime).toBe(200));
+  const secondDevice = await launchPlayer({ as: firstDevice.account });
+  await waitFor(() =>
+    expect(secondDevice.video.getPlayer().currentTime).toBe(200),
+  );
 });
 
 it("enrols the student who plays a free lecture", async () => {
@@ -76,12 +78,19 @@ it("shows the locked state for a paid course without an enrolment", async () => 
   expect(await screen.findByText("This lecture is locked")).toBeOnTheScreen();
 });
 
+it("says that the lecture of a withdrawn course is unavailable", async () => {
+  await launchApp({ path: "/lecture/withdrawn-01?courseId=withdrawn" });
+  expect(
+    await screen.findByText("This lecture isn’t available"),
+  ).toBeOnTheScreen();
+});
+
 it("plays the lecture after a purchase from the locked state", async () => {
   const app = await launchApp({ path: LOCKED_LECTURE_PATH });
-  await pressControl("Buy");
+  await pressButton("Buy");
   await payWithCard(TEST_CARDS.succeeds);
   await screen.findByText("Payment successful");
-  await pressControl("Done");
+  await pressButton("Done");
   await app.video.load(LECTURE_DURATION_SEC);
   expect(app.video.getPlayer().playing).toBe(true);
 });
@@ -92,7 +101,7 @@ it("plays again with Retry after the renewed URL has failed too", async () => {
   await app.video.fail();
   await app.video.load(LECTURE_DURATION_SEC);
   await app.video.fail();
-  await pressControl("Retry");
+  await pressButton("Retry");
   await app.video.load(LECTURE_DURATION_SEC);
   expect(app.video.getPlayer()).toMatchObject({
     currentTime: 90,
@@ -111,7 +120,7 @@ it("says that an unsaved lecture needs a connection", async () => {
 it("blocks screen capture only while the player is open", async () => {
   const app = await launchPlayer();
   expect(app.adapters.screenCapture.isPrevented()).toBe(true);
-  await pressControl("Close the player");
+  await pressButton("Close the player");
   await waitFor(() =>
     expect(app.adapters.screenCapture.isPrevented()).toBe(false),
   );
@@ -132,18 +141,18 @@ it("pauses under another screen", async () => {
 
 it("rotates for fullscreen, and back on leaving it", async () => {
   const app = await launchPlayer();
-  await pressControl("Full screen");
+  await pressButton("Full screen");
   expect(app.adapters.orientation.getLock()).toBe("landscape");
   if (Platform.OS === "android") await app.pressHardwareBack();
-  else await pressControl("Exit full screen");
+  else await pressButton("Exit full screen");
   await screen.findByRole("button", { name: "Full screen" });
   expect(app.adapters.orientation.getLock()).toBe("portrait");
 });
 
 it("follows rotation again after leaving fullscreen", async () => {
   const app = await launchPlayer();
-  await pressControl("Full screen");
-  await pressControl("Exit full screen");
+  await pressButton("Full screen");
+  await pressButton("Exit full screen");
   await act(() => app.adapters.clock.advance(PORTRAIT_LOCK_MS));
   expect(app.adapters.orientation.getLock()).toBe("any");
 });
@@ -163,16 +172,24 @@ it("requests the transcripts only after the video has loaded", async () => {
   await waitFor(() => expect(isRequested()).toBe(true));
 });
 
-it("applies a seek, a skip and a speed to the video", async () => {
+it("seeks to where the seek bar is released", async () => {
   const app = await launchPlayer();
   await dragSeekBar(150);
-  await pressControl("Back 10 seconds");
-  await pressControl(/^Playback speed/);
-  await pressControl("1.5×", "radio");
-  expect(app.video.getPlayer()).toMatchObject({
-    currentTime: 140,
-    playbackRate: 1.5,
-  });
+  expect(app.video.getPlayer().currentTime).toBe(150);
+});
+
+it("skips back by 10 s", async () => {
+  const app = await launchPlayer();
+  await app.video.jumpTo(150);
+  await pressButton("Back 10 seconds");
+  expect(app.video.getPlayer().currentTime).toBe(140);
+});
+
+it("applies the selected speed to the video", async () => {
+  const app = await launchPlayer();
+  await pressButton(/^Playback speed/);
+  await pressControl("radio", "1.5×");
+  expect(app.video.getPlayer().playbackRate).toBe(1.5);
 });
 
 it("steps by 10 s for a screen reader", async () => {
@@ -187,14 +204,14 @@ it("steps by 10 s for a screen reader", async () => {
 it("hides the controls during playback until the video is tapped", async () => {
   const app = await launchPlayer();
   await app.video.playFor(4);
-  await pressControl("Show controls");
+  await pressButton("Show controls");
   expect(screen.queryByRole("button", { name: "Show controls" })).toBeNull();
 });
 
 it("hides the controls on a tap during a pause", async () => {
   await launchPlayer();
-  await pressControl("Pause");
-  await pressControl("Hide controls");
+  await pressButton("Pause");
+  await pressButton("Hide controls");
   expect(screen.getByRole("button", { name: "Show controls" })).toBeEnabled();
 });
 
@@ -208,14 +225,14 @@ it("keeps the controls while a screen reader is on", async () => {
 it("offers the next lecture at the end", async () => {
   const app = await launchPlayer();
   await app.video.jumpTo(LECTURE_DURATION_SEC);
-  await pressControl("Next lecture");
+  await pressButton("Next lecture");
   expect(await screen.findByText(/Lecture 2 of 12/)).toBeOnTheScreen();
 });
 
 it("keeps playing audio only with the screen locked and reports its progress", async () => {
   const app = await launchPlayer();
-  await pressControl("Quality");
-  await pressControl(/Audio only/, "radio");
+  await pressButton("Quality");
+  await pressControl("radio", /Audio only/);
   await app.video.load(LECTURE_DURATION_SEC);
   await app.setForeground(false);
   await app.video.playFor(16);
@@ -230,8 +247,8 @@ it("re-renders only the elements that show time as the position moves", async ()
   const renderText = jest.spyOn(TextModule, "Text");
   const app = await launchPlayer();
   await app.video.playFor(4);
-  await pressControl("Show controls");
-  await pressControl("Pause");
+  await pressButton("Show controls");
+  await pressButton("Pause");
   await app.requests.waitUntilIdle();
 
   renderText.mockClear();

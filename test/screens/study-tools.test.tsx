@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Share } from "react-native";
 
+import { enterText, pressButton, pressControl } from "@/test/support/controls";
 import { saveLectures } from "@/test/support/downloads";
 import {
   COURSE_PATH,
@@ -16,9 +17,10 @@ import {
   createEnrolledAccount,
   INCLUDE_HIDDEN,
   launchPlayer,
-  pressControl,
 } from "@/test/support/player/screen";
 import { launchApp, type TestApp } from "@/test/support/screens";
+
+const MAX_MOUNTED_NOTE_COUNT = 40;
 
 async function createAccountWithNote() {
   const account = await createEnrolledAccount();
@@ -27,8 +29,8 @@ async function createAccountWithNote() {
 }
 
 async function saveNoteText(text: string) {
-  await fireEvent.changeText(await screen.findByLabelText("Your note"), text);
-  await pressControl("Save");
+  await enterText("Your note", text);
+  await pressButton("Save");
 }
 
 async function saveLecture(app: TestApp) {
@@ -41,7 +43,7 @@ describe("notes", () => {
     const app = await launchPlayer();
     await app.video.jumpTo(75);
     await app.goOffline();
-    await pressControl("Add note");
+    await pressButton("Add note");
     await saveNoteText("Written on the bus");
     await screen.findByRole("button", { name: /^1:15.*Written on the bus/ });
     await app.goOnline();
@@ -54,7 +56,7 @@ describe("notes", () => {
 
   it("pauses playback only while a note is written", async () => {
     const app = await launchPlayer();
-    await pressControl("Add note");
+    await pressButton("Add note");
     expect(app.video.getPlayer().playing).toBe(false);
     await saveNoteText("A thought");
     await waitFor(() => expect(app.video.getPlayer().playing).toBe(true));
@@ -66,16 +68,46 @@ describe("notes", () => {
     expect(marker).toHaveStyle({ start: "25%" });
   });
 
+  it("draws one marker for notes within one percent of the duration", async () => {
+    const account = await createEnrolledAccount();
+    await createNotes(account, [
+      { positionSec: 150, text: "First" },
+      { positionSec: 151, text: "Second" },
+    ]);
+    await launchPlayer({ as: account });
+    expect(
+      await screen.findAllByTestId("note-marker", INCLUDE_HIDDEN),
+    ).toHaveLength(1);
+  });
+
+  it.each([
+    ["course page", `${COURSE_PATH}?tab=notes`],
+    ["player", getLecturePath()],
+  ])("mounts few of 100 notes in the %s", async (_screenName, path) => {
+    const account = await createEnrolledAccount();
+    await createNotes(
+      account,
+      Array.from({ length: 100 }, (_, positionSec) => ({
+        positionSec,
+        text: "Revise this",
+      })),
+    );
+    await launchApp({ as: account, path });
+    expect((await screen.findAllByText("Revise this")).length).toBeLessThan(
+      MAX_MOUNTED_NOTE_COUNT,
+    );
+  });
+
   it("seeks to a tapped note", async () => {
     const app = await launchPlayer({ as: await createAccountWithNote() });
-    await pressControl(/Revise this/);
+    await pressButton(/Revise this/);
     expect(app.video.getPlayer().currentTime).toBe(150);
   });
 
   it("saves an edit at the note's own position", async () => {
     const app = await launchPlayer({ as: await createAccountWithNote() });
-    await pressControl("Options for the note at 2:30");
-    await pressControl("Edit");
+    await pressButton("Options for the note at 2:30");
+    await pressButton("Edit");
     await saveNoteText("Revised");
     await waitFor(async () =>
       expect(await fetchNotes(app.account)).toMatchObject([
@@ -86,9 +118,9 @@ describe("notes", () => {
 
   it("deletes a note after a confirmation", async () => {
     const app = await launchPlayer({ as: await createAccountWithNote() });
-    await pressControl("Options for the note at 2:30");
-    await pressControl("Delete");
-    await pressControl("Delete note");
+    await pressButton("Options for the note at 2:30");
+    await pressButton("Delete");
+    await pressButton("Delete note");
     await waitFor(async () =>
       expect(await fetchNotes(app.account)).toEqual([]),
     );
@@ -105,8 +137,8 @@ describe("notes", () => {
       { positionSec: 5, text: "First" },
     ]);
     await launchApp({ as: account, path: COURSE_PATH });
-    await pressControl(/^Notes/, "tab");
-    await pressControl("Share all notes");
+    await pressControl("tab", /^Notes/);
+    await pressButton("Share all notes");
     expect(share).toHaveBeenCalledWith({
       message:
         "Human Anatomy I\n\nThe thoracic wall\n[0:05] First\n[2:30] Second\n\nRemoved lectures\n[0:01] Third",
@@ -117,8 +149,8 @@ describe("notes", () => {
 describe("transcripts", () => {
   it("overlays the caption of the position", async () => {
     await launchPlayer();
-    await pressControl("Captions");
-    await pressControl("English", "radio");
+    await pressButton("Captions");
+    await pressControl("radio", "English");
     expect(await screen.findByTestId("caption")).toHaveTextContent(
       FIRST_CUE_TEXT,
     );
@@ -126,7 +158,7 @@ describe("transcripts", () => {
 
   it("highlights the cue that is playing", async () => {
     const app = await launchPlayer();
-    await pressControl("Transcript", "tab");
+    await pressControl("tab", "Transcript");
     await screen.findByText(FIRST_CUE_TEXT);
     await app.video.jumpTo(31);
     expect(screen.getByTestId("current-cue")).toHaveTextContent(/^0:30/);
@@ -134,7 +166,7 @@ describe("transcripts", () => {
 
   it("offers to follow playback after the user scrolls", async () => {
     await launchPlayer();
-    await pressControl("Transcript", "tab");
+    await pressControl("tab", "Transcript");
     await fireEvent(await screen.findByTestId("cue-list"), "scrollBeginDrag");
     expect(
       screen.getByRole("button", { name: "Follow playback" }),
@@ -148,7 +180,7 @@ describe("transcripts", () => {
       await screen.findByRole("searchbox"),
       "coronary sinus",
     );
-    await pressControl(/Lungs and pleura/);
+    await pressButton(/Lungs and pleura/);
     await app.video.load(LECTURE_DURATION_SEC);
     expect(app.video.getPlayer().currentTime).toBe(48);
   });
@@ -158,7 +190,7 @@ describe("transcripts", () => {
     await saveLecture(app);
     await app.goOffline();
     await app.relaunch(getLecturePath());
-    await pressControl("Transcript", "tab");
+    await pressControl("tab", "Transcript");
     expect(await screen.findByText(FIRST_CUE_TEXT)).toBeOnTheScreen();
   });
 

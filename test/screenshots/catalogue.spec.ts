@@ -1,4 +1,5 @@
 import { readData } from "@/lib/api/client";
+import { rewriteResponses } from "@/test/support/browser/rewrite-responses";
 import { expect, test } from "@/test/support/browser/screenshot-fixtures";
 import { enrolInCourses, watchLectures } from "@/test/support/courses";
 
@@ -22,7 +23,9 @@ test("new student", async ({ app, page, t, capture }) => {
   await expect(
     page.getByText(t("catalogue:course.enrolSuccess")),
   ).toBeVisible();
-  await page.getByRole("button", { name: t("common:actions.back") }).click();
+  await capture("course-enrolment");
+
+  await app.relaunch();
   await expect(page.getByText(t("home:upNext"))).toBeVisible();
   await capture("home-up-next");
 });
@@ -129,6 +132,38 @@ test("browse", async ({ app, page, t, format, createAccount, capture }) => {
     page.getByText(t("catalogue:search.emptyMessage")),
   ).toBeVisible();
   await capture("browse-no-results");
+
+  await page.getByRole("checkbox", { name: t("catalogue:free") }).click();
+  await expect(page.getByText(t("catalogue:filters.emptyTitle"))).toBeVisible();
+  await capture("browse-no-matching-filter");
+
+  await page.getByRole("searchbox").fill("a");
+  await expect(page.getByText(t("catalogue:levels.majors"))).toBeVisible();
+  await capture("browse-query-too-short");
+
+  app.requests.abort("GET /courses?");
+  await page.getByRole("searchbox").fill("anatomy");
+  await expect(page.getByText(t("common:loadFailed"))).toBeVisible();
+  await capture("browse-search-error");
+});
+
+test("course without lectures", async ({ app, page, t, capture }) => {
+  await app.launch();
+  await rewriteResponses(page, /\/courses\/physiology$/, (key, value) => {
+    if (key.startsWith("description")) return `${value} `.repeat(8);
+    if (key === "lectureCount") return 0;
+    return key === "lectures" ? [] : value;
+  });
+  await enrolInCourses(app.account, "physiology");
+  await app.relaunch("/course/physiology");
+  await expect(
+    page.getByText(t("catalogue:course.noLecturesTitle")),
+  ).toBeVisible();
+  await capture("course-no-lectures");
+
+  await app.relaunch();
+  await expect(page.getByText(t("home:caughtUp.title"))).toBeVisible();
+  await capture("home-caught-up");
 });
 
 test("unavailable courses", async ({ app, page, t, capture }) => {
@@ -158,4 +193,8 @@ test("unavailable courses", async ({ app, page, t, capture }) => {
   await app.relaunch("/course/physiology");
   await expect(page.getByText(t("common:loadFailed"))).toBeVisible();
   await capture("course-error");
+
+  await app.goOffline();
+  await expect(page.getByText(t("common:offline.emptyTitle"))).toBeVisible();
+  await capture("course-offline-uncached");
 });

@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import type { Download } from "@/lib/downloads/download";
 import { expect, test } from "@/test/support/browser/screenshot-fixtures";
 import { enrolInCourses, watchLectures } from "@/test/support/courses";
+import { waitUntilPlaying } from "@/test/support/player/browser";
 import { getLecturePath } from "@/test/support/player/demo-lecture";
 
 const MIB = 1024 ** 2;
@@ -62,6 +63,10 @@ test("saving a course", async ({
   await expect(page.getByText(t("downloads:empty.title"))).toBeVisible();
   await capture("empty");
 
+  await app.relaunch("/downloads/manage");
+  await expect(page.getByText(t("downloads:settings.hint"))).toBeVisible();
+  await capture("manage-empty");
+
   await app.relaunch("/course/human-anatomy-1");
   app.requests.hold("POST /downloads");
   await seedDownloads(page, {
@@ -92,6 +97,7 @@ test("saving a course", async ({
   await expect(
     getButton(t("downloads:status.percent", { percent })),
   ).toBeVisible();
+  await waitUntilPlaying(page);
   await capture("player");
 });
 
@@ -127,6 +133,12 @@ test("every status", async ({ app, page, t, createAccount, capture }) => {
     ratio: 1,
   });
   await capture("sheet");
+
+  await app.relaunch("/lecture/data-structures-02?courseId=data-structures");
+  await expect(
+    page.getByText(t("player:failures.licenceExpired.title")),
+  ).toBeVisible();
+  await capture("player-expired");
 
   await app.relaunch("/downloads/manage");
   await expect(getButton(t("downloads:manage.deleteAll"))).toBeVisible();

@@ -1,6 +1,8 @@
+import { rewriteResponses } from "@/test/support/browser/rewrite-responses";
 import { expect, test } from "@/test/support/browser/screenshot-fixtures";
 import { watchLectures } from "@/test/support/courses";
 import { createPlan } from "@/test/support/plans";
+import { waitUntilPlaying } from "@/test/support/player/browser";
 import {
   COURSE_ID,
   getLecturePath,
@@ -24,16 +26,11 @@ function lengthenName(key: string, value: unknown): unknown {
 }
 
 test("long names", async ({ app, page, language, createAccount, capture }) => {
-  // The latest route takes precedence, so this one follows the launch.
   await app.launch({ as: "signedOut" });
-  await page.route(
+  await rewriteResponses(
+    page,
     /\/(catalogue|courses|enrolments|therapists)\b/,
-    async (route) => {
-      if (route.request().resourceType() !== "fetch") return route.fallback();
-      const response = await route.fetch();
-      const json = JSON.parse(await response.text(), lengthenName);
-      await route.fulfill({ response, json });
-    },
+    lengthenName,
   );
   const name = LONG_NAMES[language];
   const account = await createAccount({ displayName: name });
@@ -64,6 +61,7 @@ test("long names", async ({ app, page, language, createAccount, capture }) => {
     await expect(
       page.getByText(/laboratory|المخبرية|Hashimi|الهاشمي/).first(),
     ).toBeVisible();
+    if (path === paths.player) await waitUntilPlaying(page);
     await capture(screenName);
   }
 });

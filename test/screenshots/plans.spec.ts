@@ -126,7 +126,17 @@ test("exam season", async ({
   await expect(page.getByText(t("plans:plan.rename"))).toBeVisible();
   await capture("plan-menu");
 
-  await pressButton(page, t("plans:exam.title"));
+  await pressButton(page, t("plans:group.move"));
+  await expect(page.getByText(t("plans:group.create"))).toBeInViewport();
+  await capture("move-plan");
+
+  await app.relaunch(`/plans/${plan.id}`);
+  await pressButton(page, t("plans:plan.options"));
+  await pressButton(page, t("plans:plan.delete"));
+  await expect(page.getByText(t("plans:plan.deleteMessage"))).toBeInViewport();
+  await capture("delete-confirmation");
+
+  await app.relaunch(`/plans/${plan.id}/exam`);
   await expect(
     page.getByText(t("plans:exam.studyDays"), { exact: true }),
   ).toBeVisible();
@@ -149,4 +159,44 @@ test("exam season", async ({
     page.getByText(t("plans:schedule.examPassed.title")),
   ).toBeVisible();
   await capture("schedule-passed");
+});
+
+test("long plan", async ({ app, page, createAccount, capture }) => {
+  const account = await createAccount();
+  await enrolInCourses(account, "human-anatomy-1", "physiology", "calculus-2");
+  const plan = await createPlan(account, {
+    lectureIds: ["human-anatomy-1", "physiology", "calculus-2"].flatMap(
+      (courseId) =>
+        Array.from({ length: 8 }, (_, index) => `${courseId}-0${index + 1}`),
+    ),
+  });
+  await app.launch({ as: account, path: `/plans/${plan.id}/reorder` });
+  await page.getByRole("radio").last().click();
+  await page.getByTestId("drag-handle-calculus-2-05").tap({ trial: true });
+  await capture("reorder-second-page");
+});
+
+test("unavailable plans", async ({ app, page, t, capture }) => {
+  const release = app.requests.hold("GET /plans");
+  await app.launch({ path: "/plans/deleted" });
+  await expect(
+    page.getByRole("progressbar", { name: t("loading") }),
+  ).toBeVisible();
+  await capture("plan-loading");
+
+  const restore = app.requests.abort("GET /plans");
+  await app.relaunch("/learning?tab=plans");
+  await expect(page.getByText(t("plans:syncFailed"))).toBeVisible();
+  await capture("list-sync-failed");
+  restore();
+  release();
+
+  await app.relaunch("/plans/deleted");
+  await expect(page.getByText(t("plans:missing.title"))).toBeVisible();
+  await capture("plan-missing");
+
+  const plan = await createPlan(app.account, {});
+  await app.relaunch(`/plans/${plan.id}/add`);
+  await expect(page.getByText(t("plans:add.noCoursesMessage"))).toBeVisible();
+  await capture("add-lectures-no-courses");
 });

@@ -1,3 +1,4 @@
+import { rewriteResponses } from "@/test/support/browser/rewrite-responses";
 import { expect, test } from "@/test/support/browser/screenshot-fixtures";
 import {
   pressControl,
@@ -115,6 +116,36 @@ test("failures", async ({ app, page, t, capture }) => {
   await capture("offline");
 });
 
+test("unavailable lectures", async ({ app, page, t, capture }) => {
+  const release = app.requests.hold("GET /courses/withdrawn");
+  await app.launch({ path: "/lecture/withdrawn-01?courseId=withdrawn" });
+  await expect(
+    page.getByRole("progressbar", { name: t("loading") }),
+  ).toBeVisible();
+  await capture("course-loading");
+
+  release();
+  await expect(page.getByText(t("player:missing.title"))).toBeVisible();
+  await capture("missing");
+});
+
+testWithNotes("no transcript", async ({ openPath, app, page, t, capture }) => {
+  const restore = app.requests.abort(/\/transcripts$/);
+  await openPath(getLecturePath());
+  await waitUntilPlaying(page);
+  await page.getByRole("tab", { name: t("player:tabs.transcript") }).click();
+  await expect(page.getByText(t("common:loadFailed"))).toBeVisible();
+  await capture("transcript-error");
+
+  restore();
+  await rewriteResponses(page, /\/transcripts$/, (key, value) =>
+    key === "items" ? [] : value,
+  );
+  await page.getByRole("button", { name: t("common:actions.retry") }).click();
+  await expect(page.getByText(t("transcripts:empty.title"))).toBeVisible();
+  await capture("transcript-empty");
+});
+
 testWithNotes("notes", async ({ openPath, page, t, format, capture }) => {
   await openPath(COURSE_PATH);
   await page.getByRole("tab", { name: t("notes:title") }).click();
@@ -132,7 +163,7 @@ testWithNotes("notes", async ({ openPath, page, t, format, capture }) => {
 
 testWithNotes(
   "search",
-  async ({ openPath, page, t, format, language, capture }) => {
+  async ({ openPath, app, page, t, format, language, capture }) => {
     await openPath(SEARCH_PATH);
     await expect(
       page.getByText(t("transcripts:search.prompt.title")),
@@ -146,5 +177,16 @@ testWithNotes(
       page.getByText(t("transcripts:search.noResults.title")),
     ).toBeVisible();
     await capture("search-empty");
+
+    app.requests.abort(/\/transcripts\/search/);
+    await page.getByRole("searchbox").fill("aorta");
+    await expect(page.getByText(t("common:loadFailed"))).toBeVisible();
+    await capture("search-error");
+
+    await app.goOffline();
+    await expect(
+      page.getByText(t("transcripts:search.noResults.title")),
+    ).toBeVisible();
+    await capture("search-offline");
   },
 );

@@ -51,7 +51,9 @@ export class BrowserApp {
     language = this.language,
   }: LaunchOptions = {}): Promise<void> {
     const apiBaseUrl = await this.server.getUrl();
-    await this.page.route(`${apiBaseUrl}/**`, (route) => this.route(route));
+    await this.page.route(`${apiBaseUrl}/**`, (route) =>
+      this.handleRoute(route),
+    );
     await this.page.addInitScript((url) => {
       localStorage.setItem("mudarraj.apiBaseUrl", url);
     }, apiBaseUrl);
@@ -128,7 +130,7 @@ export class BrowserApp {
     );
   }
 
-  private async route(route: Route): Promise<void> {
+  private async handleRoute(route: Route): Promise<void> {
     const request = route.request();
     const outcome = await this.requests.getOutcome(
       request.method(),

@@ -1,7 +1,7 @@
 import { FAILURE_BODY, type RequestRules } from "../request-rules";
 import { sendRequest } from "../server/send-request";
 
-async function fetchWhole(request: Request): Promise<Response> {
+async function fetchBuffered(request: Request): Promise<Response> {
   const response = await sendRequest(request);
   await response.clone().arrayBuffer();
   return response;
@@ -21,7 +21,7 @@ export function interceptFetch(rules: RequestRules): void {
       rules.getOutcome(request.method, request.url),
       rejectOnAbort(request.signal),
     ]);
-    if (outcome === "send") return rules.trackTransfer(fetchWhole(request));
+    if (outcome === "send") return rules.trackTransfer(fetchBuffered(request));
     if (outcome === "abort") throw new TypeError("Network request failed");
     return new Response(FAILURE_BODY, {
       status: outcome,

@@ -31,6 +31,8 @@ interface ScreenLaunchOptions extends LaunchOptions {
   prepare?(device: { adapters: FakeAdapters; requests: RequestRules }): void;
 }
 
+const OFFLINE_STATUS = { isOnline: false, isWifi: false };
+
 const routes = getMockContext("./app");
 // Transforming a route blocks the event loop, which during a test would time its requests out.
 for (const route of routes.keys()) routes(route);
@@ -85,6 +87,12 @@ export async function launchApp({
     setItem.mockRestore();
   }
 
+  async function relaunch(nextPath = "/") {
+    await quit();
+    services = createServices(adapters);
+    view = await renderRoutes(services, nextPath);
+  }
+
   function setNetwork(status: { isOnline: boolean; isWifi: boolean }) {
     requests.isOffline = !status.isOnline;
     return act(() => adapters.network.setStatus(status));
@@ -120,12 +128,14 @@ export async function launchApp({
     /** Force-quits the app. */
     quit,
     /** Force-quits the app and starts it with the same storage. */
-    async relaunch(nextPath = "/") {
-      await quit();
-      services = createServices(adapters);
-      view = await renderRoutes(services, nextPath);
+    relaunch,
+    /** Completes a sync, then relaunches without a connection. */
+    async relaunchOffline(nextPath: string) {
+      await services.session.store.getState().account?.sync();
+      await setNetwork(OFFLINE_STATUS);
+      await relaunch(nextPath);
     },
-    goOffline: () => setNetwork({ isOnline: false, isWifi: false }),
+    goOffline: () => setNetwork(OFFLINE_STATUS),
     goOnline: ({ isWifi = true } = {}) =>
       setNetwork({ isOnline: true, isWifi }),
     setForeground: (isActive: boolean) =>
