@@ -133,6 +133,26 @@ test("an offline launch opens Home, the catalogue and enrolled courses", async (
   await expect(page.getByText("Trigonometric integrals")).toBeVisible();
 });
 
+test("a second press on a tab scrolls its list to the top", async ({
+  app,
+  page,
+}) => {
+  await app.launch({ path: "/browse" });
+  await page.getByRole("searchbox").fill("Dr");
+  const firstCard = page.getByRole("button", { name: "lectures" }).first();
+  const firstTitle = page.getByText(
+    (await firstCard.getByText(/\w/).first().textContent())!,
+    { exact: true },
+  );
+  await firstCard.hover();
+  await page.mouse.wheel(0, 400);
+  await expect(firstTitle).not.toBeInViewport();
+
+  await page.getByRole("tab", { name: "Browse" }).click();
+
+  await expect(firstTitle).toBeInViewport();
+});
+
 test("2,000 search results load page by page and mount few rows", async ({
   app,
   page,
