@@ -4,12 +4,12 @@ import type { KeyValueStorage } from "@/lib/device/key-value-storage";
 
 import { createPersistedStore } from "./persisted-store";
 
-export interface OutboxEntry {
+export interface OutboxEntry<Payload = unknown> {
   /** Tells an entry from one that replaced it during a send. */
   revision: number;
-  payload: unknown;
-  /** The server refused it for a reason that a prompt retry would not change. */
-  isRefused?: boolean;
+  payload: Payload;
+  /** The error code with which the server refused it, and would refuse a prompt retry. */
+  refusalCode?: string;
 }
 
 export interface OutboxState {
@@ -63,11 +63,12 @@ export function markEntryRefused(
   state: OutboxState,
   type: string,
   { revision }: OutboxEntry,
+  refusalCode: string,
 ): OutboxState {
   const entries = Object.entries(state.entries[type] ?? {}).map(
     ([key, entry]) => [
       key,
-      entry.revision === revision ? { ...entry, isRefused: true } : entry,
+      entry.revision === revision ? { ...entry, refusalCode } : entry,
     ],
   );
   return {
@@ -93,5 +94,12 @@ export function selectPendingCount(state: OutboxState): number {
 }
 
 export function selectRefusedCount(state: OutboxState): number {
-  return selectAllEntries(state).filter(({ isRefused }) => isRefused).length;
+  return selectAllEntries(state).filter(({ refusalCode }) => refusalCode)
+    .length;
+}
+
+export function selectIsOverRecordLimit(state: OutboxState): boolean {
+  return selectAllEntries(state).some(
+    ({ refusalCode }) => refusalCode === "record_limit_reached",
+  );
 }

@@ -45,14 +45,14 @@ export function createFocusService(context: AccountContext): FocusService {
   const settings = createSyncedCollection<SettingsRecord>(context, {
     name: "focusSettings",
     version: 1,
-    push: (items) => api.PUT("/focus/settings", { body: { items } }),
+    push: (items) => readData(api.PUT("/focus/settings", { body: { items } })),
     pull: (cursor) =>
       readData(api.GET("/focus/settings", { params: { query: { cursor } } })),
   });
   const reminders = createSyncedCollection<Reminder>(context, {
     name: "reminders",
     version: 1,
-    push: (items) => api.PUT("/focus/reminders", { body: { items } }),
+    push: (items) => readData(api.PUT("/focus/reminders", { body: { items } })),
     pull: (cursor) =>
       readData(api.GET("/focus/reminders", { params: { query: { cursor } } })),
   });

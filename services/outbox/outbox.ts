@@ -24,7 +24,9 @@ export interface OutboxHandler<Payload> {
 export interface OutboxQueue<Payload> {
   /** Stores `payload`, replacing any unsent one with this `key`, and starts a send. */
   enqueue(key: string, payload: Payload): void;
-  getPendingKeys(): string[];
+  remove(key: string): void;
+  /** Oldest first. */
+  listEntries(): OutboxEntry<Payload>[];
 }
 
 /** The one queue for changes that wait for the server. */
@@ -58,9 +60,12 @@ export function createOutbox(
   async function sendBatch(
     type: string,
     handler: OutboxHandler<unknown>,
-    batch: OutboxEntry[],
+    entries: OutboxEntry[],
   ): Promise<void> {
-    if (isStopped) return;
+    // An entry can be replaced or removed while an earlier batch is in transit.
+    const queued = new Set(Object.values(store.getState().entries[type] ?? {}));
+    const batch = entries.filter((entry) => queued.has(entry));
+    if (isStopped || batch.length === 0) return;
     try {
       await handler.send(batch.map((entry) => entry.payload));
     } catch (error) {
@@ -74,7 +79,9 @@ export function createOutbox(
       }
       errorReporter.report(error);
       refusedRevisions.add(batch[0].revision);
-      store.setState((state) => markEntryRefused(state, type, batch[0]));
+      store.setState((state) =>
+        markEntryRefused(state, type, batch[0], error.code),
+      );
       return;
     }
     store.setState((state) => removeEntries(state, type, batch));
@@ -117,12 +124,15 @@ export function createOutbox(
     discardRefused() {
       for (const type of handlers.keys()) {
         const refused = selectEntries(store.getState(), type).filter(
-          ({ isRefused }) => isRefused,
+          ({ refusalCode }) => refusalCode,
         );
         store.setState((state) => removeEntries(state, type, refused));
       }
     },
-    register(type, handler) {
+    register<Payload>(
+      type: string,
+      handler: OutboxHandler<Payload>,
+    ): OutboxQueue<Payload> {
       if (handlers.has(type)) {
         throw new Error(`Outbox type "${type}" is already registered`);
       }
@@ -133,7 +143,14 @@ export function createOutbox(
           // Deferred, so that the changes of one user action share a batch.
           if (!retryTimer.isScheduled()) queueMicrotask(flush);
         },
-        getPendingKeys: () => Object.keys(store.getState().entries[type] ?? {}),
+        remove(key) {
+          const entry = store.getState().entries[type]?.[key];
+          if (entry)
+            store.setState((state) => removeEntries(state, type, [entry]));
+        },
+        // Only `enqueue` writes entries of this type.
+        listEntries: () =>
+          selectEntries(store.getState(), type) as OutboxEntry<Payload>[],
       };
     },
     stop() {

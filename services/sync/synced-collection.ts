@@ -4,10 +4,9 @@ import type { Page } from "@/lib/api/pagination";
 import type { AccountContext } from "@/services/account/context";
 import { createPersistedStore } from "@/store/persisted-store";
 
+import { type Change, createChangeQueue } from "./change-queue";
 import { coalesceCalls } from "./coalesce-calls";
-
-// A batch of the longest notes must cross a slow uplink within the request timeout.
-const PUSH_BATCH_SIZE = 20;
+import { createMutex } from "./mutex";
 
 export interface SyncedRecord {
   id: string;
@@ -21,7 +20,7 @@ export type RecordDraft<Item> = Omit<Item, keyof SyncedRecord> & {
 };
 
 export interface CollectionState<Item> {
-  /** Includes tombstones, so that a late page cannot restore a removed record. */
+  /** Includes tombstones, which are the base of an edit that restores a record. */
   recordsById: Record<string, Item>;
   syncCursor?: string;
 }
@@ -35,7 +34,8 @@ interface SyncedCollectionOptions<Item> {
   name: string;
   version: number;
   migrate?(storedState: unknown, storedVersion: number): CollectionState<Item>;
-  push(items: Item[]): Promise<unknown>;
+  /** Resolves with the merged records, and the copies that conflicts produced. */
+  push(changes: Change<Item>[]): Promise<Page<Item>>;
   pull(cursor: string | undefined): Promise<ChangePage<Item>>;
 }
 
@@ -44,7 +44,8 @@ export interface SyncedCollection<Item> {
   get(id: string): Item | undefined;
   /** In no particular order. */
   list(): Item[];
-  save(draft: RecordDraft<Item>): Item;
+  /** An editor that stayed open during a pull passes the version that it showed as `base`. */
+  save(draft: RecordDraft<Item>, base?: Item): Item;
   remove(id: string): void;
   /** Pulls the changes since the previous pull. */
   sync(): Promise<void>;
@@ -56,7 +57,7 @@ export function selectRecords<Item extends SyncedRecord>(
   return Object.values(recordsById).filter((record) => !record.deleted);
 }
 
-/** Last-write-wins records that are edited offline and shared between devices. */
+/** Records that are edited offline and shared between devices. The server merges their edits. */
 export function createSyncedCollection<Item extends SyncedRecord>(
   {
     adapters,
@@ -71,12 +72,13 @@ export function createSyncedCollection<Item extends SyncedRecord>(
     initialState: { recordsById: {} },
     partitionedField: "recordsById",
   });
-  const queue = outbox.register<Item>(storeOptions.name, {
-    batchSize: PUSH_BATCH_SIZE,
-    async send(items) {
-      await push(items);
-    },
-  });
+  // Responses are then applied in the order in which the server made them.
+  const runExclusive = createMutex();
+  const queue = createChangeQueue<Item>(
+    { adapters, outbox },
+    storeOptions.name,
+    (changes) => runExclusive(() => pushChanges(changes)),
+  );
 
   function getRecord(id: string): Item | undefined {
     const record: Item | undefined = store.getState().recordsById[id];
@@ -84,53 +86,71 @@ export function createSyncedCollection<Item extends SyncedRecord>(
   }
 
   function writeRecord(
-    draft: RecordDraft<Item>,
-    id: string,
-    deleted: boolean,
+    fields: RecordDraft<Item> & Omit<SyncedRecord, "updatedAt">,
+    base?: Item,
   ): Item {
     const { recordsById } = store.getState();
-    const updatedAt = clock.createTimestamp(recordsById[id]?.updatedAt);
+    const previous: Item | undefined = recordsById[fields.id];
+    const updatedAt = clock.createTimestamp(previous?.updatedAt);
     // The compiler cannot see that this restores the fields that the draft omits.
-    const record = { ...draft, id, updatedAt, deleted } as Item;
-    queue.enqueue(id, record);
-    store.setState({ recordsById: { ...recordsById, [id]: record } });
+    const record = { ...fields, updatedAt } as Item;
+    queue.enqueue(record, base ?? previous);
+    store.setState({ recordsById: { ...recordsById, [record.id]: record } });
     return record;
+  }
+
+  /** A record with a pending change arrives again in the response to that change. */
+  function applyServerRecords(
+    records: Item[],
+    pendingChanges: Change<Item>[],
+  ): Record<string, Item> {
+    const pendingIds = new Set(pendingChanges.map(({ id }) => id));
+    const recordsById = { ...store.getState().recordsById };
+    for (const record of records)
+      if (!pendingIds.has(record.id)) recordsById[record.id] = record;
+    return recordsById;
+  }
+
+  async function pushChanges(changes: Change<Item>[]): Promise<void> {
+    const { items } = await push(changes);
+    const sentIds = new Set(changes.map(({ changeId }) => changeId));
+    const pendingChanges = queue
+      .listPending()
+      .filter(({ changeId }) => !sentIds.has(changeId));
+    store.setState({ recordsById: applyServerRecords(items, pendingChanges) });
   }
 
   /** Returns whether another page follows. */
   async function pullPage(): Promise<boolean> {
-    const before = store.getState();
-    const pendingIds = new Set(queue.getPendingKeys());
-    const page = await pull(before.syncCursor);
-
-    const recordsById = { ...store.getState().recordsById };
-    for (const remote of page.items) {
-      const local: Item | undefined = recordsById[remote.id];
-      // Once the server has seen a change its copy is final, even if it clamped `updatedAt`.
-      const isUnseenByServer =
-        pendingIds.has(remote.id) || local !== before.recordsById[remote.id];
-      const isLocalNewer =
-        local && Date.parse(local.updatedAt) > Date.parse(remote.updatedAt);
-      if (!(isUnseenByServer && isLocalNewer)) recordsById[remote.id] = remote;
-    }
-    if (page.items.length > 0)
-      store.setState({ recordsById, syncCursor: page.syncCursor });
-    return Boolean(page.nextCursor);
+    const { items, nextCursor, syncCursor } = await pull(
+      store.getState().syncCursor,
+    );
+    if (items.length === 0) return false;
+    const recordsById = applyServerRecords(items, queue.listPending());
+    store.setState({ recordsById, syncCursor });
+    return Boolean(nextCursor);
   }
 
   return {
     store,
     get: getRecord,
     list: () => selectRecords(store.getState().recordsById),
-    save: (draft) =>
-      writeRecord(draft, draft.id ?? adapters.random.createId(), false),
+    save: (draft, base) =>
+      writeRecord(
+        {
+          ...draft,
+          id: draft.id ?? adapters.random.createId(),
+          deleted: false,
+        },
+        base,
+      ),
     remove(id) {
       const record = getRecord(id);
-      if (record) writeRecord(record, id, true);
+      if (record) writeRecord({ ...record, deleted: true });
     },
     sync: coalesceCalls(async () => {
       let hasNextPage = true;
-      while (hasNextPage) hasNextPage = await pullPage();
+      while (hasNextPage) hasNextPage = await runExclusive(pullPage);
     }),
   };
 }

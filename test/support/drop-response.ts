@@ -1,5 +1,8 @@
 /** Lets the app's next `METHOD /path` reach the server, and then fails it as a network error. */
-export function dropNextResponse(methodAndPath: string): void {
+export function dropNextResponse(
+  methodAndPath: string,
+  onDrop?: () => void,
+): void {
   const sendRequest = globalThis.fetch;
   globalThis.fetch = async (input, init) => {
     const request = new Request(input, init);
@@ -7,6 +10,7 @@ export function dropNextResponse(methodAndPath: string): void {
     const { pathname } = new URL(request.url);
     if (`${request.method} ${pathname}` !== methodAndPath) return response;
     globalThis.fetch = sendRequest;
+    onDrop?.();
     throw new TypeError("Network request failed");
   };
 }

@@ -1,23 +1,31 @@
 from fastapi import APIRouter
 
 from mudarraj.auth.caller import CallerDependency
+from mudarraj.core.schemas import Page
 from mudarraj.focus.models import PomodoroSession, PomodoroSettings, Reminder
-from mudarraj.focus.schemas import PomodoroSessionItem, PomodoroSettingsItem, ReminderItem
-from mudarraj.sync.collection import RevisionCursor, SyncedCollection
+from mudarraj.focus.schemas import (
+    PomodoroSessionChange,
+    PomodoroSessionItem,
+    PomodoroSettingsChange,
+    PomodoroSettingsItem,
+    ReminderChange,
+    ReminderItem,
+)
+from mudarraj.sync.collection import MAX_ROW_COUNT, RevisionCursor, SyncedCollection
 from mudarraj.sync.schemas import SyncBatch, SyncPage
 
 router = APIRouter(prefix="/focus", tags=["focus"])
 
-settings = SyncedCollection(PomodoroSettings, PomodoroSettingsItem)
-sessions = SyncedCollection(PomodoroSession, PomodoroSessionItem)
-reminders = SyncedCollection(Reminder, ReminderItem)
+settings = SyncedCollection(PomodoroSettings, PomodoroSettingsItem, max_record_count=1)
+sessions = SyncedCollection(PomodoroSession, PomodoroSessionItem, max_record_count=MAX_ROW_COUNT)
+reminders = SyncedCollection(Reminder, ReminderItem, max_record_count=100)
 
 
 @router.put("/settings")
 async def save_pomodoro_settings(
-    body: SyncBatch[PomodoroSettingsItem], caller: CallerDependency
-) -> SyncBatch[PomodoroSettingsItem]:
-    return await caller.run_write(settings.save_items, body.items, caller.now)
+    body: SyncBatch[PomodoroSettingsChange], caller: CallerDependency
+) -> Page[PomodoroSettingsItem]:
+    return await caller.run_write(settings.save_changes, body.items, caller.now)
 
 
 @router.get("/settings")
@@ -29,9 +37,9 @@ async def list_pomodoro_settings_changes(
 
 @router.put("/sessions")
 async def save_pomodoro_sessions(
-    body: SyncBatch[PomodoroSessionItem], caller: CallerDependency
-) -> SyncBatch[PomodoroSessionItem]:
-    return await caller.run_write(sessions.save_items, body.items, caller.now)
+    body: SyncBatch[PomodoroSessionChange], caller: CallerDependency
+) -> Page[PomodoroSessionItem]:
+    return await caller.run_write(sessions.save_changes, body.items, caller.now)
 
 
 @router.get("/sessions")
@@ -43,9 +51,9 @@ async def list_pomodoro_session_changes(
 
 @router.put("/reminders")
 async def save_reminders(
-    body: SyncBatch[ReminderItem], caller: CallerDependency
-) -> SyncBatch[ReminderItem]:
-    return await caller.run_write(reminders.save_items, body.items, caller.now)
+    body: SyncBatch[ReminderChange], caller: CallerDependency
+) -> Page[ReminderItem]:
+    return await caller.run_write(reminders.save_changes, body.items, caller.now)
 
 
 @router.get("/reminders")

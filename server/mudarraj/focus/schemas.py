@@ -5,7 +5,7 @@ from pydantic import AfterValidator, Field, StringConstraints, model_validator
 
 from mudarraj.core.schemas import AnyDigits, Id, LocalTime, Timestamp, Weekday
 from mudarraj.focus.models import Phase
-from mudarraj.sync.schemas import SyncedItem
+from mudarraj.sync.schemas import Change, SyncedItem
 
 MAX_FOCUS_MIN = 90
 
@@ -51,3 +51,15 @@ class ReminderItem(SyncedItem):
         list[Weekday], Field(min_length=1, max_length=7), AfterValidator(sort_distinct)
     ]
     enabled: bool
+
+
+class PomodoroSettingsChange(PomodoroSettingsItem, Change[PomodoroSettingsItem]):
+    pass
+
+
+class PomodoroSessionChange(PomodoroSessionItem, Change[PomodoroSessionItem]):
+    pass
+
+
+class ReminderChange(ReminderItem, Change[ReminderItem]):
+    pass

@@ -3,7 +3,7 @@ from typing import Annotated, Self
 from pydantic import model_validator
 
 from mudarraj.core.schemas import Id, NonNegativeInteger, limit_text
-from mudarraj.sync.schemas import SyncedItem
+from mudarraj.sync.schemas import Change, SyncedItem
 
 MAX_TEXT_LENGTH = 2000
 
@@ -19,3 +19,7 @@ class NoteItem(SyncedItem):
         if not self.text and not self.deleted:
             raise ValueError("text must not be empty unless deleted is true")
         return self
+
+
+class NoteChange(NoteItem, Change[NoteItem]):
+    pass

@@ -4,7 +4,7 @@ from typing import Annotated, Self
 from pydantic import ConfigDict, Field, field_validator, model_validator
 
 from mudarraj.core.schemas import Id, NonNegativeInteger, Schema, Weekday, limit_text
-from mudarraj.sync.schemas import SyncedItem
+from mudarraj.sync.schemas import Change, SyncedItem
 
 MAX_NAME_LENGTH = 80
 MAX_LECTURE_COUNT = 300
@@ -47,3 +47,11 @@ class StudyPlanItem(NamedItem):
         if len({item.lecture_id for item in items}) < len(items):
             raise ValueError("items must not repeat a lectureId")
         return sorted(items, key=lambda item: item.order)
+
+
+class PlanGroupChange(PlanGroupItem, Change[PlanGroupItem]):
+    pass
+
+
+class StudyPlanChange(StudyPlanItem, Change[StudyPlanItem]):
+    pass

@@ -1,13 +1,13 @@
 from datetime import datetime
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import JSON, ForeignKey, Index
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 
 from mudarraj.core.models import Base
 
 
 class SyncedRecord(Base):
-    """A private record that devices create offline. The later `updated_at` wins."""
+    """A private record that devices create and edit offline."""
 
     __abstract__ = True
 
@@ -20,6 +20,8 @@ class SyncedRecord(Base):
     deleted: Mapped[bool]
     revision: Mapped[int]
     """Increases with each change to the user's collection. A device pulls the higher ones."""
+    change_ids: Mapped[list[str]] = mapped_column(JSON, server_default="[]")
+    """The latest changes that were applied, oldest first."""
 
     @declared_attr.directive
     @classmethod
