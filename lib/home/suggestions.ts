@@ -11,6 +11,7 @@ import {
 import type { LectureProgress } from "@/lib/progress/lecture-progress";
 import { selectCourseProgress } from "@/lib/progress/selectors";
 
+const CONTINUE_WATCHING_COUNT = 3;
 const UP_NEXT_COUNT = 3;
 
 export interface LectureSuggestion {
@@ -31,6 +32,20 @@ export function selectLecturesInProgress(
       ? { course, lecture, positionSec }
       : [];
   });
+}
+
+/** `coursesById` has null for a withdrawn course. A row stays until its course has loaded. */
+export function selectContinueWatching(
+  rows: LectureProgress[],
+  coursesById: Map<string, Course | null | undefined>,
+): LectureProgress[] {
+  return rows
+    .filter((row) => {
+      const course = coursesById.get(row.courseId);
+      if (!course) return course === undefined;
+      return selectLecturesInProgress([row], [course]).length > 0;
+    })
+    .slice(0, CONTINUE_WATCHING_COUNT);
 }
 
 export function selectUpNextCourseIds(

@@ -1,7 +1,5 @@
 import type { LectureProgress } from "./lecture-progress";
 
-const CONTINUE_WATCHING_COUNT = 3;
-
 export interface CourseProgress {
   completedCount: number;
   /** A whole number that reaches 100 only when every lecture is completed. */
@@ -10,7 +8,7 @@ export interface CourseProgress {
 }
 
 /** The lectures in progress, most recently watched first. */
-export function selectContinueWatching(
+export function selectRowsInProgress(
   rows: LectureProgress[],
 ): LectureProgress[] {
   return rows
@@ -18,8 +16,7 @@ export function selectContinueWatching(
     .sort(
       (first, second) =>
         Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
-    )
-    .slice(0, CONTINUE_WATCHING_COUNT);
+    );
 }
 
 export function selectViewingTimeSec(rows: LectureProgress[]): number {

@@ -6,7 +6,10 @@ import {
   searchCatalogueTree,
 } from "@/lib/catalogue/tree";
 import { getDayPeriod, getGivenName } from "@/lib/home/greeting";
-import { selectLecturesInProgress } from "@/lib/home/suggestions";
+import {
+  selectContinueWatching,
+  selectLecturesInProgress,
+} from "@/lib/home/suggestions";
 import type { LectureProgress } from "@/lib/progress/lecture-progress";
 
 describe("findNextLecture", () => {
@@ -119,6 +122,28 @@ describe("selectLecturesInProgress", () => {
   it("omits a lecture that was removed", () => {
     const emptied = { ...course, lectures: [] };
     expect(selectLecturesInProgress([row], [emptied])).toEqual([]);
+  });
+});
+
+describe("selectContinueWatching", () => {
+  const rows = ["paid", "b", "c", "d"].map(
+    (courseId) => ({ courseId, lectureId: "a" }) as LectureProgress,
+  );
+
+  it("lists the first three rows", () => {
+    expect(selectContinueWatching(rows, new Map())).toEqual(rows.slice(0, 3));
+  });
+
+  it.each([
+    [
+      "refunded",
+      { id: "paid", priceMinor: 1, lectures: [{ id: "a" }] } as Course,
+    ],
+    ["withdrawn", null],
+  ])("replaces the row of a %s course with the next", (_, course) => {
+    expect(selectContinueWatching(rows, new Map([["paid", course]]))).toEqual(
+      rows.slice(1),
+    );
   });
 });
 

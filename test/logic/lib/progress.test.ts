@@ -7,7 +7,7 @@ import {
   mergeProgress,
 } from "@/lib/progress/lecture-progress";
 import {
-  selectContinueWatching,
+  selectRowsInProgress,
   selectCourseProgress,
 } from "@/lib/progress/selectors";
 
@@ -142,7 +142,7 @@ describe("getResumePositionSec", () => {
 });
 
 describe("selectors", () => {
-  it("lists the three latest unfinished lectures", () => {
+  it("lists the unfinished lectures, latest first", () => {
     const rows = [1, 2, 3, 4, 5].map((minute) =>
       createRow({
         lectureId: String(minute),
@@ -151,10 +151,11 @@ describe("selectors", () => {
       }),
     );
 
-    expect(selectContinueWatching(rows).map((row) => row.lectureId)).toEqual([
+    expect(selectRowsInProgress(rows).map((row) => row.lectureId)).toEqual([
       "5",
       "3",
       "2",
+      "1",
     ]);
   });
 
