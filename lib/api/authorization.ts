@@ -13,19 +13,19 @@ export function authorizeTransport(
   transport: Transport,
   tokens: TokenSource,
 ): Transport {
-  function sendRequest(request: Request, token: string): Promise<Response> {
-    const attempt = request.clone();
-    attempt.headers.set("Authorization", `Bearer ${token}`);
-    return transport(attempt);
-  }
+  return async (request, timeoutMs) => {
+    function sendRequest(token: string): Promise<Response> {
+      const attempt = request.clone();
+      attempt.headers.set("Authorization", `Bearer ${token}`);
+      return transport(attempt, timeoutMs);
+    }
 
-  return async (request) => {
     const accessToken = tokens.getAccessToken();
-    const response = await sendRequest(request, accessToken);
+    const response = await sendRequest(accessToken);
     if (response.status !== 401) return response;
 
     const refreshedToken = await tokens.refreshAccessToken(accessToken);
-    const retryResponse = await sendRequest(request, refreshedToken);
+    const retryResponse = await sendRequest(refreshedToken);
     if (retryResponse.status === 401) tokens.expire();
     return retryResponse;
   };

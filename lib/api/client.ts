@@ -4,7 +4,10 @@ import { readApiError } from "./errors";
 import type { paths } from "./schema";
 import type { Transport } from "./transport";
 
-/** Every call rejects with an `ApiError` unless the status is 2xx. */
+/**
+ * Every call rejects with an `ApiError` unless the status is 2xx. The option
+ * `timeoutMs` replaces the default timeout.
+ */
 export type ApiClient = Client<paths>;
 
 export function createApiClient(
@@ -13,8 +16,9 @@ export function createApiClient(
 ): ApiClient {
   return createClient<paths>({
     baseUrl,
-    async fetch(request) {
-      const response = await transport(request);
+    // openapi-fetch copies a call's unknown options onto the request.
+    async fetch(request: Request & { timeoutMs?: number }) {
+      const response = await transport(request, request.timeoutMs);
       if (!response.ok) throw await readApiError(response);
       return response;
     },

@@ -33,6 +33,19 @@ export function isPermanentRefusal(error: unknown): error is ApiError {
   );
 }
 
+/** A 401 without our error code comes from a proxy, and says nothing about the session. */
+export function isSessionRefusal(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    error.status === 401 &&
+    error.code !== CLIENT_ERROR_CODES.unexpectedResponse
+  );
+}
+
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
 export async function readApiError(response: Response): Promise<ApiError> {
   const { status } = response;
   // A proxy answers with its own HTML page, for 413 before the server is reached.

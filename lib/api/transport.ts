@@ -3,11 +3,12 @@ import type { Clock } from "@/lib/device/clock";
 import { ApiError, CLIENT_ERROR_CODES } from "./errors";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
-/** A scaled photo of 500 kB takes 40 s on an uplink of 100 kbit/s. */
-const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** Resolves with any HTTP response; rejects with an `ApiError` when none arrives. */
-export type Transport = (request: Request) => Promise<Response>;
+export type Transport = (
+  request: Request,
+  timeoutMs?: number,
+) => Promise<Response>;
 
 interface TransportOptions {
   clock: Clock;
@@ -19,12 +20,9 @@ export function createTransport({
   clock,
   onServerTime,
 }: TransportOptions): Transport {
-  return async (request) => {
+  return async (request, timeoutMs = REQUEST_TIMEOUT_MS) => {
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
-    const timeoutMs = request.url.endsWith("/uploads")
-      ? UPLOAD_TIMEOUT_MS
-      : REQUEST_TIMEOUT_MS;
     const cancelTimeout = clock.startTimer(abortRequest, timeoutMs);
     request.signal.addEventListener("abort", abortRequest);
     const startMs = clock.getMonotonicMs();

@@ -1,6 +1,7 @@
 import type { StoreApi } from "zustand/vanilla";
 
 import { readData } from "@/lib/api/client";
+import { hasErrorCode } from "@/lib/api/errors";
 import type { PickedImage } from "@/lib/device/image-picker";
 import { normalizeBody } from "@/lib/questions/body";
 import type { QuestionSubject, Thread } from "@/lib/questions/question";
@@ -20,11 +21,17 @@ import {
 
 import { getThreadQuery, QUESTIONS_KEY } from "./queries";
 
+/** A scaled photo of 500 kB takes 40 s on an uplink of 100 kbit/s. */
+const UPLOAD_TIMEOUT_MS = 120_000;
+
 export interface QuestionService extends AccountService {
   store: StoreApi<DraftState>;
   editDraft(key: string, changes: Partial<Draft>): void;
   discardDraft(key: string): void;
-  /** Posts the subject's draft, which is kept if the request fails. */
+  /**
+   * Posts the subject's draft, which is kept if the request fails. Rejects with
+   * `already_posted`, once, if an attempt without a response posted an earlier version.
+   */
   postQuestion(subject: QuestionSubject): Promise<Thread>;
   postReply(questionId: string): Promise<Thread>;
   closeQuestion(id: string): Promise<void>;
@@ -46,11 +53,15 @@ export function createQuestionService({
 
   function saveDraft(key: string, draft: Draft): void {
     const { [key]: previous, ...drafts } = store.getState().drafts;
-    if (previous?.image && previous.image.uri !== draft.image?.uri) {
-      imagePicker.deleteFile(previous.image);
-    }
-    if (!isDraftEmpty(draft)) drafts[key] = draft;
+    const isSameImage = previous?.image?.uri === draft.image?.uri;
+    if (previous?.image && !isSameImage) imagePicker.deleteFile(previous.image);
+    if (!isDraftEmpty(draft))
+      drafts[key] = isSameImage ? draft : { ...draft, uploadId: undefined };
     store.setState({ drafts });
+  }
+
+  function editDraft(key: string, changes: Partial<Draft>): void {
+    saveDraft(key, { ...getDraft(key), ...changes });
   }
 
   const discardDraft = (key: string): void => saveDraft(key, { body: "" });
@@ -77,44 +88,79 @@ export function createQuestionService({
     form.append("file", file);
     // The generated type of a binary part is a string, so the serializer supplies the body.
     const upload = await readData(
-      api.POST("/uploads", { body: { file: "" }, bodySerializer: () => form }),
+      api.POST("/uploads", {
+        body: { file: "" },
+        bodySerializer: () => form,
+        timeoutMs: UPLOAD_TIMEOUT_MS,
+      }),
     );
     return upload.id;
+  }
+
+  async function sendQuestion(
+    subject: QuestionSubject,
+    draft: Draft,
+  ): Promise<Thread> {
+    const key = getQuestionDraftKey(subject);
+    const uploadId =
+      draft.image && (draft.uploadId ?? (await uploadImage(draft.image)));
+    if (getDraft(key).image === draft.image) editDraft(key, { uploadId });
+    const body = {
+      ...subject,
+      id: draft.postId,
+      body: draft.body,
+      positionSec: draft.positionSec ?? subject.positionSec,
+      uploadId,
+    };
+    try {
+      return await readData(api.POST("/questions", { body }));
+    } catch (error) {
+      // An upload serves one question, and expires after an hour without one.
+      if (!draft.uploadId || !hasErrorCode(error, "upload_not_found"))
+        throw error;
+      return sendQuestion(subject, { ...draft, uploadId: undefined });
+    }
+  }
+
+  /** What was typed or attached during the request remains. */
+  function removePostedContent(key: string, posted: Draft): void {
+    const { body, image } = getDraft(key);
+    saveDraft(key, {
+      body: body.startsWith(posted.body)
+        ? body.slice(posted.body.length).trimStart()
+        : body,
+      image: image === posted.image ? undefined : image,
+    });
   }
 
   async function postDraft(
     key: string,
     send: (draft: Draft) => Promise<Thread>,
   ): Promise<Thread> {
-    const draft = { ...getDraft(key) };
-    draft.postId ??= random.createId();
-    saveDraft(key, draft);
-    const thread = await send({ ...draft, body: normalizeBody(draft.body) });
-    await storeThread(thread);
-    // Text typed during the request remains, without the part that was posted.
-    const { body } = getDraft(key);
-    if (body.startsWith(draft.body)) {
-      saveDraft(key, { body: body.slice(draft.body.length).trimStart() });
+    editDraft(key, { postId: getDraft(key).postId ?? random.createId() });
+    const draft = getDraft(key);
+    try {
+      const thread = await send({ ...draft, body: normalizeBody(draft.body) });
+      await storeThread(thread);
+      removePostedContent(key, draft);
+      return thread;
+    } catch (error) {
+      if (hasErrorCode(error, "already_posted")) {
+        editDraft(key, { postId: undefined });
+        void queryClient.invalidateQueries({ queryKey: [QUESTIONS_KEY] });
+      }
+      throw error;
     }
-    return thread;
   }
 
   return {
     store,
     discardDraft,
-    editDraft: (key, changes) =>
-      saveDraft(key, { ...getDraft(key), ...changes, postId: undefined }),
+    editDraft,
     postQuestion: (subject) =>
-      postDraft(getQuestionDraftKey(subject), async (draft) => {
-        const body = {
-          ...subject,
-          id: draft.postId,
-          body: draft.body,
-          positionSec: draft.positionSec ?? subject.positionSec,
-          uploadId: draft.image && (await uploadImage(draft.image)),
-        };
-        return readData(api.POST("/questions", { body }));
-      }),
+      postDraft(getQuestionDraftKey(subject), (draft) =>
+        sendQuestion(subject, draft),
+      ),
     postReply: (id) =>
       postDraft(getReplyDraftKey(id), ({ postId, body }) =>
         readData(

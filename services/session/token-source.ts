@@ -1,6 +1,6 @@
 import type { TokenSource } from "@/lib/api/authorization";
 import { type ApiClient, readData } from "@/lib/api/client";
-import { ApiError, CLIENT_ERROR_CODES } from "@/lib/api/errors";
+import { isSessionRefusal } from "@/lib/api/errors";
 import type { Tokens } from "@/lib/api/types";
 
 interface TokenSourceOptions {
@@ -9,15 +9,6 @@ interface TokenSourceOptions {
   initialTokens: Tokens;
   saveTokens(tokens: Tokens): Promise<void>;
   onExpired(): void;
-}
-
-/** A 401 without our error code comes from a proxy, and says nothing about the session. */
-function isSessionRefusal(error: unknown): boolean {
-  return (
-    error instanceof ApiError &&
-    error.status === 401 &&
-    error.code !== CLIENT_ERROR_CODES.unexpectedResponse
-  );
 }
 
 export function createTokenSource({

@@ -9,8 +9,10 @@ export interface Draft {
   body: string;
   image?: PickedImage;
   positionSec?: number;
-  /** Set by the first attempt to post this content, so that a retry posts it once. */
+  /** Set by the first attempt and kept through edits, so that a retry posts once. */
   postId?: string;
+  /** The server's copy of `image`, so that a retry does not upload it again. */
+  uploadId?: string;
 }
 
 export interface DraftState {

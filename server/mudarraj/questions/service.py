@@ -24,13 +24,20 @@ RATE_WINDOW = timedelta(hours=1)
 Post = TypeVar("Post", Question, Reply)
 
 
-def is_repeated_request(session: Session, actor: Actor, model: type[Post], post_id: str) -> bool:
+def is_repeated_request(
+    session: Session, actor: Actor, model: type[Post], post_id: str, **content: object
+) -> bool:
+    """Refuse an existing `post_id` unless the post's attributes equal `content`."""
     # Also serialises the rate limit, and two questions of one user that claim the same upload.
     lock_key(session, f"posts:{actor.user_id}")
     post = session.get(model, post_id)
-    if post is not None and post.author_id != actor.user_id:
+    if post is None:
+        return False
+    if post.author_id != actor.user_id:
         raise ConflictError("id_taken", f"id {post_id!r} belongs to another user's post")
-    return post is not None
+    if any(getattr(post, name) != value for name, value in content.items()):
+        raise ConflictError("already_posted", f"post {post_id!r} exists with other content")
+    return True
 
 
 def check_post_rate(
@@ -68,7 +75,9 @@ def create_question(
 ) -> QuestionThread:
     require_course_access(session, actor.user_id, request.course_id)
     question_id = request.id or generate_id()
-    if not is_repeated_request(session, actor, Question, question_id):
+    if not is_repeated_request(
+        session, actor, Question, question_id, body=request.body, upload_id=request.upload_id
+    ):
         check_post_rate(session, actor, Question, max_posts_per_hour, now)
         if request.upload_id:
             require_unused_upload(session, actor, request.upload_id)
@@ -97,7 +106,7 @@ def create_reply(
     now: datetime,
 ) -> QuestionThread:
     reply_id = request.id or generate_id()
-    if not is_repeated_request(session, actor, Reply, reply_id):
+    if not is_repeated_request(session, actor, Reply, reply_id, body=request.body):
         question = get_visible_question(session, actor, question_id, for_update=True)
         if actor.role != "staff":
             check_post_rate(session, actor, Reply, max_posts_per_hour, now)

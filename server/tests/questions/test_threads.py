@@ -78,6 +78,16 @@ def test_repeated_reply_is_posted_once(staff, question):
     assert post_reply(staff, question, id="request-1").json()["replyCount"] == 1
 
 
+def test_question_repeated_with_another_body_is_refused(author, course, question):
+    body = {"id": question["id"], "courseId": course.id, "body": "Edited"}
+    assert_error(author.post("/questions", json=body), 409, "already_posted")
+
+
+def test_reply_repeated_with_another_body_is_refused(staff, question):
+    post_reply(staff, question, id="request-1")
+    assert_error(post_reply(staff, question, "Edited", id="request-1"), 409, "already_posted")
+
+
 def test_id_of_another_users_question_is_refused(staff, course, question):
     body = {"id": question["id"], "courseId": course.id, "body": "Why?"}
     assert_error(staff.post("/questions", json=body), 409, "id_taken")

@@ -1,8 +1,14 @@
 import type { PickedImage } from "@/lib/device/image-picker";
-import { getQuestionDraftKey, selectDraft } from "@/store/questions/drafts";
+import {
+  getQuestionDraftKey,
+  getReplyDraftKey,
+  selectDraft,
+} from "@/store/questions/drafts";
 import { dropNextResponse } from "@/test/support/drop-response";
+import { server } from "@/test/support/jest/server";
 import {
   ANATOMY_ID,
+  askQuestion,
   enrol,
   listOwnQuestions,
   QUESTION_BODY,
@@ -32,17 +38,121 @@ function getDraft({ account }: TestDevice) {
   return selectDraft(account.questions.store.getState(), KEY);
 }
 
+async function postWithLostResponse({ account }: TestDevice) {
+  dropNextResponse("POST /questions");
+  await expect(account.questions.postQuestion(SUBJECT)).rejects.toThrow();
+}
+
 it("posts once when a lost response is retried after a relaunch", async () => {
   const device = await launchWithDraft();
-  dropNextResponse("POST /questions");
-  await expect(
-    device.account.questions.postQuestion(SUBJECT),
-  ).rejects.toThrow();
+  await postWithLostResponse(device);
 
   await device.relaunch();
   await device.account.questions.postQuestion(SUBJECT);
 
   expect(await listOwnQuestions(device.user)).toHaveLength(1);
+});
+
+describe("a draft that is edited after a lost response", () => {
+  async function launchWithEditedDraft() {
+    const device = await launchWithDraft();
+    await postWithLostResponse(device);
+    const { questions } = device.account;
+    questions.editDraft(KEY, { body: "Edited" });
+    const error = await questions.postQuestion(SUBJECT).catch((error) => error);
+    return { device, error };
+  }
+
+  it("is refused as already posted", async () => {
+    const { device, error } = await launchWithEditedDraft();
+
+    expect(error).toMatchObject({ code: "already_posted" });
+    expect(await listOwnQuestions(device.user)).toHaveLength(1);
+  });
+
+  it("is posted as a new question when it is sent again", async () => {
+    const { device } = await launchWithEditedDraft();
+
+    const thread = await device.account.questions.postQuestion(SUBJECT);
+
+    expect(thread.body).toBe("Edited");
+  });
+
+  it("is refused as already posted if it is a reply", async () => {
+    const {
+      account: { questions },
+      user,
+    } = await launchServices();
+    const { id } = await askQuestion(user);
+    questions.editDraft(getReplyDraftKey(id), { body: "First" });
+    dropNextResponse(`POST /questions/${id}/replies`);
+    await expect(questions.postReply(id)).rejects.toThrow();
+
+    questions.editDraft(getReplyDraftKey(id), { body: "Edited" });
+
+    await expect(questions.postReply(id)).rejects.toMatchObject({
+      code: "already_posted",
+    });
+  });
+});
+
+describe("the retry of a question with a photo", () => {
+  async function launchWithFailedPost() {
+    const device = await launchWithDraft();
+    await attachImage(device);
+    const stopAborting = device.requests.abort("POST /questions");
+    await expect(
+      device.account.questions.postQuestion(SUBJECT),
+    ).rejects.toThrow();
+    stopAborting();
+    return device;
+  }
+
+  function countUploads({ requests }: TestDevice) {
+    return requests.log.filter((entry) => entry === "POST /uploads").length;
+  }
+
+  it("reuses the upload", async () => {
+    const device = await launchWithFailedPost();
+
+    await device.account.questions.postQuestion(SUBJECT);
+
+    expect(countUploads(device)).toBe(1);
+  });
+
+  it("uploads a photo that replaced the first", async () => {
+    const device = await launchWithFailedPost();
+    const { uri } = getDraft(device).image as PickedImage;
+    device.adapters.imagePicker.setResult({
+      uri: uri.replace(";", ";name=second;"),
+    });
+    await attachImage(device);
+
+    await device.account.questions.postQuestion(SUBJECT);
+
+    expect(countUploads(device)).toBe(2);
+  });
+
+  it("includes the photo although its upload has expired", async () => {
+    const device = await launchWithFailedPost();
+    await server.advanceClock(3 * 60 * 60);
+
+    const thread = await device.account.questions.postQuestion(SUBJECT);
+
+    expect(thread.image).not.toBeNull();
+  });
+});
+
+it("keeps a photo that is attached while a post is in transit", async () => {
+  const device = await launchWithDraft();
+  const release = device.requests.hold("POST /questions");
+
+  const posting = device.account.questions.postQuestion(SUBJECT);
+  const image = await attachImage(device);
+  release();
+  await posting;
+
+  expect(getDraft(device).image).toEqual(image);
 });
 
 it("keeps text that is typed while a post is in transit", async () => {
