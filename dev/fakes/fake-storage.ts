@@ -13,22 +13,26 @@ export function createMemoryStorage(): KeyValueStorage {
   };
 }
 
-/** Keeps all of its values in one entry of `backingStorage`. */
+/** Keeps each value in its own entry of `backingStorage`, and their keys in the entry `name`. */
 function createNamespace(
   backingStorage: KeyValueStorage,
   name: string,
-): KeyValueStorage {
-  const readValues = (): Record<string, string | undefined> =>
-    JSON.parse(backingStorage.getItem(name) ?? "{}");
-  const writeValue = (key: string, value: string | undefined): void =>
-    backingStorage.setItem(
-      name,
-      JSON.stringify({ ...readValues(), [key]: value }),
-    );
+): KeyValueStorage & { clear(): void } {
+  const getEntryKey = (key: string): string => `${name}/${key}`;
+  const readKeys = (): string[] =>
+    JSON.parse(backingStorage.getItem(name) ?? "[]");
   return {
-    getItem: (key) => readValues()[key] ?? null,
-    setItem: writeValue,
-    removeItem: (key) => writeValue(key, undefined),
+    getItem: (key) => backingStorage.getItem(getEntryKey(key)),
+    setItem(key, value) {
+      if (backingStorage.getItem(getEntryKey(key)) === null)
+        backingStorage.setItem(name, JSON.stringify([...readKeys(), key]));
+      backingStorage.setItem(getEntryKey(key), value);
+    },
+    removeItem: (key) => backingStorage.removeItem(getEntryKey(key)),
+    clear() {
+      for (const key of readKeys()) backingStorage.removeItem(getEntryKey(key));
+      backingStorage.removeItem(name);
+    },
   };
 }
 
@@ -49,7 +53,7 @@ export function createFakeStorage(
       return storage;
     },
     deleteEncrypted: (storageId) =>
-      backingStorage.removeItem(`fake.${storageId}`),
+      createNamespace(backingStorage, `fake.${storageId}`).clear(),
   };
 }
 
