@@ -1,5 +1,6 @@
 import { useNavigation, useRouter } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
+import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
@@ -9,6 +10,7 @@ import { showToast } from "@/components/ui/toast";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useProfileForm } from "@/hooks/use-profile-form";
 
+import { DiscardChangesSheet } from "./discard-changes-sheet";
 import { ProfileFields } from "./profile-fields";
 
 export function EditProfileScreen(): ReactNode {
@@ -16,10 +18,16 @@ export function EditProfileScreen(): ReactNode {
   const router = useRouter();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const form = useProfileForm(() => {
-    showToast(t("edit.saved"));
-    if (navigation.isFocused()) router.dismissTo("/profile");
+  const form = useProfileForm(() => showToast(t("edit.saved")));
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
+    control: form.control,
   });
+
+  // In an effect, because DiscardChangesSheet blocks navigation until it has rendered the result.
+  useEffect(() => {
+    if (isSubmitSuccessful && navigation.isFocused())
+      router.dismissTo("/profile");
+  }, [isSubmitSuccessful, navigation, router]);
 
   return (
     <PageScreen
@@ -36,6 +44,9 @@ export function EditProfileScreen(): ReactNode {
       }
     >
       <ProfileFields control={form.control} />
+      <DiscardChangesSheet
+        hasChanges={isDirty && !isSubmitting && !isSubmitSuccessful}
+      />
     </PageScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { joinClasses } from "@/components/ui/class-names";
@@ -14,7 +14,30 @@ import { useFormat } from "@/hooks/use-format";
 import { useMe } from "@/hooks/use-me";
 import { getInitials } from "@/lib/format/initials";
 
-export function ProfileHeader(): ReactNode {
+const PATTERN_SIZE = 48;
+
+/** Repeats the top of the header, so that scrolled rows never pass under the status bar's light text. */
+export function StatusBarBackdrop({
+  headerHeight,
+}: Readonly<{ headerHeight: number }>): ReactNode {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      className="absolute end-0 start-0 top-0 overflow-hidden"
+      style={{ height: insets.top }}
+    >
+      <GradientSurface
+        patternSize={PATTERN_SIZE}
+        style={{ height: headerHeight }}
+      />
+    </View>
+  );
+}
+
+export function ProfileHeader({
+  onLayout,
+}: Readonly<Pick<ViewProps, "onLayout">>): ReactNode {
   const { t } = useTranslation("profile");
   const router = useRouter();
   const format = useFormat();
@@ -34,8 +57,9 @@ export function ProfileHeader(): ReactNode {
 
   return (
     <GradientSurface
-      patternSize={48}
-      className="rounded-b-3xl pb-6"
+      patternSize={PATTERN_SIZE}
+      onLayout={onLayout}
+      className="pb-14"
       style={{ paddingTop: insets.top + 20 }}
     >
       <View

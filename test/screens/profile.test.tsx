@@ -1,7 +1,15 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { readData } from "@/lib/api/client";
 import { enterText, pressButton } from "@/test/support/controls";
-import { launchApp, type TestApp } from "@/test/support/screens";
+import {
+  ANATOMY_ID,
+  askQuestion,
+  postReply,
+  REPLY_BODY,
+} from "@/test/support/questions";
+import { createAccount, launchApp, type TestApp } from "@/test/support/screens";
+import { signInWithCode } from "@/test/support/sign-in";
 
 async function chooseOption(rowName: RegExp, optionName: string) {
   await fireEvent.press(await screen.findByRole("button", { name: rowName }));
@@ -18,10 +26,10 @@ async function queueOfflineProgress(app: TestApp) {
   const { progress } = app.services.session.store.getState().account!;
   await act(() =>
     progress.record({
-      lectureId: "lecture",
+      lectureId: `${ANATOMY_ID}-02`,
       positionSec: 60,
-      durationSec: 600,
-      courseId: "course",
+      durationSec: 192,
+      courseId: ANATOMY_ID,
       addedWatchedSec: 60,
     }),
   );
@@ -72,6 +80,54 @@ it("shows an edited name in the header", async () => {
   ).toBeOnTheScreen();
 });
 
+it("stays on the form when the profile is not saved", async () => {
+  const app = await launchApp({ path: "/edit-profile" });
+  app.requests.abort("PATCH /me");
+  await enterText("Your name", "Sara Odeh");
+
+  await pressButton("Save");
+
+  await screen.findByText(/couldn’t reach/);
+  expect(screen.getByDisplayValue("Sara Odeh")).toBeOnTheScreen();
+});
+
+describe("leaving an unsaved profile", () => {
+  async function editName() {
+    const app = await launchApp({ path: "/profile" });
+    await pressButton("Edit profile");
+    await enterText("Your name", "Sara Odeh");
+    return app;
+  }
+
+  it("keeps the input when the user goes on editing", async () => {
+    await editName();
+
+    await pressButton("Back");
+    await pressButton("Keep editing");
+
+    expect(screen.getByDisplayValue("Sara Odeh")).toBeOnTheScreen();
+  });
+
+  it("returns to Profile once the changes are discarded", async () => {
+    await editName();
+
+    await pressButton("Back");
+    await pressButton("Discard changes");
+
+    expect(
+      await screen.findByRole("heading", { name: "Sara Haddad" }),
+    ).toBeOnTheScreen();
+  });
+
+  it("does not block the end of the session", async () => {
+    const app = await editName();
+
+    await act(() => app.services.session.signOut());
+
+    expect(await screen.findByLabelText("E-mail")).toBeOnTheScreen();
+  });
+});
+
 describe("sign-out", () => {
   it("returns to sign-in after a confirmation", async () => {
     await launchApp({ path: "/profile" });
@@ -100,5 +156,38 @@ describe("sign-out", () => {
     await pressButton("Sign out and lose them");
 
     expect(await screen.findByLabelText("E-mail")).toBeOnTheScreen();
+  });
+
+  it("shows and uploads nothing of the previous account, and raises none of its alerts", async () => {
+    const [first, second, staff] = await Promise.all([
+      createAccount(),
+      createAccount({ displayName: "Omar Saleh" }),
+      createAccount({ demo: "staff" }),
+    ]);
+    const [firstQuestion, secondQuestion] = [
+      await askQuestion(first),
+      await askQuestion(second),
+    ];
+    const app = await launchApp({ as: first, path: "/profile" });
+    await queueOfflineProgress(app);
+    await confirmSignOut();
+    await pressButton("Sign out and lose them");
+    await screen.findByLabelText("E-mail");
+    await app.goOnline();
+
+    await signInWithCode(second.email);
+    await screen.findByText(/Omar/);
+    await app.requests.waitUntilIdle();
+    await postReply(staff, firstQuestion.id, "A reply to the first account");
+    await postReply(staff, secondQuestion.id);
+
+    // Alerts arrive in order, so the second reply's alert shows that the first raised none.
+    await waitFor(() =>
+      expect(app.adapters.localNotifications.listPresented()).toMatchObject([
+        { body: REPLY_BODY },
+      ]),
+    );
+    expect(screen.queryByText("Continue watching")).not.toBeOnTheScreen();
+    expect((await readData(second.api.GET("/progress"))).items).toEqual([]);
   });
 });

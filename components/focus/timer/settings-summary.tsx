@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
+import { joinClasses } from "@/components/ui/class-names";
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
@@ -11,11 +12,16 @@ import { SETTING_NAMES } from "@/lib/focus/settings";
 
 import { SettingsSheet } from "./settings-sheet";
 
+// Above this text scale, four columns would break words.
+const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
+
 export function SettingsSummary(): ReactNode {
   const { t } = useTranslation("focus");
   const format = useFormat();
   const settings = usePomodoroSettings();
   const [isEditing, setIsEditing] = useState(false);
+  const hasTwoRows =
+    useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
   const items = SETTING_NAMES.map((name) => ({
     label: t(`settings.names.${name}`),
     value: format.number(settings[name]),
@@ -28,9 +34,14 @@ export function SettingsSummary(): ReactNode {
         onPress={() => setIsEditing(true)}
         className="flex-row items-center gap-1 rounded-2xl bg-fill p-3"
       >
-        <View className="flex-1 flex-row justify-around gap-2">
+        <View
+          className={joinClasses(
+            "flex-1 flex-row justify-around gap-2",
+            hasTwoRows && "flex-wrap",
+          )}
+        >
           {items.map(({ label, value }) => (
-            <View key={label} className="shrink">
+            <View key={label} className={hasTwoRows ? "w-[45%]" : "shrink"}>
               <Text variant="section" weight="semibold" align="center">
                 {value}
               </Text>
