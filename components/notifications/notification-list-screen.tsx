@@ -18,6 +18,10 @@ import { useAccount } from "@/hooks/use-account";
 import { NotificationOffer } from "./notification-offer";
 import { NotificationRow } from "./notification-row";
 
+function openSettings(): void {
+  router.push("/notifications/settings");
+}
+
 export function NotificationListScreen(): ReactNode {
   const { t } = useTranslation("notifications");
   const { notifications } = useAccount();
@@ -38,7 +42,7 @@ export function NotificationListScreen(): ReactNode {
           icon="settings-outline"
           size={22}
           label={t("settings.title")}
-          onPress={() => router.push("/notifications/settings")}
+          onPress={openSettings}
         />
       }
     >
@@ -68,6 +72,7 @@ export function NotificationListScreen(): ReactNode {
             sideIcons={["chatbubble-ellipses", "calendar"]}
             title={t("empty.title")}
             message={t("empty.message")}
+            action={{ label: t("empty.action"), onPress: openSettings }}
           />
         }
       />

@@ -1,9 +1,8 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState } from "@/components/ui/empty-state";
+import { BrowsePrompt } from "@/components/catalogue/browse-prompt";
 import { PaginatedList } from "@/components/ui/paginated-list";
 import { PageScreen } from "@/components/ui/screen";
 import { SkeletonList } from "@/components/ui/skeleton";
@@ -14,7 +13,6 @@ import { PaymentCard } from "./payment-card";
 
 export function PaymentHistoryScreen(): ReactNode {
   const { t } = useTranslation("payments");
-  const router = useRouter();
   const query = useInfiniteQuery(getPaymentHistoryQuery(useAccount().api));
 
   return (
@@ -25,14 +23,10 @@ export function PaymentHistoryScreen(): ReactNode {
         skeleton={<SkeletonList rowCount={4} />}
         renderItem={(payment) => <PaymentCard payment={payment} />}
         empty={
-          <EmptyState
+          <BrowsePrompt
             icon="receipt"
             title={t("history.emptyTitle")}
             message={t("history.emptyMessage")}
-            action={{
-              label: t("history.emptyAction"),
-              onPress: () => router.dismissTo("/browse"),
-            }}
           />
         }
       />

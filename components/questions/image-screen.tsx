@@ -9,8 +9,10 @@ import { BackButton } from "@/components/ui/back-button";
 import { IconButton } from "@/components/ui/icon-button";
 import { LightStatusBar } from "@/components/ui/light-status-bar";
 import { useThread } from "@/hooks/questions/use-questions";
+import { isPermanentRefusal } from "@/lib/api/errors";
 
 import { QuestionImage } from "./question-image";
+import { ThreadFallback } from "./thread-fallback";
 import { toggleZoom, ZoomableView } from "./zoomable-view";
 
 export function ImageScreen(): ReactNode {
@@ -18,13 +20,16 @@ export function ImageScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const insets = useSafeAreaInsets();
   const scale = useSharedValue(1);
-  const url = useThread(id).data?.imageUrl;
+  const query = useThread(id);
+  const url = isPermanentRefusal(query.error) ? null : query.data?.imageUrl;
+
+  if (!url) return <ThreadFallback query={query} />;
 
   return (
     <View className="flex-1 bg-video">
       <LightStatusBar />
       <ZoomableView scale={scale}>
-        {url ? <QuestionImage url={url} contentFit="contain" /> : null}
+        <QuestionImage url={url} contentFit="contain" />
       </ZoomableView>
       <View
         className="absolute end-3 start-3 flex-row justify-between"

@@ -51,6 +51,10 @@ export function InboxScreen(): ReactNode {
   const hasSeveralCourses = courses.length > 1;
   const emptyKey = summary.data && courses.length === 0 ? "noCourses" : status;
 
+  function refreshInbox(): Promise<unknown> {
+    return Promise.all([query.refetch(), summary.refetch()]);
+  }
+
   function renderQuestion(question: Question): ReactNode {
     const course = courseOptions.find(
       ({ value }) => value === question.courseId,
@@ -98,7 +102,7 @@ export function InboxScreen(): ReactNode {
         query={query}
         gap={10}
         renderItem={renderQuestion}
-        onRefresh={() => Promise.all([query.refetch(), summary.refetch()])}
+        onRefresh={refreshInbox}
         header={
           <NotificationOffer
             message={t("inbox.notifyOffer")}
@@ -112,6 +116,7 @@ export function InboxScreen(): ReactNode {
             gradient={GRADIENTS.teal}
             title={t(`inbox.empty.${emptyKey}.title`)}
             message={t(`inbox.empty.${emptyKey}.message`)}
+            action={{ label: t("inbox.refresh"), onPress: refreshInbox }}
           />
         }
       />

@@ -3,10 +3,14 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
 import { PaginatedList } from "@/components/ui/paginated-list";
 import { PageScreen } from "@/components/ui/screen";
+import { GRADIENTS } from "@/constants/theme";
 import { useQuestions } from "@/hooks/questions/use-questions";
 import { useSubjectParams } from "@/hooks/questions/use-subject-params";
+import { isPermanentRefusal } from "@/lib/api/errors";
+import { getCourseRoute } from "@/lib/catalogue/routes";
 import { getAskRoute } from "@/lib/questions/routes";
 
 import { NoQuestions } from "./no-questions";
@@ -18,6 +22,24 @@ export function QuestionListScreen(): ReactNode {
   const subject = useSubjectParams();
   const [scope, setScope] = useState<QuestionScope>("all");
   const query = useQuestions(getScopeFilter(subject, scope));
+
+  // A stored list must not outlive the user's access.
+  if (isPermanentRefusal(query.error)) {
+    return (
+      <PageScreen title={t("title")}>
+        <EmptyState
+          icon="lock-closed"
+          gradient={GRADIENTS.purple}
+          title={t("list.locked.title")}
+          message={t("list.locked.message")}
+          action={{
+            label: t("list.locked.action"),
+            onPress: () => router.replace(getCourseRoute(subject.courseId)),
+          }}
+        />
+      </PageScreen>
+    );
+  }
 
   return (
     <PageScreen

@@ -201,7 +201,27 @@ describe("thread", () => {
     ).toBeOnTheScreen();
   });
 
-  it("lists only the user's questions under Mine", async () => {
+  it("explains a link to the photo of a removed question", async () => {
+    await launchApp({ path: "/questions/removed/image" });
+
+    await waitFor(() =>
+      expect(
+        screen.getByText("This question isn’t available"),
+      ).toBeOnTheScreen(),
+    );
+  });
+});
+
+describe("list", () => {
+  it("is locked for a student who is not enrolled", async () => {
+    await launchApp({ path: `/questions?courseId=${ANATOMY_ID}` });
+
+    await waitFor(() =>
+      expect(screen.getByText("Enrol to see the questions")).toBeOnTheScreen(),
+    );
+  });
+
+  it("shows only the user's questions under Mine", async () => {
     await launchWithQuestion(`/questions?courseId=${ANATOMY_ID}`);
 
     await pressControl("radio", "Mine");
