@@ -47,3 +47,16 @@ test("profile set-up", async ({ app, page, t, createAccount, capture }) => {
   ).toBeVisible();
   await capture("profile-setup-majors");
 });
+
+test("profile set-up without the catalogue", async ({
+  app,
+  page,
+  t,
+  createAccount,
+  capture,
+}) => {
+  app.requests.abort("GET /catalogue");
+  await app.launch({ as: await createAccount({ displayName: null }) });
+  await expect(page.getByText(t("profile:study.unavailable"))).toBeVisible();
+  await capture("profile-setup-error");
+});

@@ -22,6 +22,11 @@ test("buying a course", async ({ app, page, t, format, capture }) => {
   await codeField.fill("DEMO-2027-0000-0005");
   await capture("sheet");
 
+  await app.goOffline();
+  await expect(page.getByText(t("payments:offline"))).toBeVisible();
+  await capture("sheet-offline");
+  await app.goOnline();
+
   await payButton.click();
   await expect(page.getByText(t("payments:states.failed.title"))).toBeVisible();
   await capture("failed");

@@ -33,6 +33,11 @@ test("profile editing", async ({ app, page, t, capture }) => {
   await app.goOffline();
   await expect(page.getByText(t("offline.actionDisabled"))).toBeVisible();
   await capture("edit-offline");
+
+  await page.getByLabel(t("profile:name.label")).fill("Layla");
+  await page.getByRole("button", { name: t("actions.back") }).click();
+  await expect(page.getByText(t("profile:edit.discard.title"))).toBeVisible();
+  await capture("edit-discard");
 });
 
 test("sign-out with unsynced changes", async ({ app, page, t, capture }) => {
@@ -55,4 +60,8 @@ test("sign-out with unsynced changes", async ({ app, page, t, capture }) => {
   await signOutButtons.last().click();
   await expect(page.getByText(t("profile:signOut.pendingTitle"))).toBeVisible();
   await capture("sign-out-unsynced");
+
+  await page.getByRole("button", { name: t("profile:signOut.stay") }).click();
+  await expect(page.getByText(t("profile:signOut.pendingTitle"))).toBeHidden();
+  await capture("profile-offline");
 });

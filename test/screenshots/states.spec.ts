@@ -28,6 +28,8 @@ const SCREENS: Record<string, LaunchOptions & { request: string }> = {
     path: `/questions?courseId=${COURSE_ID}`,
     request: "GET /questions",
   },
+  security: { path: "/account/security", request: "GET /me/devices" },
+  deletion: { path: "/account/deletion", request: "GET /me/deletion" },
   thread: { path: "/questions/first", request: "GET /questions" },
 };
 
@@ -50,3 +52,21 @@ for (const [name, { request, ...options }] of Object.entries(SCREENS)) {
     await capture(`${name}-offline`);
   });
 }
+
+test("content that is locked or gone", async ({ app, page, t, capture }) => {
+  await app.launch({ path: `/questions?courseId=${COURSE_ID}` });
+  await expect(page.getByText(t("questions:list.locked.title"))).toBeVisible();
+  await capture("questions-locked");
+
+  await app.relaunch("/therapists/removed");
+  await expect(
+    page.getByText(t("therapy:errors.therapist_not_found")),
+  ).toBeVisible();
+  await capture("therapist-removed");
+
+  await app.relaunch("/bookings/removed");
+  await expect(
+    page.getByText(t("therapy:errors.booking_not_found")),
+  ).toBeVisible();
+  await capture("booking-removed");
+});

@@ -1,5 +1,10 @@
 import { expect, test } from "@/test/support/browser/screenshot-fixtures";
-import { bookSession, findSlot, THERAPIST_ID } from "@/test/support/therapy";
+import {
+  bookSession,
+  findSlot,
+  holdSlot,
+  THERAPIST_ID,
+} from "@/test/support/therapy";
 
 const THERAPIST_NAME = { nameAr: "رنا خليل", nameEn: "Rana Khalil" };
 
@@ -54,10 +59,8 @@ test("booking a session", async ({ app, page, t, format, capture }) => {
   await capture("booked");
 
   await getButton(t("common:actions.done")).last().click();
-  await page.getByText(t("therapy:home.title")).scrollIntoViewIfNeeded();
+  await page.getByText(t("therapy:home.subtitle")).scrollIntoViewIfNeeded();
   await capture("home");
-  await page.getByRole("tab", { name: t("common:tabs.profile") }).click();
-  await capture("profile");
 });
 
 test("managing bookings", async ({ app, page, t, createAccount, capture }) => {
@@ -75,9 +78,7 @@ test("managing bookings", async ({ app, page, t, createAccount, capture }) => {
     therapistId: "demo-therapist-omar",
   });
   const slot = await findSlot(account, { hoursAhead: 120 });
-  await account.api.POST("/slots/{id}/hold", {
-    params: { path: { id: slot.id } },
-  });
+  await holdSlot(account, slot.id);
   await app.advanceClock(90);
   await app.relaunch("/bookings");
   await expect(getButton(t("therapy:cancel.open"))).toHaveCount(2);
@@ -96,6 +97,9 @@ test("managing bookings", async ({ app, page, t, createAccount, capture }) => {
   await capture("cancel-refund");
   await getButton(t("therapy:cancel.confirm")).click();
   await expect(page.getByText(t("therapy:cancelledBy.viewer"))).toBeVisible();
+  await expect(
+    page.getByText(t("therapy:cancel.done.refunded")),
+  ).toBeInViewport({ ratio: 1 });
   await capture("booking-cancelled");
 
   await app.relaunch(`/therapists/${THERAPIST_ID}`);
@@ -103,6 +107,10 @@ test("managing bookings", async ({ app, page, t, createAccount, capture }) => {
   await app.goOffline();
   await expect(page.getByText(t("therapy:offline.booking"))).toBeVisible();
   await capture("therapist-offline");
+
+  await app.relaunch("/bookings");
+  await expect(page.getByText(t("therapy:offline.change"))).toBeVisible();
+  await capture("bookings-offline");
 });
 
 test("a therapist's schedule", async ({
@@ -145,4 +153,9 @@ test("a therapist's schedule", async ({
 
   await openSection(t("therapy:schedule.sections.profile"));
   await capture("schedule-profile");
+
+  await openSection(t("therapy:schedule.sections.slots"));
+  await app.goOffline();
+  await expect(page.getByText(t("therapy:offline.schedule"))).toBeVisible();
+  await capture("schedule-slots-offline");
 });
