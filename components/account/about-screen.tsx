@@ -8,7 +8,7 @@ import { Logo } from "@/components/ui/logo";
 import { RowGroup } from "@/components/ui/row-group";
 import { PageScreen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { ERASURE_DELAY_DAYS } from "@/lib/account/erasure";
+import { useMe } from "@/hooks/use-me";
 
 import { FactRow } from "./fact-row";
 
@@ -28,6 +28,7 @@ const PROTECTIONS = [
 
 export function AboutScreen(): ReactNode {
   const { t } = useTranslation(["account", "auth", "common"]);
+  const { erasureDelayDays } = useMe();
 
   function renderTopic({
     key,
@@ -38,7 +39,7 @@ export function AboutScreen(): ReactNode {
         key={key}
         {...tile}
         title={t(`about.${key}.title`)}
-        text={t(`about.${key}.text`, { days: ERASURE_DELAY_DAYS })}
+        text={t(`about.${key}.text`, { days: erasureDelayDays })}
       />
     );
   }

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { RowGroup } from "@/components/ui/row-group";
-import { ERASURE_DELAY_DAYS } from "@/lib/account/erasure";
+import { useMe } from "@/hooks/use-me";
 
 import { ExportRow } from "./export-row";
 import { FactRow } from "./fact-row";
@@ -17,7 +17,7 @@ const CONSEQUENCES = [
 
 export function DeletionConsequences(): ReactNode {
   const { t } = useTranslation("account");
-  const values = { days: ERASURE_DELAY_DAYS };
+  const values = { days: useMe().erasureDelayDays };
 
   return (
     <>

@@ -13,8 +13,8 @@ import { showToast } from "@/components/ui/toast";
 import { useBlockingBookings } from "@/hooks/account/use-blocking-bookings";
 import { useAccount } from "@/hooks/use-account";
 import { useIsOffline } from "@/hooks/use-is-offline";
+import { useMe } from "@/hooks/use-me";
 import { useServices } from "@/hooks/use-services";
-import { ERASURE_DELAY_DAYS } from "@/lib/account/erasure";
 import { ApiError } from "@/lib/api/errors";
 import { deleteAccount } from "@/services/privacy/delete-account";
 
@@ -28,6 +28,7 @@ export function DeletionScreen(): ReactNode {
   const { t } = useTranslation("account");
   const { session } = useServices();
   const account = useAccount();
+  const { erasureDelayDays } = useMe();
   const isOffline = useIsOffline();
   const bookings = useBlockingBookings();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -43,7 +44,7 @@ export function DeletionScreen(): ReactNode {
       return;
     }
 
-    showToast(t("deletion.requested", { days: ERASURE_DELAY_DAYS }));
+    showToast(t("deletion.requested", { days: erasureDelayDays }));
   }
 
   return (
@@ -88,7 +89,7 @@ export function DeletionScreen(): ReactNode {
         onClose={() => setIsConfirming(false)}
         title={t("deletion.confirmation.title")}
         message={t("deletion.confirmation.message", {
-          days: ERASURE_DELAY_DAYS,
+          days: erasureDelayDays,
         })}
         confirmLabel={t("deletion.confirmation.confirm")}
         onConfirm={requestDeletion}

@@ -19,7 +19,7 @@ export function WithdrawalScreen(): ReactNode {
   const format = useFormat();
   const { session } = useServices();
   const { privacy } = useAccount();
-  const { deletionRequestedAt } = useMe();
+  const { deletionRequestedAt, erasureDelayDays } = useMe();
   const showError = useErrorToast();
   if (!deletionRequestedAt) return null;
 
@@ -49,7 +49,9 @@ export function WithdrawalScreen(): ReactNode {
         gradient={GRADIENTS.orange}
         title={t("withdrawal.title")}
         message={t("withdrawal.message", {
-          date: format.date(getErasureDate(deletionRequestedAt)),
+          date: format.date(
+            getErasureDate(deletionRequestedAt, erasureDelayDays),
+          ),
         })}
       />
     </Screen>

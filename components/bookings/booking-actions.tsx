@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
+import { OfflineReason } from "@/components/ui/offline-reason";
 import { useIsOffline } from "@/hooks/use-is-offline";
-import { getJoinUrl } from "@/lib/therapy/booking";
+import { getJoinUrl, isAwaitingAcceptance } from "@/lib/therapy/booking";
 import type { Booking } from "@/lib/therapy/types";
 
-import type { BookingAction } from "./booking-sheets";
+import type { BookingAction } from "./booking-action";
 import { JoinButton } from "./join-button";
 
 interface BookingActionsProps {
@@ -25,9 +26,9 @@ export function BookingActions({
 }: Readonly<BookingActionsProps>): ReactNode {
   const { t } = useTranslation("therapy");
   const disabled = useIsOffline();
-  const isUnaccepted = booking.canConfirm && !booking.acceptedAt;
+  const isUnaccepted = isAwaitingAcceptance(booking);
   const joinUrl = placement === "card" && !isUnaccepted && getJoinUrl(booking);
-  const getProps = (type: BookingAction["type"]) =>
+  const getButtonProps = (type: BookingAction["type"]) =>
     ({
       size: "small",
       className: "grow",
@@ -37,40 +38,45 @@ export function BookingActions({
 
   if (booking.status !== "confirmed" && !booking.canMarkNoShow) return null;
   return (
-    <View className="flex-row flex-wrap gap-2">
-      {joinUrl ? <JoinButton url={joinUrl} size="small" /> : null}
-      {isUnaccepted && (
-        <Button
-          {...getProps("confirm")}
-          tone="therapy"
-          icon="checkmark"
-          label={t("confirm.open")}
-        />
+    <>
+      <View className="flex-row flex-wrap gap-2">
+        {joinUrl ? <JoinButton url={joinUrl} size="small" /> : null}
+        {isUnaccepted && (
+          <Button
+            {...getButtonProps("confirm")}
+            tone="therapy"
+            icon="checkmark"
+            label={t("confirm.open")}
+          />
+        )}
+        {placement === "screen" && booking.canConfirm && !isUnaccepted && (
+          <Button
+            {...getButtonProps("confirm")}
+            tone="therapy"
+            variant="tinted"
+            label={t("confirm.changeLink")}
+          />
+        )}
+        {booking.canMarkNoShow && (
+          <Button
+            {...getButtonProps("noShow")}
+            tone="warning"
+            variant="tinted"
+            label={t("noShow.open")}
+          />
+        )}
+        {booking.canCancel && (
+          <Button
+            {...getButtonProps("cancel")}
+            tone="danger"
+            variant="tinted"
+            label={t("cancel.open")}
+          />
+        )}
+      </View>
+      {(booking.canCancel || booking.canMarkNoShow) && (
+        <OfflineReason message={t("offline.change")} />
       )}
-      {placement === "screen" && booking.canConfirm && !isUnaccepted && (
-        <Button
-          {...getProps("confirm")}
-          tone="therapy"
-          variant="tinted"
-          label={t("confirm.changeLink")}
-        />
-      )}
-      {booking.canMarkNoShow && (
-        <Button
-          {...getProps("noShow")}
-          tone="warning"
-          variant="tinted"
-          label={t("noShow.open")}
-        />
-      )}
-      {booking.canCancel && (
-        <Button
-          {...getProps("cancel")}
-          tone="danger"
-          variant="tinted"
-          label={t("cancel.open")}
-        />
-      )}
-    </View>
+    </>
   );
 }

@@ -6,7 +6,6 @@ import { View } from "react-native";
 import { IconLine } from "@/components/therapy/icon-line";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
-import { OfflineReason } from "@/components/ui/offline-reason";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useFeeLabel } from "@/hooks/therapy/use-fee-label";
@@ -14,9 +13,9 @@ import { getJoinUrl } from "@/lib/therapy/booking";
 import { getBookingRoute } from "@/lib/therapy/routes";
 import type { Booking } from "@/lib/therapy/types";
 
+import type { BookingAction } from "./booking-action";
 import { BookingActions } from "./booking-actions";
 import { BookingHeading } from "./booking-heading";
-import type { BookingAction } from "./booking-sheets";
 import { BookingStatus } from "./booking-status";
 
 interface BookingCardProps {
@@ -53,9 +52,6 @@ export function BookingCard({
         <IconLine icon="link-outline" text={t("booking.linkPending")} />
       )}
       <BookingActions booking={booking} placement="card" onAction={onAction} />
-      {(booking.canCancel || booking.canMarkNoShow) && (
-        <OfflineReason message={t("offline.change")} />
-      )}
     </Card>
   );
 }

@@ -4,12 +4,11 @@ import { useTranslation } from "react-i18next";
 
 import { EmergencyNotice } from "@/components/therapy/emergency-notice";
 import { HoldCard } from "@/components/therapy/hold-card";
-import { EmptyState } from "@/components/ui/empty-state";
 import { PageScreen } from "@/components/ui/screen";
 import { Tabs } from "@/components/ui/tabs";
-import { GRADIENTS } from "@/constants/theme";
 import { useUpcomingBookings } from "@/hooks/therapy/use-therapy-overview";
-import { BOOKING_PERIODS, type BookingPeriod } from "@/lib/therapy/types";
+import { BOOKING_PERIODS } from "@/lib/therapy/options";
+import type { BookingPeriod } from "@/lib/therapy/types";
 
 import { BookingList } from "./booking-list";
 
@@ -44,18 +43,11 @@ export function BookingListScreen(): ReactNode {
             {period === "upcoming" && <HoldCard />}
           </>
         }
-        emptyState={
-          <EmptyState
-            icon="calendar"
-            gradient={GRADIENTS.teal}
-            title={t(`bookings.${period}.emptyTitle`)}
-            message={t(`bookings.${period}.emptyMessage`)}
-            action={{
-              label: t("therapists.find"),
-              onPress: () => router.navigate("/therapists"),
-            }}
-          />
-        }
+        emptyMessage={t(`bookings.${period}.emptyMessage`)}
+        emptyAction={{
+          label: t("therapists.find"),
+          onPress: () => router.navigate("/therapists"),
+        }}
       />
     </PageScreen>
   );

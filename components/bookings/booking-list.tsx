@@ -1,9 +1,13 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { PersonSkeletons } from "@/components/therapy/person-skeletons";
+import type { ButtonAction } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
 import { PaginatedList } from "@/components/ui/paginated-list";
-import { SkeletonList } from "@/components/ui/skeleton";
+import { GRADIENTS } from "@/constants/theme";
 import { useTimedRefetch } from "@/hooks/therapy/use-timed-refetch";
 import { useAccount } from "@/hooks/use-account";
 import { useSheetSubject } from "@/hooks/use-sheet-subject";
@@ -13,22 +17,26 @@ import {
   getBookingListQuery,
 } from "@/services/therapy/queries";
 
+import type { BookingAction } from "./booking-action";
 import { BookingCard } from "./booking-card";
-import { type BookingAction, BookingSheets } from "./booking-sheets";
+import { BookingSheets } from "./booking-sheets";
 
 interface BookingListProps {
   path: BookingListPath;
   period: BookingPeriod;
   header: ReactNode;
-  emptyState: ReactNode;
+  emptyMessage: string;
+  emptyAction: ButtonAction;
 }
 
 export function BookingList({
   path,
   period,
   header,
-  emptyState,
+  emptyMessage,
+  emptyAction,
 }: Readonly<BookingListProps>): ReactNode {
+  const { t } = useTranslation("therapy");
   const query = useInfiniteQuery(
     getBookingListQuery(useAccount().api, path, period),
   );
@@ -41,14 +49,17 @@ export function BookingList({
         key={period}
         query={query}
         gap={12}
-        skeleton={
-          <SkeletonList
-            rowCount={4}
-            thumbnailClassName="size-12 rounded-full"
+        skeleton={<PersonSkeletons />}
+        header={<View className="gap-3 pb-3">{header}</View>}
+        empty={
+          <EmptyState
+            icon="calendar"
+            gradient={GRADIENTS.teal}
+            title={t(`bookings.${period}.emptyTitle`)}
+            message={emptyMessage}
+            action={emptyAction}
           />
         }
-        header={<View className="gap-3 pb-3">{header}</View>}
-        empty={emptyState}
         renderItem={(booking) => (
           <BookingCard booking={booking} onAction={sheet.open} />
         )}

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { Redirect, useRouter } from "expo-router";
+import { Redirect } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,8 +8,6 @@ import { StatusPanel } from "@/components/payments/status-panel";
 import { EmergencyNotice } from "@/components/therapy/emergency-notice";
 import { IconLine } from "@/components/therapy/icon-line";
 import { RefundTerms } from "@/components/therapy/refund-terms";
-import { Button } from "@/components/ui/button";
-import { OfflineReason } from "@/components/ui/offline-reason";
 import { PageScreen } from "@/components/ui/screen";
 import { useBookingParty } from "@/hooks/therapy/use-booking-party";
 import { useTimedRefetch } from "@/hooks/therapy/use-timed-refetch";
@@ -21,11 +19,12 @@ import { getCheckoutRoute } from "@/lib/therapy/routes";
 import type { Booking } from "@/lib/therapy/types";
 import { getBookingQuery } from "@/services/therapy/queries";
 
+import type { BookingAction } from "./booking-action";
 import { BookingActions } from "./booking-actions";
 import { BookingFallback } from "./booking-fallback";
-import { type BookingAction, BookingSheets } from "./booking-sheets";
+import { BookingFooter } from "./booking-footer";
+import { BookingSheets } from "./booking-sheets";
 import { BookingStatus } from "./booking-status";
-import { JoinButton } from "./join-button";
 import { JoinLinkCard } from "./join-link-card";
 import { SessionSummary } from "./session-summary";
 
@@ -63,8 +62,7 @@ export function BookingScreen({
   bookingId,
   isNew,
 }: Readonly<BookingScreenProps>): ReactNode {
-  const { t } = useTranslation(["therapy", "common"]);
-  const router = useRouter();
+  const { t } = useTranslation("therapy");
   const refreshAccount = useRefreshAccount();
   const query = useQuery(getBookingQuery(useAccount().api, bookingId));
   const sheet = useSheetSubject<BookingAction>();
@@ -75,25 +73,13 @@ export function BookingScreen({
   if (booking.status === "pending_payment")
     return <Redirect href={getCheckoutRoute(bookingId)} />;
 
-  const joinUrl = getJoinUrl(booking);
   const isConfirmation = isNew && booking.status === "confirmed";
   return (
     <PageScreen
       title={isConfirmation ? undefined : t("session")}
       onRefresh={refreshAccount}
       footer={
-        <View className="flex-row flex-wrap gap-2">
-          {joinUrl ? <JoinButton url={joinUrl} size="large" /> : null}
-          {isConfirmation && (
-            <Button
-              tone="therapy"
-              variant="tinted"
-              className="grow"
-              label={t("common:actions.done")}
-              onPress={() => router.dismissTo("/")}
-            />
-          )}
-        </View>
+        <BookingFooter booking={booking} isConfirmation={isConfirmation} />
       }
     >
       {isConfirmation ? (
@@ -107,7 +93,9 @@ export function BookingScreen({
         <BookingStatus booking={booking} />
       )}
       <SessionSummary booking={booking} />
-      {booking.status === "confirmed" && <JoinLinkCard url={joinUrl} />}
+      {booking.status === "confirmed" && (
+        <JoinLinkCard url={getJoinUrl(booking)} />
+      )}
       <BookingNotes booking={booking} />
       {!isConfirmation && (
         <BookingActions
@@ -116,9 +104,7 @@ export function BookingScreen({
           onAction={sheet.open}
         />
       )}
-      {(booking.canCancel || booking.canMarkNoShow) && (
-        <OfflineReason message={t("offline.change")} />
-      )}
+
       <EmergencyNotice />
       <BookingSheets sheet={sheet} />
     </PageScreen>

@@ -5,28 +5,14 @@ import { Card } from "@/components/ui/card";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { useAccount } from "@/hooks/use-account";
 import type { SheetSubject } from "@/hooks/use-sheet-subject";
-import type { Booking } from "@/lib/therapy/types";
 
+import type { BookingAction, BookingSheetProps } from "./booking-action";
 import { BookingHeading } from "./booking-heading";
-import {
-  type BookingSheetProps,
-  CancelBookingSheet,
-} from "./cancel-booking-sheet";
+import { CancelBookingSheet } from "./cancel-booking-sheet";
 import { ConfirmBookingSheet } from "./confirm-booking-sheet";
-
-export interface BookingAction {
-  type: "cancel" | "confirm" | "noShow";
-  booking: Booking;
-}
-
-interface BookingSheetsProps {
-  sheet: SheetSubject<BookingAction>;
-  onChanged?: () => void;
-}
 
 function NoShowSheet({
   booking,
-  onChanged,
   ...sheetProps
 }: Readonly<BookingSheetProps>): ReactNode {
   const { t } = useTranslation("therapy");
@@ -39,7 +25,7 @@ function NoShowSheet({
       title={t("noShow.title")}
       message={t("noShow.message")}
       confirmLabel={t("noShow.confirm")}
-      onConfirm={() => bookings.markNoShow(booking.id).then(onChanged)}
+      onConfirm={() => bookings.markNoShow(booking.id)}
     >
       <Card>
         <BookingHeading booking={booking} />
@@ -56,8 +42,7 @@ const SHEETS = {
 
 export function BookingSheets({
   sheet: { subject, visible, onClose },
-  onChanged,
-}: Readonly<BookingSheetsProps>): ReactNode {
+}: Readonly<{ sheet: SheetSubject<BookingAction> }>): ReactNode {
   if (!subject) return null;
   const Sheet = SHEETS[subject.type];
   return (
@@ -67,7 +52,6 @@ export function BookingSheets({
       booking={subject.booking}
       visible={visible}
       onClose={onClose}
-      onChanged={onChanged}
     />
   );
 }

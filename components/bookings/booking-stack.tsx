@@ -4,19 +4,14 @@ import { View } from "react-native";
 import { useSheetSubject } from "@/hooks/use-sheet-subject";
 import type { Booking } from "@/lib/therapy/types";
 
+import type { BookingAction } from "./booking-action";
 import { BookingCard } from "./booking-card";
-import { type BookingAction, BookingSheets } from "./booking-sheets";
-
-interface BookingStackProps {
-  bookings: readonly Booking[];
-  onChanged?: () => void;
-}
+import { BookingSheets } from "./booking-sheets";
 
 /** A few bookings with their actions, for a screen that already scrolls. */
 export function BookingStack({
   bookings,
-  onChanged,
-}: Readonly<BookingStackProps>): ReactNode {
+}: Readonly<{ bookings: readonly Booking[] }>): ReactNode {
   const sheet = useSheetSubject<BookingAction>();
 
   return (
@@ -24,7 +19,7 @@ export function BookingStack({
       {bookings.map((booking) => (
         <BookingCard key={booking.id} booking={booking} onAction={sheet.open} />
       ))}
-      <BookingSheets sheet={sheet} onChanged={onChanged} />
+      <BookingSheets sheet={sheet} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Pill } from "@/components/ui/pill";
+import { isAwaitingAcceptance } from "@/lib/therapy/booking";
 import type { Booking } from "@/lib/therapy/types";
 
 const STATUS_TONES = {
@@ -18,8 +19,7 @@ export function BookingStatus({
   booking,
 }: Readonly<{ booking: Booking }>): ReactNode {
   const { t } = useTranslation("therapy");
-  const status =
-    booking.canConfirm && !booking.acceptedAt ? "unaccepted" : booking.status;
+  const status = isAwaitingAcceptance(booking) ? "unaccepted" : booking.status;
 
   return (
     <View className="flex-row flex-wrap gap-1.5">

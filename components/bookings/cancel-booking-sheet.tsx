@@ -9,21 +9,13 @@ import { showToast } from "@/components/ui/toast";
 import { useBookingParty } from "@/hooks/therapy/use-booking-party";
 import { useAccount } from "@/hooks/use-account";
 import { useFormat } from "@/hooks/use-format";
-import { type Booking, REFUND_NOTICE_HOURS } from "@/lib/therapy/types";
 import { getBookingQuery } from "@/services/therapy/queries";
 
+import type { BookingSheetProps } from "./booking-action";
 import { BookingHeading } from "./booking-heading";
-
-export interface BookingSheetProps {
-  booking: Booking;
-  visible: boolean;
-  onClose: () => void;
-  onChanged?: () => void;
-}
 
 export function CancelBookingSheet({
   booking: listedBooking,
-  onChanged,
   ...sheetProps
 }: Readonly<BookingSheetProps>): ReactNode {
   const { t } = useTranslation("therapy");
@@ -41,8 +33,7 @@ export function CancelBookingSheet({
 
   async function cancelBooking(): Promise<void> {
     const { refundStatus } = await bookings.cancel(booking);
-    showToast(t(`cancel.done.${refundStatus}`), "success");
-    onChanged?.();
+    showToast(t(`cancel.done.${refundStatus}`));
   }
 
   return (
@@ -68,7 +59,7 @@ export function CancelBookingSheet({
               ? t(`cancel.refund.${viewerRole}`, { amount })
               : t("cancel.noRefund.message", {
                   amount,
-                  hours: REFUND_NOTICE_HOURS,
+                  hours: booking.refundNoticeHours,
                 })
           }
         />

@@ -48,6 +48,7 @@ function Checkout({ booking, slotId }: Readonly<CheckoutProps>): ReactNode {
   const remainingSec = getHoldRemainingSec(booking, useServerTimeMs(1_000));
   const isHeld = remainingSec > 0;
   const isBooked = booking.status === "confirmed";
+  const hasHoldEnded = !isHeld && !isPaying && !isBooked;
 
   // iOS cannot replace a screen while that screen presents a sheet.
   if (isBooked && sheetPhase === "closed") {
@@ -62,16 +63,13 @@ function Checkout({ booking, slotId }: Readonly<CheckoutProps>): ReactNode {
 
   async function releaseSlot(): Promise<void> {
     await bookings.releaseSlot(slotId);
-    if (!navigation.isFocused()) return;
-    const { therapist } = booking;
-    router.dismissTo(
-      therapist ? getTherapistRoute(therapist.userId) : "/therapists",
-    );
+    if (navigation.isFocused())
+      router.dismissTo(getTherapistRoute(booking.therapist));
   }
 
   function renderPrimaryButton(): ReactNode {
     const props = { tone: "therapy", disabled: isOffline } as const;
-    if (!isHeld && !isPaying && !isBooked) {
+    if (hasHoldEnded) {
       return (
         <Button
           {...props}
@@ -99,7 +97,7 @@ function Checkout({ booking, slotId }: Readonly<CheckoutProps>): ReactNode {
   return (
     <PageScreen
       title={t("checkout.title")}
-      footer={<FeeBar fee={booking}>{renderPrimaryButton()}</FeeBar>}
+      footer={<FeeBar session={booking}>{renderPrimaryButton()}</FeeBar>}
     >
       {isPaying && (
         <Notice
@@ -108,8 +106,13 @@ function Checkout({ booking, slotId }: Readonly<CheckoutProps>): ReactNode {
           message={t("payments:states.pending.slot")}
         />
       )}
-      {isHeld && <HoldCountdown remainingSec={remainingSec} />}
-      {!isHeld && !isPaying && !isBooked && (
+      {isHeld && (
+        <HoldCountdown
+          remainingSec={remainingSec}
+          durationSec={booking.holdDurationMin * 60}
+        />
+      )}
+      {hasHoldEnded && (
         <Notice
           tone="warning"
           icon="hourglass"

@@ -11,14 +11,13 @@ import { useAccount } from "@/hooks/use-account";
 import { useErrorMessage } from "@/hooks/use-error-message";
 import { isHttpsUrl } from "@/lib/therapy/booking";
 
+import type { BookingSheetProps } from "./booking-action";
 import { BookingHeading } from "./booking-heading";
-import type { BookingSheetProps } from "./cancel-booking-sheet";
 
 const MAX_URL_LENGTH = 500;
 
 export function ConfirmBookingSheet({
   booking,
-  onChanged,
   ...sheetProps
 }: Readonly<BookingSheetProps>): ReactNode {
   const { t } = useTranslation(["therapy", "common"]);
@@ -33,11 +32,7 @@ export function ConfirmBookingSheet({
     try {
       await bookings.confirm(booking.id, meetingUrl.trim());
       sheetProps.onClose();
-      showToast(
-        t(isAccepted ? "confirm.linkSaved" : "confirm.done"),
-        "success",
-      );
-      onChanged?.();
+      showToast(t(isAccepted ? "confirm.linkSaved" : "confirm.done"));
     } catch (error) {
       setError("meetingUrl", { message: getErrorMessage(error) });
     }

@@ -5,14 +5,21 @@ import { View } from "react-native";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/use-format";
-import { HOLD_DURATION_SEC } from "@/lib/therapy/booking";
+
+interface HoldCountdownProps {
+  remainingSec: number;
+  durationSec: number;
+}
+
+const WARNING_THRESHOLD_SEC = 60;
 
 export function HoldCountdown({
   remainingSec,
-}: Readonly<{ remainingSec: number }>): ReactNode {
+  durationSec,
+}: Readonly<HoldCountdownProps>): ReactNode {
   const { t } = useTranslation("therapy");
   const format = useFormat();
-  const tone = remainingSec > 60 ? "therapy" : "warning";
+  const tone = remainingSec > WARNING_THRESHOLD_SEC ? "therapy" : "warning";
 
   return (
     <View className="gap-2.5 rounded-2xl bg-therapy-soft p-4">
@@ -31,7 +38,7 @@ export function HoldCountdown({
         </Text>
       </View>
       <ProgressBar
-        value={remainingSec / HOLD_DURATION_SEC}
+        value={remainingSec / durationSec}
         label={t("hold.remaining")}
         tone={tone}
       />

@@ -8,7 +8,8 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useFeeLabel } from "@/hooks/therapy/use-fee-label";
 import { useFormat } from "@/hooks/use-format";
-import { type Booking, SESSION_DURATION_SEC } from "@/lib/therapy/types";
+import { getEndMs } from "@/lib/therapy/booking";
+import type { Booking } from "@/lib/therapy/types";
 
 import { BookingHeading } from "./booking-heading";
 
@@ -43,7 +44,7 @@ export function SessionSummary({
 }: Readonly<{ booking: Booking }>): ReactNode {
   const { t } = useTranslation("therapy");
   const format = useFormat();
-  const endMs = Date.parse(booking.startAt) + SESSION_DURATION_SEC * 1000;
+  const feeLabel = useFeeLabel(booking);
 
   return (
     <Card className="gap-3">
@@ -57,11 +58,11 @@ export function SessionSummary({
         icon="time-outline"
         value={t("timeRange", {
           start: format.time(booking.startAt),
-          end: format.time(endMs),
+          end: format.time(getEndMs(booking)),
         })}
         detail={t("slots.localTime")}
       />
-      <SummaryLine icon="wallet-outline" value={useFeeLabel(booking)} />
+      <SummaryLine icon="wallet-outline" value={feeLabel} />
     </Card>
   );
 }

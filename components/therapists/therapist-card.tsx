@@ -20,12 +20,13 @@ export function TherapistCard({
   const { t } = useTranslation("therapy");
   const format = useFormat();
   const router = useRouter();
+  const feeLabel = useFeeLabel(therapist);
   const { nextSlotAt } = therapist;
 
   return (
     <Card
       className="gap-3"
-      onPress={() => router.push(getTherapistRoute(therapist.userId))}
+      onPress={() => router.push(getTherapistRoute(therapist))}
     >
       <TherapistHeading therapist={therapist} size="small" />
       <Divider />
@@ -42,7 +43,7 @@ export function TherapistCard({
           weight="bold"
           tone={therapist.feeMinor === 0 ? "success" : "foreground"}
         >
-          {useFeeLabel(therapist)}
+          {feeLabel}
         </Text>
       </View>
     </Card>

@@ -4,11 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Chip } from "@/components/ui/chips";
 import { HorizontalScroll } from "@/components/ui/horizontal-scroll";
 import { OptionSheet } from "@/components/ui/option-sheet";
-import {
-  SESSION_LANGUAGES,
-  SPECIALTIES,
-  type TherapistFilter,
-} from "@/lib/therapy/types";
+import { SESSION_LANGUAGES, SPECIALTIES } from "@/lib/therapy/options";
+import type { TherapistFilter } from "@/lib/therapy/types";
 
 interface TherapistFiltersProps {
   value: TherapistFilter;

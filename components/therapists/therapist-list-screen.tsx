@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { EmergencyNotice } from "@/components/therapy/emergency-notice";
+import { PersonSkeletons } from "@/components/therapy/person-skeletons";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { PaginatedList } from "@/components/ui/paginated-list";
 import { PageScreen } from "@/components/ui/screen";
-import { SkeletonList } from "@/components/ui/skeleton";
 import { GRADIENTS } from "@/constants/theme";
 import { useAccount } from "@/hooks/use-account";
 import type { TherapistFilter } from "@/lib/therapy/types";
@@ -19,7 +19,7 @@ import { TherapistCard } from "./therapist-card";
 import { TherapistFilters } from "./therapist-filters";
 
 export function TherapistListScreen(): ReactNode {
-  const { t } = useTranslation(["therapy", "common"]);
+  const { t } = useTranslation("therapy");
   const router = useRouter();
   const [filter, setFilter] = useState<TherapistFilter>({});
   const query = useInfiniteQuery(
@@ -46,12 +46,7 @@ export function TherapistListScreen(): ReactNode {
         key={JSON.stringify(filter)}
         query={query}
         gap={12}
-        skeleton={
-          <SkeletonList
-            rowCount={4}
-            thumbnailClassName="size-12 rounded-full"
-          />
-        }
+        skeleton={<PersonSkeletons />}
         renderItem={(therapist) => <TherapistCard therapist={therapist} />}
         header={
           <View className="pb-3">

@@ -93,7 +93,7 @@ export function TherapistScreen({
       title={t("slots.title")}
       onRefresh={refreshAccount}
       footer={
-        <FeeBar fee={therapist}>
+        <FeeBar session={therapist}>
           <HoldSlotButton slot={selection.slot} />
         </FeeBar>
       }
@@ -104,10 +104,7 @@ export function TherapistScreen({
         {() => <SlotPicker {...selection} />}
       </QueryState>
       {selection.slot && (
-        <RefundTerms
-          feeMinor={therapist.feeMinor}
-          refundDeadline={selection.slot.refundDeadline}
-        />
+        <RefundTerms {...selection.slot} feeMinor={therapist.feeMinor} />
       )}
       {bio ? (
         <View className="gap-1">

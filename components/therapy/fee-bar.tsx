@@ -6,23 +6,27 @@ import { OfflineReason } from "@/components/ui/offline-reason";
 import { Text } from "@/components/ui/text";
 import { type Fee, useFeeLabel } from "@/hooks/therapy/use-fee-label";
 import { useFormat } from "@/hooks/use-format";
-import { SESSION_DURATION_SEC } from "@/lib/therapy/types";
+
+interface FeeBarProps extends PropsWithChildren {
+  session: Fee & { durationMin: number };
+}
 
 /** A footer with the session's fee beside the button in `children`. */
 export function FeeBar({
-  fee,
+  session,
   children,
-}: Readonly<PropsWithChildren<{ fee: Fee }>>): ReactNode {
+}: Readonly<FeeBarProps>): ReactNode {
   const { t } = useTranslation("therapy");
   const format = useFormat();
+  const feeLabel = useFeeLabel(session);
 
   return (
     <>
       <View className="flex-row flex-wrap items-center gap-x-5 gap-y-2">
         <View>
-          <Text variant="section">{useFeeLabel(fee)}</Text>
+          <Text variant="section">{feeLabel}</Text>
           <Text variant="caption" tone="muted">
-            {format.duration(SESSION_DURATION_SEC)}
+            {format.duration(session.durationMin * 60)}
           </Text>
         </View>
         <View className="grow">{children}</View>

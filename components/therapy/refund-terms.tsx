@@ -4,18 +4,19 @@ import { useTranslation } from "react-i18next";
 import { useServerTimeMs } from "@/hooks/therapy/use-server-time";
 import { useFormat } from "@/hooks/use-format";
 import { getRefundTerms } from "@/lib/therapy/booking";
-import { REFUND_NOTICE_HOURS } from "@/lib/therapy/types";
 
 import { IconLine } from "./icon-line";
 
 interface RefundTermsProps {
   feeMinor: number;
   refundDeadline: string;
+  refundNoticeHours: number;
 }
 
 export function RefundTerms({
   feeMinor,
   refundDeadline,
+  refundNoticeHours,
 }: Readonly<RefundTermsProps>): ReactNode {
   const { t } = useTranslation("therapy");
   const format = useFormat();
@@ -28,7 +29,7 @@ export function RefundTerms({
       tone={isWarning ? "warning" : "muted"}
       text={t(`refundTerms.${terms}`, {
         deadline: format.dateTime(refundDeadline),
-        hours: REFUND_NOTICE_HOURS,
+        hours: refundNoticeHours,
       })}
     />
   );

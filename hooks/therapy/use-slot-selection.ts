@@ -1,6 +1,10 @@
 import { useState } from "react";
 
-import { groupSlotsByDay, type SlotDay } from "@/lib/therapy/slot-days";
+import {
+  groupSlotsByDay,
+  type SlotDay,
+  trimLeadingEmptyDays,
+} from "@/lib/therapy/slot-days";
 import type { Slot } from "@/lib/therapy/types";
 
 import { useServerTimeMs } from "./use-server-time";
@@ -20,7 +24,7 @@ export function useSlotSelection(slots: readonly Slot[]): SlotSelection {
     dayMs?: number;
     slotId?: string;
   }>({});
-  const days = groupSlotsByDay(slots, useServerTimeMs());
+  const days = trimLeadingEmptyDays(groupSlotsByDay(slots, useServerTimeMs()));
   const openDays = days.filter((day) => day.slots.length > 0);
   const day =
     openDays.find(({ date }) => date.getTime() === selection.dayMs) ??

@@ -2,8 +2,8 @@ import { useQuery } from "@tanstack/react-query";
 
 import { useAccount } from "@/hooks/use-account";
 import type { Schemas } from "@/lib/api/types";
-import { getHoldRemainingSec } from "@/lib/therapy/booking";
-import { type Booking, SESSION_DURATION_SEC } from "@/lib/therapy/types";
+import { getEndMs, getHoldRemainingSec } from "@/lib/therapy/booking";
+import type { Booking } from "@/lib/therapy/types";
 import { getOverviewQuery } from "@/services/therapy/queries";
 
 import { useServerTimeMs } from "./use-server-time";
@@ -23,9 +23,9 @@ export function useEmergencyNumber(): string | null {
 
 /** The student's confirmed sessions that have not ended, also when the cache is old. */
 export function useUpcomingBookings(): Booking[] {
-  const earliestStartMs = useServerTimeMs() - SESSION_DURATION_SEC * 1000;
+  const nowMs = useServerTimeMs();
   return (useOverview()?.upcomingBookings ?? []).filter(
-    ({ startAt }) => Date.parse(startAt) > earliestStartMs,
+    (booking) => getEndMs(booking) > nowMs,
   );
 }
 

@@ -1,15 +1,29 @@
-import { type Booking, SESSION_DURATION_SEC } from "./types";
+import type { Booking } from "./types";
 
 export type RefundTerms = "free" | "refundable" | "nonRefundable";
 
-export const HOLD_DURATION_SEC = 10 * 60;
-const NO_SHOW_DELAY_SEC = 15 * 60;
+const MINUTE_MS = 60_000;
+
+export function getEndMs({ startAt, durationMin }: Booking): number {
+  return Date.parse(startAt) + durationMin * MINUTE_MS;
+}
+
+/** Whether the viewer is the therapist and has yet to accept the booking. */
+export function isAwaitingAcceptance({
+  canConfirm,
+  acceptedAt,
+}: Booking): boolean {
+  return canConfirm && !acceptedAt;
+}
 
 export function getHoldRemainingSec(booking: Booking, nowMs: number): number {
   if (booking.status !== "pending_payment") return 0;
   const remainingSec = (Date.parse(booking.holdExpiresAt) - nowMs) / 1000;
   // The device's estimate of the server's time can lag by a few seconds.
-  return Math.min(Math.max(Math.ceil(remainingSec), 0), HOLD_DURATION_SEC);
+  return Math.min(
+    Math.max(Math.ceil(remainingSec), 0),
+    booking.holdDurationMin * 60,
+  );
 }
 
 /** What a student's cancellation at `nowMs` would mean. */
@@ -29,9 +43,9 @@ export function getNextChangeMs(
 ): number | null {
   const timesMs = bookings
     .filter(({ status }) => status === "confirmed")
-    .flatMap(({ startAt }) =>
-      [0, NO_SHOW_DELAY_SEC, SESSION_DURATION_SEC].map(
-        (offsetSec) => Date.parse(startAt) + offsetSec * 1000,
+    .flatMap(({ startAt, noShowDelayMin, durationMin }) =>
+      [0, noShowDelayMin, durationMin].map(
+        (offsetMin) => Date.parse(startAt) + offsetMin * MINUTE_MS,
       ),
     )
     .filter((timeMs) => timeMs > nowMs);

@@ -12,6 +12,7 @@ export interface SlotDay {
 }
 
 export const OFFERED_DAY_COUNT = 14;
+const MAX_LEADING_EMPTY_DAYS = 2;
 
 /** One entry for each local day from today. A cached slot that has started is dropped. */
 export function groupSlotsByDay(
@@ -30,4 +31,10 @@ export function groupSlotsByDay(
     date,
     slots: futureSlots.filter(({ startAt }) => isSameDay(startAt, date)),
   }));
+}
+
+/** Keeps the first day with a slot, which is preselected, visible without scrolling. */
+export function trimLeadingEmptyDays(days: SlotDay[]): SlotDay[] {
+  const firstOpenIndex = days.findIndex(({ slots }) => slots.length > 0);
+  return days.slice(Math.max(firstOpenIndex - MAX_LEADING_EMPTY_DAYS, 0));
 }

@@ -13,22 +13,3 @@ export interface TherapistFilter {
   language?: SessionLanguage;
   specialty?: Specialty;
 }
-
-export const BOOKING_PERIODS: BookingPeriod[] = ["upcoming", "past"];
-export const SESSION_DURATION_SEC = 50 * 60;
-export const REFUND_NOTICE_HOURS = 24;
-export const SESSION_LANGUAGES: SessionLanguage[] = ["ar", "en", "fr"];
-export const SPECIALTIES: Specialty[] = [
-  "exam_anxiety",
-  "anxiety",
-  "depression",
-  "stress",
-  "burnout",
-  "sleep",
-  "relationships",
-  "family",
-  "grief",
-  "self_esteem",
-  "homesickness",
-  "attention",
-];

@@ -217,6 +217,17 @@ describe("bookings", () => {
     expect(await screen.findByText("No upcoming sessions")).toBeOnTheScreen();
   });
 
+  it("leads from a cancelled booking to its therapist's slots", async () => {
+    await launchWithBooking("/");
+    await pressButton(/Support session/);
+    await pressButton("Cancel booking");
+    await pressButton("Yes, cancel booking");
+
+    await pressButton("Book another session");
+
+    expect(await screen.findByText("Choose a day")).toBeOnTheScreen();
+  });
+
   it("does not show another student's booking", async () => {
     const booking = await bookSession(await createAccount());
     await launchApp({ path: `/bookings/${booking.id}` });

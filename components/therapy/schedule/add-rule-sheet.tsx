@@ -12,12 +12,12 @@ import { useScheduleActions } from "@/hooks/therapy/use-schedule";
 import { useErrorMessage } from "@/hooks/use-error-message";
 import { useFormat } from "@/hooks/use-format";
 import type { IsoWeekday } from "@/lib/calendar/weekday";
-import { SESSION_DURATION_SEC } from "@/lib/therapy/types";
 
 import { StartTimeField } from "./start-time-field";
 
 interface AddRuleSheetProps {
   timeZone: string;
+  durationMin: number;
   visible: boolean;
   onClose: () => void;
 }
@@ -25,6 +25,7 @@ interface AddRuleSheetProps {
 /** The days stay selected after a save, because a therapist usually adds several times to them. */
 export function AddRuleSheet({
   timeZone,
+  durationMin,
   ...sheetProps
 }: Readonly<AddRuleSheetProps>): ReactNode {
   const { t } = useTranslation("therapy");
@@ -81,7 +82,7 @@ export function AddRuleSheet({
       <IconLine
         icon="globe-outline"
         text={t("rules.sheetNote", {
-          duration: format.duration(SESSION_DURATION_SEC),
+          duration: format.duration(durationMin * 60),
           timeZone,
         })}
       />

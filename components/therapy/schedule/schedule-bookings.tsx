@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 import { BookingList } from "@/components/bookings/booking-list";
 import { EmergencyNotice } from "@/components/therapy/emergency-notice";
 import { Chips } from "@/components/ui/chips";
-import { EmptyState } from "@/components/ui/empty-state";
-import { GRADIENTS } from "@/constants/theme";
-import { BOOKING_PERIODS, type BookingPeriod } from "@/lib/therapy/types";
+import { BOOKING_PERIODS } from "@/lib/therapy/options";
+import type { BookingPeriod } from "@/lib/therapy/types";
 
 interface ScheduleBookingsProps {
   notice: ReactNode;
@@ -38,18 +37,11 @@ export function ScheduleBookings({
           />
         </>
       }
-      emptyState={
-        <EmptyState
-          icon="calendar"
-          gradient={GRADIENTS.teal}
-          title={t(`bookings.${period}.emptyTitle`)}
-          message={t(`schedule.emptyMessage.${period}`)}
-          action={{
-            label: t("schedule.editAvailability"),
-            onPress: onOpenAvailability,
-          }}
-        />
-      }
+      emptyMessage={t(`schedule.emptyMessage.${period}`)}
+      emptyAction={{
+        label: t("schedule.editAvailability"),
+        onPress: onOpenAvailability,
+      }}
     />
   );
 }

@@ -33,7 +33,7 @@ export function ScheduleScreen(): ReactNode {
   const profile = query.data?.profile;
   // Held here, so that a draft survives a visit to another section.
   const form = useTherapistProfileForm(profile, () =>
-    showToast(t("profile.saved"), "success"),
+    showToast(t("profile.saved")),
   );
 
   const listingKey = profile ? "unverified" : "noProfile";
@@ -84,10 +84,12 @@ export function ScheduleScreen(): ReactNode {
           {listingNotice}
           <OfflineReason message={t("offline.schedule")} />
           <QueryState query={query} skeleton={<SkeletonList />}>
-            {({ rules, exceptionDates }) => (
+            {(schedule) => (
               <>
-                {section === "slots" && <WeeklySlots rules={rules} />}
-                {section === "daysOff" && <DaysOff dates={exceptionDates} />}
+                {section === "slots" && <WeeklySlots schedule={schedule} />}
+                {section === "daysOff" && (
+                  <DaysOff dates={schedule.exceptionDates} />
+                )}
                 {section === "profile" && (
                   <TherapistProfileFields control={form.control} />
                 )}

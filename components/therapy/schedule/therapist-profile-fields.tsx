@@ -8,7 +8,7 @@ import { FormTextField } from "@/components/ui/form-text-field";
 import { OptionSheet } from "@/components/ui/option-sheet";
 import { SelectField } from "@/components/ui/select-field";
 import type { TherapistProfileValues } from "@/hooks/therapy/use-therapist-profile-form";
-import { SESSION_LANGUAGES, SPECIALTIES } from "@/lib/therapy/types";
+import { SESSION_LANGUAGES, SPECIALTIES } from "@/lib/therapy/options";
 
 import { ChipGroup } from "./chip-group";
 

@@ -16,7 +16,7 @@ import { useIsOffline } from "@/hooks/use-is-offline";
 import { useSheetSubject } from "@/hooks/use-sheet-subject";
 import { convertTimeOfDayToDate } from "@/lib/calendar/time-of-day";
 import { toDateWeekday, toIsoWeekday } from "@/lib/calendar/weekday";
-import type { Rule } from "@/lib/therapy/types";
+import type { Rule, Schedule } from "@/lib/therapy/types";
 
 import { AddRuleSheet } from "./add-rule-sheet";
 
@@ -77,7 +77,9 @@ function WeekdayRow({
   );
 }
 
-export function WeeklySlots({ rules }: Readonly<{ rules: Rule[] }>): ReactNode {
+export function WeeklySlots({
+  schedule: { rules, durationMin },
+}: Readonly<{ schedule: Schedule }>): ReactNode {
   const { t } = useTranslation(["therapy", "common"]);
   const format = useFormat();
   const isOffline = useIsOffline();
@@ -123,6 +125,7 @@ export function WeeklySlots({ rules }: Readonly<{ rules: Rule[] }>): ReactNode {
       </Card>
       <AddRuleSheet
         timeZone={timeZone}
+        durationMin={durationMin}
         visible={isAdding}
         onClose={() => setIsAdding(false)}
       />

@@ -1,9 +1,10 @@
 import {
   getHoldRemainingSec,
   getJoinUrl,
+  getNextChangeMs,
   getRefundTerms,
 } from "@/lib/therapy/booking";
-import { groupSlotsByDay } from "@/lib/therapy/slot-days";
+import { groupSlotsByDay, trimLeadingEmptyDays } from "@/lib/therapy/slot-days";
 import type { Booking, Slot } from "@/lib/therapy/types";
 
 const NOW_MS = new Date(2027, 2, 1, 12).getTime();
@@ -42,10 +43,36 @@ describe("hold countdown", () => {
     (status, offsetMs, expected) => {
       const holdExpiresAt = new Date(NOW_MS + offsetMs).toISOString();
       expect(
-        getHoldRemainingSec({ status, holdExpiresAt } as Booking, NOW_MS),
+        getHoldRemainingSec(
+          { status, holdExpiresAt, holdDurationMin: 10 } as Booking,
+          NOW_MS,
+        ),
       ).toBe(expected);
     },
   );
+});
+
+describe("next change of a confirmed booking", () => {
+  const booking = {
+    status: "confirmed",
+    startAt: new Date(NOW_MS).toISOString(),
+    noShowDelayMin: 20,
+    durationMin: 45,
+  } as Booking;
+
+  it.each([
+    [-1, 0],
+    [0, 20],
+    [20, 45],
+  ])("after minute %i is at minute %i", (elapsedMin, expectedMin) => {
+    expect(getNextChangeMs([booking], NOW_MS + elapsedMin * 60_000)).toBe(
+      NOW_MS + expectedMin * 60_000,
+    );
+  });
+
+  it("does not exist after the session's end", () => {
+    expect(getNextChangeMs([booking], NOW_MS + 45 * 60_000)).toBeNull();
+  });
 });
 
 describe("join link", () => {
@@ -83,6 +110,14 @@ describe("slot days", () => {
   it("keeps a slot on the fifteenth day", () => {
     const slot = createSlot(15, 10);
     expect(groupSlotsByDay([slot], NOW_MS).at(-1)?.slots).toEqual([slot]);
+  });
+
+  it("keeps two empty days before a distant first slot", () => {
+    const days = trimLeadingEmptyDays(
+      groupSlotsByDay([createSlot(10, 9)], NOW_MS),
+    );
+
+    expect(days[0].date).toEqual(new Date(2027, 2, 8));
   });
 
   it("drops a cached slot that has started", () => {
