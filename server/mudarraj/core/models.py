@@ -24,7 +24,8 @@ class UtcDateTime(TypeDecorator[datetime]):
         return value.astimezone(UTC).replace(tzinfo=None)
 
     def process_result_value(self, value: datetime | None, dialect: Dialect) -> datetime | None:
-        return None if value is None else value.replace(tzinfo=UTC)
+        # `value.replace(tzinfo=UTC)` takes three times as long, and lists convert thousands.
+        return None if value is None else datetime.combine(value, value.time(), UTC)
 
 
 class Base(DeclarativeBase):

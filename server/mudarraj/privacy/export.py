@@ -1,12 +1,12 @@
 """Exports the rows of every table that has a foreign key to `users`."""
 
-from collections.abc import Iterable
 from datetime import datetime
-from functools import cache
+from functools import cache, partial
 from typing import Any
 
+from pydantic import TypeAdapter
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Column, ColumnElement, Select, Table, bindparam, or_, select
+from sqlalchemy import Column, ColumnElement, Select, Table, bindparam, or_, select, union
 from sqlalchemy.orm import Session
 
 from mudarraj.accounts.actor import Actor
@@ -18,11 +18,12 @@ from mudarraj.privacy.schemas import DataExport, ExportedTitle
 from mudarraj.profiles.service import get_profile
 from mudarraj.therapy.booking_queries import build_visible_condition
 
-Record = dict[str, Any]
+EXPORT_ADAPTER = TypeAdapter(DataExport)
 
 # Credentials, internal state, and values that belong to another person.
 WITHHELD_COLUMNS = {
     "audit_entries": {"administrator_id", "reference"},
+    "availability_rules": {"generated_until"},
     "bookings": {"meeting_url", "payment_id"},
     "courses": {"search_text"},
     "devices": {"refresh_generation"},
@@ -69,26 +70,30 @@ def build_section_queries() -> dict[str, Select[*tuple[Any, ...]]]:
     }
 
 
-def list_titles(
-    session: Session, model: type[Course | Lecture], sections: Iterable[list[Record]], field: str
-) -> list[ExportedTitle]:
-    ids = {record[field] for records in sections for record in records if record.get(field)}
-    statement = select(model.id, model.title_ar, model.title_en).where(model.id.in_(ids))
-    return fetch_models(ExportedTitle, session.execute(statement))
+@cache
+def build_title_query(model: type[Course | Lecture], field: str) -> Select[*tuple[Any, ...]]:
+    """Select the titles of the rows that a record names in `field`."""
+    id_queries = [
+        query.with_only_columns(query.selected_columns[field]).order_by(None)
+        for query in build_section_queries().values()
+        if field in query.selected_columns
+    ]
+    return select(model.id, model.title_ar, model.title_en).where(model.id.in_(union(*id_queries)))
 
 
-def export_user_data(session: Session, actor: Actor, now: datetime) -> str:
+def export_user_data(session: Session, actor: Actor, now: datetime) -> bytes:
     """Return the export as JSON, so that serialising it also stays off the event loop."""
-    connection = session.connection()
-    records = {
-        name: fetch_dicts(connection.execute(query, {"owner_id": actor.user_id}))
-        for name, query in build_section_queries().items()
-    }
-    export = DataExport(
+    execute = partial(session.connection().execute, parameters={"owner_id": actor.user_id})
+    # Validation would only copy every record.
+    export = DataExport.model_construct(
         exported_at=now,
         profile=get_profile(session, actor),
-        records=records,
-        course_titles=list_titles(session, Course, records.values(), "courseId"),
-        lecture_titles=list_titles(session, Lecture, records.values(), "lectureId"),
+        records={
+            name: fetch_dicts(execute(query)) for name, query in build_section_queries().items()
+        },
+        course_titles=fetch_models(ExportedTitle, execute(build_title_query(Course, "courseId"))),
+        lecture_titles=fetch_models(
+            ExportedTitle, execute(build_title_query(Lecture, "lectureId"))
+        ),
     )
-    return export.model_dump_json(by_alias=True, indent=2)
+    return EXPORT_ADAPTER.dump_json(export, by_alias=True, indent=2)
