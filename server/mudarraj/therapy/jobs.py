@@ -7,7 +7,7 @@ from mudarraj.therapy.bookings import close_due_bookings
 from mudarraj.therapy.slot_generation import (
     delete_past_slots,
     generate_slots,
-    list_scheduled_therapist_ids,
+    list_due_therapist_ids,
 )
 
 
@@ -20,9 +20,10 @@ async def send_reminders(context: Context) -> None:
 
 
 async def refresh_slots(context: Context) -> None:
-    await context.database.run_write(delete_past_slots, context.clock.now())
+    now = context.clock.now()
+    await context.database.run_write(delete_past_slots, now)
     # One transaction a therapist, so that other writes do not wait for the whole run.
-    for therapist_id in await context.database.run_read(list_scheduled_therapist_ids):
+    for therapist_id in await context.database.run_read(list_due_therapist_ids, now):
         with log_and_continue("generating slots"):
             await context.database.run_write(generate_slots, therapist_id, context.clock.now())
 

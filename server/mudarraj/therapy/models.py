@@ -60,6 +60,8 @@ class AvailabilityRule(Base):
     """ISO 8601: Monday is 1 and Sunday is 7."""
     local_time: Mapped[str]
     time_zone: Mapped[str]
+    generated_until: Mapped[datetime | None]
+    """The end of the period for which the rule's slots exist."""
 
 
 class AvailabilityException(Base):

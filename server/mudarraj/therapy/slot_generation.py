@@ -1,6 +1,6 @@
 from datetime import date, datetime, timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, union, update
 from sqlalchemy.orm import Session
 
 from mudarraj.therapy.directory import build_taken_condition
@@ -14,8 +14,9 @@ from mudarraj.therapy.models import (
 from mudarraj.therapy.policy import BOOKING_WINDOW
 from mudarraj.therapy.recurrence import generate_start_times, is_overlapping
 
-# The margin keeps the booking window full between two runs of the job.
-GENERATION_PERIOD = BOOKING_WINDOW + timedelta(days=2)
+GENERATION_PERIOD = BOOKING_WINDOW + timedelta(days=7)
+# The extra day keeps the booking window full between two runs of the job.
+MIN_GENERATED_PERIOD = BOOKING_WINDOW + timedelta(days=1)
 
 
 def list_rules(session: Session, therapist_id: str) -> list[AvailabilityRule]:
@@ -41,18 +42,27 @@ def list_exception_dates(session: Session, therapist_id: str, now: datetime) -> 
     )
 
 
-def list_scheduled_therapist_ids(session: Session) -> list[str]:
-    return list(session.scalars(select(AvailabilityRule.therapist_id).distinct()))
+def list_due_therapist_ids(session: Session, now: datetime) -> list[str]:
+    """Return the therapists whose slots `generate_slots` has to extend or replace."""
+    is_ending = AvailabilityRule.generated_until < now + MIN_GENERATED_PERIOD
+    # Such a slot was kept for a booking that has ended, and can overlap a newer rule's start.
+    is_obsolete = ~Slot.is_scheduled & ~build_taken_condition(now)
+    therapist_ids = union(
+        select(AvailabilityRule.therapist_id).where(is_ending),
+        select(Slot.therapist_id).where(is_obsolete),
+    )
+    return list(session.scalars(therapist_ids))
 
 
 def generate_slots(session: Session, therapist_id: str, now: datetime) -> None:
     """Make a therapist's future slots match the rules. A held or booked slot always remains."""
     lock_bookings(session, now)
     exception_dates = list_exception_dates(session, therapist_id, now)
+    until = now + GENERATION_PERIOD
     scheduled_starts = {
         start_at
         for rule in list_rules(session, therapist_id)
-        for start_at in generate_start_times(rule, now, now + GENERATION_PERIOD, exception_dates)
+        for start_at in generate_start_times(rule, now, until, exception_dates)
     }
     rows = session.execute(
         select(Slot, build_taken_condition(now)).where(
@@ -70,6 +80,9 @@ def generate_slots(session: Session, therapist_id: str, now: datetime) -> None:
         if not any(is_overlapping(start_at, other) for other in existing_starts):
             session.add(Slot(therapist_id=therapist_id, start_at=start_at))
             existing_starts.append(start_at)
+    session.execute(
+        update(AvailabilityRule).filter_by(therapist_id=therapist_id).values(generated_until=until)
+    )
 
 
 def delete_past_slots(session: Session, now: datetime) -> None:

@@ -2,6 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
+from mudarraj.therapy.slot_generation import list_due_therapist_ids
 from tests.support.assertions import assert_error
 from tests.support.therapy import add_rule, cancel_booking, get_booking, list_slots
 
@@ -53,10 +54,25 @@ def test_job_keeps_14_days_of_slots(therapist, slot, clock, run_due_jobs):
     assert list_start_times(therapist) == ["2027-03-17T09:00:00Z", "2027-03-24T09:00:00Z"]
 
 
-def test_job_keeps_existing_slots(therapist, slot, run_due_jobs):
-    slots = list_slots(therapist, therapist)
+def test_job_keeps_existing_slots(therapist, slot, clock, run_due_jobs):
+    later_slot = list_slots(therapist, therapist)[1]
+    clock.advance(timedelta(days=7))
     run_due_jobs()
-    assert list_slots(therapist, therapist) == slots
+    assert list_slots(therapist, therapist)[0] == later_slot
+
+
+@pytest.mark.parametrize(("elapsed_hours", "is_due"), [(6 * 24, False), (6 * 24 + 1, True)])
+def test_therapist_is_due_a_day_before_slots_would_be_missing(
+    context, therapist, slot, clock, elapsed_hours, is_due
+):
+    now = clock.now() + timedelta(hours=elapsed_hours)
+    assert (therapist.id in context.database.read(list_due_therapist_ids, now)) is is_due
+
+
+def test_job_leaves_no_therapist_due(context, slot, clock, run_due_jobs):
+    clock.advance(timedelta(days=7))
+    run_due_jobs()
+    assert context.database.read(list_due_therapist_ids, clock.now()) == []
 
 
 def test_rule_accepts_arabic_digits(therapist):
@@ -102,6 +118,16 @@ def test_new_rule_does_not_overlap_a_booked_slot(booking, therapist):
     delete_first_rule(therapist, therapist)
     add_rule(therapist, WEDNESDAY, "09:30")
     assert list_start_times(therapist) == ["2027-03-10T09:30:00Z"]
+
+
+def test_job_adds_the_slot_that_a_cancelled_booking_overlapped(
+    booking, student, therapist, run_due_jobs
+):
+    delete_first_rule(therapist, therapist)
+    add_rule(therapist, WEDNESDAY, "09:30")
+    cancel_booking(student, booking)
+    run_due_jobs()
+    assert list_start_times(therapist) == ["2027-03-03T09:30:00Z", "2027-03-10T09:30:00Z"]
 
 
 def test_other_therapist_cannot_remove_a_rule(factory, therapist, slot):
