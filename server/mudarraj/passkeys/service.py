@@ -3,7 +3,7 @@ from contextlib import contextmanager
 from datetime import datetime
 
 import webauthn
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 from webauthn import helpers
 from webauthn.helpers.exceptions import WebAuthnException
@@ -18,6 +18,7 @@ from mudarraj.accounts.actor import Actor
 from mudarraj.accounts.models import User
 from mudarraj.auth.devices import sign_in_device
 from mudarraj.auth.schemas import SignInResponse
+from mudarraj.core.database import lock_key
 from mudarraj.core.errors import ConflictError, DomainError, NotFoundError
 from mudarraj.core.settings import Settings
 from mudarraj.passkeys.challenges import InvalidPasskeyError, consume_challenge, issue_challenge
@@ -31,6 +32,7 @@ from mudarraj.passkeys.schemas import (
 )
 
 SIGN_IN_SCOPE = "sign-in"
+MAX_PASSKEY_COUNT = 20
 
 
 def get_registration_scope(actor: Actor) -> str:
@@ -46,9 +48,17 @@ def translate_webauthn_errors() -> Iterator[None]:
         raise InvalidPasskeyError(f"credential was refused: {type(error).__name__}") from None
 
 
+def check_passkey_limit(session: Session, actor: Actor) -> None:
+    count = session.scalars(select(func.count()).where(Passkey.user_id == actor.user_id)).one()
+    if count >= MAX_PASSKEY_COUNT:
+        raise ConflictError("passkey_limit_reached", f"the limit is {MAX_PASSKEY_COUNT} passkeys")
+
+
 def create_registration_options(
     session: Session, actor: Actor, settings: Settings, now: datetime
 ) -> RegistrationOptions:
+    # Also checked here, before the device creates a credential that could not be registered.
+    check_passkey_limit(session, actor)
     user = session.get_one(User, actor.user_id)
     credential_ids = session.scalars(
         select(Passkey.credential_id).where(Passkey.user_id == user.id)
@@ -73,6 +83,8 @@ def create_registration_options(
 def register_passkey(
     session: Session, actor: Actor, settings: Settings, request: CredentialRequest, now: datetime
 ) -> PasskeySummary:
+    lock_key(session, f"passkeys:{actor.user_id}")
+    check_passkey_limit(session, actor)
     with translate_webauthn_errors():
         credential = helpers.parse_registration_credential_json(request.credential)
         challenge = helpers.parse_client_data_json(credential.response.client_data_json).challenge

@@ -3,7 +3,7 @@
 import secrets
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, exists, select, update
+from sqlalchemy import ColumnElement, exists, func, select, update
 from sqlalchemy.orm import Session
 
 from mudarraj.accounts.actor import Actor
@@ -15,7 +15,7 @@ from mudarraj.therapy.booking_queries import get_booking
 from mudarraj.therapy.directory import IS_LISTED, build_offered_condition, build_taken_condition
 from mudarraj.therapy.locking import lock_bookings
 from mudarraj.therapy.models import SESSION_DURATION, Booking, Canceller, Slot, Therapist
-from mudarraj.therapy.policy import HOLD_DURATION
+from mudarraj.therapy.policy import HOLD_DURATION, MAX_FUTURE_BOOKING_COUNT
 from mudarraj.therapy.schemas import BookingDetail
 
 ROOM_NAME_BYTE_COUNT = 16
@@ -44,6 +44,12 @@ def build_overlap_condition(student_id: str | None, start_at: datetime) -> Colum
     )
 
 
+def count_confirmed_bookings(session: Session, condition: ColumnElement[bool]) -> int:
+    # In the WHERE clause, the status would make SQLite read every student's confirmed bookings.
+    count = func.count().filter(Booking.status == "confirmed")
+    return session.scalars(select(count).where(condition)).one()
+
+
 def require_bookable_slot(
     session: Session, student_id: str, slot_id: str, now: datetime
 ) -> tuple[Slot, Therapist]:
@@ -59,11 +65,13 @@ def require_bookable_slot(
         raise ConflictError("slot_taken", "the slot is held or booked")
     if therapist.user_id == student_id:
         raise ConflictError("own_slot", "a therapist cannot book their own slot")
-    has_overlap = exists().where(
-        build_overlap_condition(student_id, slot.start_at), Booking.status == "confirmed"
-    )
-    if session.scalar(select(has_overlap)):
+    if count_confirmed_bookings(session, build_overlap_condition(student_id, slot.start_at)):
         raise ConflictError("booking_overlap", "the caller has another booking at that time")
+    is_future = (Booking.student_id == student_id) & (Booking.start_at > now)
+    if count_confirmed_bookings(session, is_future) >= MAX_FUTURE_BOOKING_COUNT:
+        raise ConflictError(
+            "booking_limit_reached", f"the limit is {MAX_FUTURE_BOOKING_COUNT} future bookings"
+        )
     return slot, therapist
 
 

@@ -7,6 +7,8 @@ from mudarraj.therapy.models import SESSION_DURATION, Booking, BookingStatus
 HOLD_DURATION_MIN = 10
 HOLD_DURATION = timedelta(minutes=HOLD_DURATION_MIN)
 BOOKING_WINDOW = timedelta(days=14)
+# Without a limit, one student could book every free session.
+MAX_FUTURE_BOOKING_COUNT = 10
 REFUND_NOTICE_HOURS = 24
 NO_SHOW_DELAY_MIN = 15
 NO_SHOW_EARLIEST = timedelta(minutes=NO_SHOW_DELAY_MIN)

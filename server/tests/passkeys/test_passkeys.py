@@ -98,6 +98,20 @@ def test_registration_challenge_of_another_user_is_refused(factory, student, aut
     assert_error(student.post("/auth/passkey/register", json=body), 400, "passkey_invalid")
 
 
+def test_options_are_refused_at_the_passkey_limit(student, passkey, monkeypatch):
+    monkeypatch.setattr("mudarraj.passkeys.service.MAX_PASSKEY_COUNT", 1)
+    assert_error(student.post("/auth/passkey/registration-options"), 409, "passkey_limit_reached")
+
+
+def test_earlier_options_do_not_exceed_the_passkey_limit(
+    student, passkey, authenticator, monkeypatch
+):
+    options = student.post("/auth/passkey/registration-options").json()
+    body = {"credential": SoftwareAuthenticator(authenticator.origin).create_credential(options)}
+    monkeypatch.setattr("mudarraj.passkeys.service.MAX_PASSKEY_COUNT", 1)
+    assert_error(student.post("/auth/passkey/register", json=body), 409, "passkey_limit_reached")
+
+
 def test_list_has_the_registered_passkey(student, passkey):
     assert student.get("/me/passkeys").json()["items"] == [passkey]
 

@@ -4,10 +4,13 @@ import pytest
 
 from mudarraj.accounts.models import User
 from mudarraj.therapy.models import Booking, Therapist
+from mudarraj.therapy.policy import MAX_FUTURE_BOOKING_COUNT
 from tests.support.assertions import assert_error
 from tests.support.card_gateway import DECLINED_CARD, LATE_SUCCESS_CARD, PENDING_SUCCESS_CARD
 from tests.support.payments import get_payment, list_rows, pay_for_booking
 from tests.support.therapy import (
+    book_slot,
+    cancel_booking,
     create_slot,
     create_therapist,
     get_booking,
@@ -24,6 +27,15 @@ def other_student(factory):
 @pytest.fixture
 def hold(student, slot):
     return hold_slot(student, slot).json()
+
+
+@pytest.fixture
+def max_bookings(student, therapist, slot, clock):
+    """The student has reached the limit. The first booking starts in an hour."""
+    return [
+        book_slot(student, create_slot(therapist, clock, timedelta(hours=index + 1)))
+        for index in range(MAX_FUTURE_BOOKING_COUNT)
+    ]
 
 
 def test_hold_returns_its_expiry_and_the_refund_terms(hold):
@@ -97,6 +109,20 @@ def test_therapist_cannot_hold_their_own_slot(therapist, slot):
 def test_student_cannot_book_two_sessions_at_one_time(factory, booking, student, clock):
     slot = create_slot(create_therapist(factory), clock, timedelta(hours=48, minutes=30))
     assert_error(hold_slot(student, slot), 409, "booking_overlap")
+
+
+def test_hold_is_refused_at_the_booking_limit(max_bookings, student, slot):
+    assert_error(hold_slot(student, slot), 409, "booking_limit_reached")
+
+
+def test_cancelled_booking_does_not_count_towards_the_limit(max_bookings, student, slot):
+    cancel_booking(student, max_bookings[0])
+    assert hold_slot(student, slot).status_code == 200
+
+
+def test_started_booking_does_not_count_towards_the_limit(max_bookings, student, slot, clock):
+    clock.advance(timedelta(hours=1))
+    assert hold_slot(student, slot).status_code == 200
 
 
 def test_payment_confirms_the_booking(booking, other_student, slot, clock):
