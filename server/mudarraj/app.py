@@ -8,6 +8,7 @@ from mudarraj.auth.router import router as auth_router
 from mudarraj.backoffice.mount import mount_backoffice
 from mudarraj.catalogue.router import router as catalogue_router
 from mudarraj.checkout.router import router as checkout_router
+from mudarraj.core.body_limit import BodyLimitMiddleware
 from mudarraj.core.context import Context, Job
 from mudarraj.core.error_handlers import ErrorResponse, register_error_handlers
 from mudarraj.core.health import router as health_router
@@ -67,7 +68,6 @@ def create_app(context: Context, jobs: Sequence[Job] = ()) -> FastAPI:
         title="Mudarraj",
         version=version("mudarraj"),
         lifespan=run_scheduler,
-        max_body_size=MAX_BODY_SIZE,
         # The documentation page loads from a CDN, and telemetry would record request paths.
         docs=None,
         telemetry={"tracing": False, "metrics": False, "logs": False, "operation_spans": False},
@@ -75,6 +75,7 @@ def create_app(context: Context, jobs: Sequence[Job] = ()) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     app.state.context = context
+    app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_BODY_SIZE)
     app.add_middleware(RequestMiddleware, clock=context.clock)
     register_error_handlers(app)
     for router in ROUTERS:

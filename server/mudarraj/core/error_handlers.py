@@ -56,6 +56,9 @@ def register_error_handlers(app: FastAPI) -> None:
         # FastAPI reports an upload that it cannot spool to disk as a malformed body.
         if isinstance(error.__cause__, OSError):
             return report_storage_error()
+        # The name of this status differs between Python versions.
+        if error.status_code == 413:
+            return render_error(413, "payload_too_large", "the body exceeds the route's size limit")
         code = HTTPStatus(error.status_code).name.lower()
         response = render_error(error.status_code, code, error.detail)
         response.headers.update(error.headers or {})

@@ -23,7 +23,17 @@ def test_timestamp_that_overflows_is_refused(student):
 
 
 def test_body_over_one_megabyte_is_refused(student):
-    assert student.patch("/me", json={"displayName": "a" * 2**20}).status_code == 413
+    assert_error(student.patch("/me", json={"displayName": "a" * 2**20}), 413, "payload_too_large")
+
+
+def test_oversized_body_without_a_declared_length_is_refused(student):
+    response = student.patch("/me", content=iter([b" " * 2**20, b"{}"]), headers=JSON_HEADERS)
+    assert_error(response, 413, "payload_too_large")
+
+
+def test_body_over_a_routes_own_limit_is_refused(student):
+    response = student.post("/uploads", files={"file": bytes(6 * 2**20)})
+    assert_error(response, 413, "payload_too_large")
 
 
 def test_unknown_path_has_the_error_format(client):

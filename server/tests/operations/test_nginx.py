@@ -13,6 +13,7 @@ from websockets.sync.client import connect
 
 from mudarraj.auth.models import SignInCode
 from mudarraj.core.clock import SystemClock
+from tests.support.assertions import assert_error
 from tests.support.processes import SERVER_DIRECTORY, find_free_port, run_server, wait_until
 from tests.support.smtp import run_smtp_server
 
@@ -101,6 +102,10 @@ def test_media_location_is_not_public(proxy, settings):
     settings.media_directory.mkdir()
     (settings.media_directory / "sd.mp4").write_bytes(b"video")
     assert proxy.get("/protected-media/sd.mp4").status_code == 404
+
+
+def test_nginx_refuses_an_oversized_body_in_the_error_format(proxy):
+    assert_error(proxy.post("/uploads", content=bytes(7 * 2**20)), 413, "payload_too_large")
 
 
 def test_server_sees_the_client_address_and_not_a_forged_one(proxy, context):
