@@ -14,6 +14,10 @@ from mudarraj.migrations.runner import migrate_database
 from mudarraj.operations.commands import app as operations_commands
 from mudarraj.transcripts.commands import app as transcript_commands
 
+# A worker answers uvicorn's check only after its imports. On a busy host they exceed the default
+# of 5 s, and each new worker would be killed in turn.
+WORKER_HEALTHCHECK_TIMEOUT_SEC = 60
+
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 app.add_typer(backoffice_commands)
 app.add_typer(media_commands)
@@ -39,6 +43,7 @@ def serve_app(invocation: typer.Context) -> None:
         host=settings.host,
         port=settings.port,
         workers=settings.process_count,
+        timeout_worker_healthcheck=WORKER_HEALTHCHECK_TIMEOUT_SEC,
         forwarded_allow_ips=settings.trusted_proxies,
         log_config=LOGGING_CONFIG,
         **UVICORN_OPTIONS,

@@ -1,6 +1,8 @@
 """The production entry point."""
 
 import gc
+import logging
+import os
 from typing import Any
 
 from fastapi import FastAPI
@@ -14,6 +16,8 @@ from mudarraj.core.settings import load_settings
 from mudarraj.jobs import JOBS
 from mudarraj.migrations.runner import require_current_schema
 from mudarraj.payments.gateways import create_payment_gateways
+
+logger = logging.getLogger(__name__)
 
 GC_THRESHOLDS = (2000, 10, 500)
 
@@ -58,4 +62,6 @@ def tune_garbage_collector() -> None:
 def create_production_app() -> FastAPI:
     app = create_app(create_production_context(), JOBS)
     tune_garbage_collector()
+    # The only trace of a worker that died: uvicorn replaces it without a warning.
+    logger.info("process started", extra={"fields": {"pid": os.getpid()}})
     return app

@@ -51,6 +51,8 @@ def settings(template_storage, tmp_path):
             smtp_host="127.0.0.1",
             smtp_sender="Mudarraj <no-reply@mudarraj.example>",
             smtp_security="none",
+            # Each process imports the whole app, so only tests of the default start several.
+            process_count=1,
         )
 
 

@@ -51,7 +51,7 @@ class Settings(StorageSettings):
 
     host: str = "127.0.0.1"
     port: int = 8000
-    process_count: Annotated[int, Field(ge=1)] = 1
+    process_count: Annotated[int, Field(ge=1)] = 2
     trusted_proxies: str = "127.0.0.1"
     media_accel_prefix: str | None = None
     max_codes_per_client_address: int = 5000

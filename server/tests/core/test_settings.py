@@ -29,6 +29,11 @@ def test_production_entry_names_each_missing_variable():
         create_production_context()
 
 
+@pytest.mark.usefixtures("complete_environment")
+def test_default_process_count_is_two():
+    assert load_settings().process_count == 2
+
+
 def test_short_secret_key_is_refused(complete_environment):
     complete_environment["MUDARRAJ_SECRET_KEY"] = "secret"
     with pytest.raises(ConfigurationError, match="MUDARRAJ_SECRET_KEY"):

@@ -8,8 +8,10 @@ import time
 from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
+from urllib.parse import urlsplit
 
 import httpx2
+import psutil
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 CLI_COMMAND = [sys.executable, "-m", "mudarraj.cli"]
@@ -19,6 +21,18 @@ CLI_COMMAND = [sys.executable, "-m", "mudarraj.cli"]
 class ServerProcess:
     url: str
     process: subprocess.Popen
+
+    def kill(self):
+        """Send SIGKILL to the supervisor and its workers, and wait until the port is free."""
+        children = psutil.Process(self.process.pid).children()
+        for process in [self.process, *children]:
+            process.kill()
+        wait_until(lambda: not is_listening(urlsplit(self.url).port))
+
+
+def is_listening(port):
+    with socket.socket() as connection:
+        return connection.connect_ex(("127.0.0.1", port)) == 0
 
 
 def find_free_port():
