@@ -23,20 +23,29 @@ def create_backup(settings: StorageSettings, output_directory: Path, now: dateti
     require_sqlite(settings)
     if not settings.sqlite_path.exists():
         raise ConfigurationError(f"the database {settings.sqlite_path} does not exist")
-    complete_paths = [path for path in list_backups(output_directory) if not path.suffix]
-    previous_path = max(complete_paths, default=None)
+    previous_path = find_newest_backup(output_directory)
     backup_path = output_directory / now.strftime(NAME_FORMAT)
     incomplete_path = backup_path.with_suffix(INCOMPLETE_SUFFIX)
     incomplete_path.mkdir(mode=0o700, parents=True)
+    try:
+        write_snapshot(settings, incomplete_path, previous_path)
+    except BaseException:
+        # Otherwise each failure would keep its space for 14 days, and the disk would stay full.
+        shutil.rmtree(incomplete_path)
+        raise
+    return incomplete_path.rename(backup_path)
 
+
+def write_snapshot(
+    settings: StorageSettings, backup_path: Path, previous_path: Path | None
+) -> None:
     # The first pass keeps files that are deleted after the snapshot, and the second adds those
     # that were created before it.
-    copy_files(settings, incomplete_path, previous_path)
+    copy_files(settings, backup_path, previous_path)
     with closing(dbapi2.connect(settings.sqlite_path)) as connection:
-        connection.execute("VACUUM INTO ?", [str(incomplete_path / settings.sqlite_path.name)])
-    copy_files(settings, incomplete_path, previous_path)
+        connection.execute("VACUUM INTO ?", [str(backup_path / settings.sqlite_path.name)])
+    copy_files(settings, backup_path, previous_path)
     os.sync()
-    return incomplete_path.rename(backup_path)
 
 
 def delete_expired_backups(output_directory: Path, now: datetime) -> None:
@@ -66,6 +75,16 @@ def list_backups(output_directory: Path) -> list[Path]:
     return [*output_directory.glob(pattern), *output_directory.glob(pattern + INCOMPLETE_SUFFIX)]
 
 
+def find_newest_backup(output_directory: Path) -> Path | None:
+    return max((path for path in list_backups(output_directory) if not path.suffix), default=None)
+
+
+def raise_unless_deleted(error: OSError) -> None:
+    """The server may delete a directory during the walk. Any other error would lose its files."""
+    if not isinstance(error, FileNotFoundError):
+        raise error
+
+
 def copy_files(settings: StorageSettings, backup_path: Path, previous_path: Path | None) -> None:
     """Stored files never change, so those in the previous backup become hard links to it."""
     for directory in (
@@ -73,8 +92,7 @@ def copy_files(settings: StorageSettings, backup_path: Path, previous_path: Path
         settings.cover_directory,
         settings.upload_directory,
     ):
-        # Unlike Path.rglob, os.walk skips a directory that the server deletes during the walk.
-        for parent, _, file_names in os.walk(directory):
+        for parent, _, file_names in os.walk(directory, onerror=raise_unless_deleted):
             for source in (Path(parent, name) for name in file_names):
                 relative_path = source.relative_to(settings.data_directory)
                 target = backup_path / relative_path

@@ -2,10 +2,16 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
+from pysqlite3 import dbapi2
 
 from mudarraj.core.clock import SystemClock
-from mudarraj.core.settings import StorageSettings
-from mudarraj.operations.backup import create_backup, delete_expired_backups, restore_backup
+from mudarraj.core.settings import ConfigurationError, StorageSettings
+from mudarraj.operations.backup import (
+    create_backup,
+    delete_expired_backups,
+    find_newest_backup,
+    restore_backup,
+)
 
 app = typer.Typer()
 
@@ -16,7 +22,13 @@ def back_up_data(output_directory: Annotated[Path, typer.Argument(file_okay=Fals
     now = SystemClock().now()
     # First, so that a backup that keeps failing does not keep erased users past the limit.
     delete_expired_backups(output_directory, now)
-    typer.echo(create_backup(StorageSettings(), output_directory, now))
+    try:
+        typer.echo(create_backup(StorageSettings(), output_directory, now))
+    except (ConfigurationError, OSError, dbapi2.Error) as error:
+        newest_path = find_newest_backup(output_directory)
+        state = f"The newest backup is {newest_path}." if newest_path else "No backup remains."
+        typer.echo(f"Error: the backup failed: {error}\n{state}", err=True)
+        raise typer.Exit(1) from None
 
 
 @app.command("restore")

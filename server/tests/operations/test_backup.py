@@ -1,5 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
 from sqlalchemy import select
@@ -34,6 +34,17 @@ def backup_path(settings, output_directory, clock):
     return create_backup(settings, output_directory, clock.now())
 
 
+@pytest.fixture
+def run_failing_backup(settings, output_directory):
+    def run_command():
+        # A file in its place makes the directory unreadable, even for root.
+        settings.upload_directory.touch()
+        environment = {"MUDARRAJ_DATA_DIRECTORY": str(settings.data_directory)}
+        return CliRunner().invoke(app, ["backup", str(output_directory)], env=environment)
+
+    return run_command
+
+
 def test_backup_under_write_load_holds_every_earlier_commit(
     factory, settings, output_directory, target, clock
 ):
@@ -44,10 +55,11 @@ def test_backup_under_write_load_holds_every_earlier_commit(
             committed_ids.append(factory.create_user().id)
 
     with ThreadPoolExecutor(1) as pool:
-        pool.submit(create_users)
+        writes = pool.submit(create_users)
         wait_until(lambda: len(committed_ids) >= 20)
         expected_ids = set(committed_ids)
         restore_backup(target, create_backup(settings, output_directory, clock.now()))
+        writes.result()
 
     assert (
         Database(target).read(lambda session: set(session.scalars(select(User.id)))) >= expected_ids
@@ -64,20 +76,40 @@ def test_later_backup_shares_unchanged_files(settings, output_directory, backup_
     assert (later_path / VIDEO_PATH).samefile(backup_path / VIDEO_PATH)
 
 
-@pytest.mark.parametrize(("age_days", "is_kept"), [(13, True), (14, False)])
-def test_backup_is_kept_for_14_days(output_directory, backup_path, clock, age_days, is_kept):
-    delete_expired_backups(output_directory, clock.now() + timedelta(days=age_days))
+@pytest.mark.parametrize(
+    ("age", "is_kept"), [(timedelta(days=14, seconds=-1), True), (timedelta(days=14), False)]
+)
+def test_backup_is_kept_for_14_days(output_directory, backup_path, clock, age, is_kept):
+    delete_expired_backups(output_directory, clock.now() + age)
     assert backup_path.exists() is is_kept
 
 
-def test_expired_backup_is_deleted_when_the_new_one_fails(output_directory, target):
-    expired_path = output_directory / "mudarraj-20200101T000000Z"
-    expired_path.mkdir(parents=True)
-    environment = {"MUDARRAJ_DATA_DIRECTORY": str(target.data_directory)}
+def test_expired_backup_is_deleted_when_the_new_one_fails(output_directory, run_failing_backup):
+    (output_directory / "mudarraj-20200101T000000Z").mkdir(parents=True)
 
-    result = CliRunner().invoke(app, ["backup", str(output_directory)], env=environment)
+    run_failing_backup()
 
-    assert (result.exit_code, expired_path.exists()) == (1, False)
+    assert list(output_directory.iterdir()) == []
+
+
+def test_failure_sets_the_exit_status_and_names_the_cause(run_failing_backup):
+    result = run_failing_backup()
+
+    assert result.exit_code == 1
+    assert "the backup failed: [Errno 20] Not a directory" in result.stderr
+
+
+def test_failure_reports_that_no_backup_remains(run_failing_backup):
+    assert "No backup remains." in run_failing_backup().stderr
+
+
+def test_failure_keeps_and_names_the_newest_backup(settings, output_directory, run_failing_backup):
+    newest_path = create_backup(settings, output_directory, datetime.now(UTC) - timedelta(days=13))
+
+    result = run_failing_backup()
+
+    assert f"The newest backup is {newest_path}." in result.stderr
+    assert list(output_directory.iterdir()) == [newest_path]
 
 
 def test_retention_ignores_other_directories(output_directory, clock):
