@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import Boolean, bindparam, exists
 from sqlalchemy.orm import Session
 
 from mudarraj.core.database import build_insert
@@ -19,10 +19,10 @@ def create_notifications(
     """Store `message` for each user. Delivery starts after the caller's transaction commits."""
     if not user_ids:
         return
-    muting_user_ids = session.scalars(
-        select(MutedNotificationKind.user_id).where(MutedNotificationKind.kind == message.kind)
+    is_muted = exists().where(
+        MutedNotificationKind.user_id == bindparam("recipient_id"),
+        MutedNotificationKind.kind == message.kind,
     )
-    unalerted_user_ids = {*muting_user_ids, *silent_user_ids}
     values = {
         "kind": message.kind,
         "title_ar": message.title.ar,
@@ -37,9 +37,16 @@ def create_notifications(
     }
     session.flush()
     session.connection().execute(
-        build_insert(session, Notification).on_conflict_do_nothing(),
+        build_insert(session, Notification)
+        .values(is_silent=bindparam("is_silenced", type_=Boolean) | is_muted)
+        .on_conflict_do_nothing(),
         [
-            {**values, "user_id": user_id, "is_silent": user_id in unalerted_user_ids}
+            {
+                **values,
+                "user_id": user_id,
+                "recipient_id": user_id,
+                "is_silenced": user_id in silent_user_ids,
+            }
             for user_id in sorted(user_ids)
         ],
     )
