@@ -4,7 +4,7 @@ from fastapi import APIRouter, Query
 
 from mudarraj.auth.caller import CallerDependency
 from mudarraj.core.schemas import Id, Page
-from mudarraj.transcripts import service
+from mudarraj.transcripts import search, service
 from mudarraj.transcripts.schemas import Transcript, TranscriptMatch, TranscriptQuery
 
 router = APIRouter(tags=["transcripts"])
@@ -19,4 +19,4 @@ async def list_transcripts(id: Id, caller: CallerDependency) -> Page[Transcript]
 async def search_transcripts(
     id: Id, query: Annotated[TranscriptQuery, Query()], caller: CallerDependency
 ) -> Page[TranscriptMatch]:
-    return await caller.run_slow_read(service.search_transcripts, id, query)
+    return await caller.run_slow_read(search.search_transcripts, id, query)

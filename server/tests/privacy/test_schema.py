@@ -11,7 +11,8 @@ from tests.support.personal_data import find_columns_containing
 TABLES = Base.metadata.tables
 # Before adding a table here, confirm that it cannot identify a user, or erase its rows.
 TABLES_WITHOUT_USER_COLUMN = {
-    *("universities", "colleges", "majors", "lectures", "transcript_cues", "catalogue_version"),
+    *("universities", "colleges", "majors", "lectures", "catalogue_version"),
+    *("transcripts", "transcript_cues"),
     *("media_assets", "download_files", "encoding_jobs", "notification_batch_counter"),
     *("vouchers", "voucher_charges", "used_passkey_challenges"),
     *("administrators", "administrator_sessions"),

@@ -3,7 +3,8 @@ from typer.testing import CliRunner
 
 from mudarraj.cli import app
 from mudarraj.transcripts.schemas import Cue
-from mudarraj.transcripts.service import PAGE_SIZE, list_transcript_languages, save_transcript
+from mudarraj.transcripts.search import PAGE_SIZE
+from mudarraj.transcripts.service import list_transcript_languages, save_transcript
 from tests.support.assertions import assert_error
 
 
@@ -89,6 +90,33 @@ def test_search_uses_the_catalogue_normalisation(lecture, save_texts, search_cou
     save_texts(lecture, "About 50 coronary arteries", text)
 
     assert list_texts(search_course(query)) == [text]
+
+
+def test_phrase_that_spans_two_cues_is_one_match(lecture, save_texts, search_course):
+    save_texts(lecture, "Blood returns", "through the coronary", "sinus to the atrium")
+
+    [match] = search_course("coronary sinus").json()["items"]
+
+    assert (match["startMs"], match["text"]) == (1000, "through the coronary sinus to the atrium")
+
+
+def test_cue_with_every_term_is_not_joined_to_its_neighbours(lecture, save_texts, search_course):
+    save_texts(lecture, "coronary artery", "coronary sinus", "sinus node")
+
+    assert list_texts(search_course("coronary sinus")) == ["coronary sinus"]
+
+
+def test_terms_in_cues_that_are_not_consecutive_do_not_match(lecture, save_texts, search_course):
+    save_texts(lecture, "coronary artery", "atrium", "sinus node")
+
+    assert list_texts(search_course("coronary sinus")) == []
+
+
+def test_search_finds_the_words_of_a_replaced_transcript(lecture, save_texts, search_course):
+    save_texts(lecture, "atrium")
+    save_texts(lecture, "ventricle")
+
+    assert list_texts(search_course("ventricle")) == ["ventricle"]
 
 
 def test_matches_are_in_lecture_order_with_their_times(factory, course, save_texts, search_course):
