@@ -115,7 +115,7 @@ class Lecture(Base):
     order: Mapped[int]
     title_ar: Mapped[str] = mapped_column(default="")
     title_en: Mapped[str] = mapped_column(default="")
-    media_id: Mapped[str | None]
+    media_id: Mapped[str | None] = mapped_column(index=True)
     """Null until the video is encoded. Students see only lectures that have media."""
     duration_sec: Mapped[int] = mapped_column(default=0)
     size_sd_bytes: Mapped[int] = mapped_column(BigInteger, default=0)

@@ -1,12 +1,16 @@
 class DomainError(Exception):
-    """A refusal. The app translates `code`; `detail` is technical English."""
+    """A refusal. The app translates `code`; `detail` is technical English.
+
+    `parameters` fill the back office's translation of `code`.
+    """
 
     status_code = 400
 
-    def __init__(self, code: str, detail: str) -> None:
+    def __init__(self, code: str, detail: str, **parameters: object) -> None:
         super().__init__(detail)
         self.code = code
         self.detail = detail
+        self.parameters = parameters
 
 
 class UnauthorizedError(DomainError):

@@ -36,8 +36,7 @@ LONG_RUN_PATTERN = re.compile(r"\s{200}|\d{200}")
 
 
 class SubtitleError(InvalidInputError):
-    def __init__(self, detail: str) -> None:
-        super().__init__("subtitles_invalid", detail)
+    """A caption file is refused. The back office has a message for each `code`."""
 
 
 def parse_subtitles(content: bytes, file_name: str) -> list[Cue]:
@@ -45,24 +44,32 @@ def parse_subtitles(content: bytes, file_name: str) -> list[Cue]:
     readers = {".vtt": _read_webvtt, ".srt": _read_srt}
     suffix = PurePath(file_name).suffix.lower()
     if suffix not in readers:
-        raise SubtitleError(f"The file name must end in .vtt or .srt, but is {file_name!r}.")
+        raise SubtitleError(
+            "subtitles_type_unknown",
+            f"The file name must end in .vtt or .srt, but is {file_name!r}.",
+        )
     cues = list(readers[suffix](_decode_text(content)))
     for number, cue in enumerate(cues, start=1):
         _check_cue(cue, number)
     if not any(cue.text for cue in cues):
-        raise SubtitleError("The file has no cues.")
+        raise SubtitleError("subtitles_empty", "The file has no cues.")
     return sorted((cue for cue in cues if cue.text), key=lambda cue: cue.start_ms)
 
 
 def _decode_text(content: bytes) -> str:
     if len(content) > MAX_FILE_SIZE:
-        raise SubtitleError(f"The file is larger than {MAX_FILE_SIZE // 1024**2} MiB.")
+        limit = MAX_FILE_SIZE // 1024**2
+        raise SubtitleError("file_too_large", f"The file is larger than {limit} MiB.", limit=limit)
     try:
         text = io.TextIOWrapper(io.BytesIO(content), encoding="utf-8-sig").read()
     except UnicodeDecodeError as error:
-        raise SubtitleError("The file is not UTF-8 text. Save it as UTF-8.") from error
+        raise SubtitleError(
+            "subtitles_not_utf8", "The file is not UTF-8 text. Save it as UTF-8."
+        ) from error
     if "\0" in text:
-        raise SubtitleError("The file contains NUL characters. Save it as UTF-8.")
+        raise SubtitleError(
+            "subtitles_not_utf8", "The file contains NUL characters. Save it as UTF-8."
+        )
     return text
 
 
@@ -70,9 +77,16 @@ def _read_webvtt(text: str) -> Iterator[Cue]:
     try:
         document = webvtt.from_string(PADDED_SEPARATOR_PATTERN.sub("", text), strict=True)
     except webvtt.MalformedFileError as error:
-        raise SubtitleError("The first line of a .vtt file must be WEBVTT.") from error
+        raise SubtitleError(
+            "subtitles_header_missing", "The first line of a .vtt file must be WEBVTT."
+        ) from error
     except webvtt.WebVTTError as error:
-        raise SubtitleError(f"Malformed WebVTT: {str(error)[:MAX_EXCERPT_LENGTH]}") from error
+        cause = str(error)[:MAX_EXCERPT_LENGTH]
+        # The library's errors have no attribute for the line.
+        [line_number] = re.findall(r"^line (\d+)", cause) or ["?"]
+        raise SubtitleError(
+            "subtitles_malformed", f"Malformed WebVTT: {cause}", line=line_number
+        ) from error
     for caption in document.captions:
         yield Cue(
             start_ms=caption.start_time.in_milliseconds(),
@@ -90,7 +104,9 @@ def _read_srt(text: str) -> Iterator[Cue]:
     except srt.SRTParseError as error:
         raise _build_srt_error(text, error.expected_start) from error
     except OverflowError as error:
-        raise SubtitleError("Malformed SRT: a timestamp is out of range.") from error
+        raise SubtitleError(
+            "subtitles_time_invalid", "Malformed SRT: a timestamp is out of range."
+        ) from error
     for subtitle in subtitles:
         if block := MERGED_BLOCK_PATTERN.search(subtitle.content):
             raise _build_srt_error(text, text.find(subtitle.content) + block.start())
@@ -105,8 +121,10 @@ def _build_srt_error(text: str, offset: int) -> SubtitleError:
     line_number = text.count("\n", 0, offset) + 1
     excerpt = text[offset : offset + MAX_EXCERPT_LENGTH].split("\n\n")[0]
     return SubtitleError(
+        "subtitles_malformed",
         f"Malformed SRT: line {line_number}: expected a cue with a timing line such as "
-        f"'00:00:01,000 --> 00:00:04,000', but found {excerpt!r}."
+        f"'00:00:01,000 --> 00:00:04,000', but found {excerpt!r}.",
+        line=line_number,
     )
 
 
@@ -121,9 +139,18 @@ def _strip_line_ends(text: str) -> str:
 def _check_cue(cue: Cue, number: int) -> None:
     if cue.end_ms < cue.start_ms:
         raise SubtitleError(
-            f"Cue {number} ends at {cue.end_ms} ms, before its start at {cue.start_ms} ms."
+            "subtitles_cue_reversed",
+            f"Cue {number} ends at {cue.end_ms} ms, before its start at {cue.start_ms} ms.",
+            number=number,
         )
     if cue.end_ms > MAX_INTEGER:
-        raise SubtitleError(f"Cue {number} has a timestamp that is out of range.")
+        raise SubtitleError(
+            "subtitles_time_invalid", f"Cue {number} has a timestamp that is out of range."
+        )
     if len(cue.text) > MAX_CUE_LENGTH:
-        raise SubtitleError(f"Cue {number} is longer than {MAX_CUE_LENGTH} characters.")
+        raise SubtitleError(
+            "subtitles_cue_too_long",
+            f"Cue {number} is longer than {MAX_CUE_LENGTH} characters.",
+            number=number,
+            limit=MAX_CUE_LENGTH,
+        )
