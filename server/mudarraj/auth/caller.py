@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 
 from mudarraj.accounts.actor import Actor
 from mudarraj.auth.devices import load_actor
-from mudarraj.auth.tokens import decode_token
+from mudarraj.auth.tokens import decode_token, verify_signature
 from mudarraj.core.context import Context, get_context
 from mudarraj.core.errors import UnauthorizedError
 
@@ -68,6 +68,13 @@ def authenticate_token(context: Context, access_token: str) -> Caller:
     return Caller(context, claims.device_id, now)
 
 
+def get_bearer_token(request: Request) -> str:
+    scheme, _, token = request.headers.get("authorization", "").partition(" ")
+    if scheme.lower() != "bearer":
+        raise UnauthorizedError("token_missing", "the Authorization header has no bearer token")
+    return token
+
+
 class BearerAuthentication(SecurityBase):
     """The security scheme and the dependency in one, because each nested dependency costs CPU."""
 
@@ -75,10 +82,17 @@ class BearerAuthentication(SecurityBase):
     scheme_name = "AccessToken"
 
     async def __call__(self, request: Request) -> Caller:
-        scheme, _, token = request.headers.get("authorization", "").partition(" ")
-        if scheme.lower() != "bearer":
-            raise UnauthorizedError("token_missing", "the Authorization header has no bearer token")
-        return authenticate_token(await get_context(request), token)
+        return authenticate_token(await get_context(request), get_bearer_token(request))
+
+
+class SignOutAuthentication(BearerAuthentication):
+    """Accepts an expired token, which is all that the app keeps after an offline sign-out."""
+
+    async def __call__(self, request: Request) -> Caller:
+        context, token = await get_context(request), get_bearer_token(request)
+        claims, _expiry = verify_signature(context.settings.secret_key, "access", token)
+        return Caller(context, claims.device_id, context.clock.now())
 
 
 CallerDependency = Annotated[Caller, Depends(BearerAuthentication())]
+SignOutCallerDependency = Annotated[Caller, Depends(SignOutAuthentication())]

@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Request
 
 from mudarraj.auth import codes, devices, service
-from mudarraj.auth.caller import CallerDependency
+from mudarraj.auth.caller import CallerDependency, SignOutCallerDependency
 from mudarraj.auth.schemas import (
     CodeRequest,
     DeviceSummary,
@@ -32,7 +32,7 @@ async def refresh_tokens(body: RefreshRequest, context: ContextDependency) -> To
 
 
 @router.post("/auth/sign-out", status_code=204)
-async def sign_out(caller: CallerDependency) -> None:
+async def sign_out(caller: SignOutCallerDependency) -> None:
     await caller.run_write(devices.revoke_device, caller.device_id)
 
 

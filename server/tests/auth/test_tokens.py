@@ -14,6 +14,10 @@ def get_profile(client, access_token):
     return client.get("/me", headers={"Authorization": f"Bearer {access_token}"})
 
 
+def sign_out(client, access_token):
+    return client.post("/auth/sign-out", headers={"Authorization": f"Bearer {access_token}"})
+
+
 def refresh_tokens(client, tokens):
     return client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
 
@@ -50,5 +54,15 @@ def test_reuse_after_the_successor_revokes_the_device(client, tokens):
 
 
 def test_sign_out_revokes_the_refresh_token(client, tokens):
-    client.post("/auth/sign-out", headers={"Authorization": f"Bearer {tokens['accessToken']}"})
+    sign_out(client, tokens["accessToken"])
     assert_error(refresh_tokens(client, tokens), 401, "device_revoked")
+
+
+def test_expired_access_token_can_sign_out(client, tokens, clock):
+    clock.advance(timedelta(days=30))
+    sign_out(client, tokens["accessToken"])
+    assert_error(refresh_tokens(client, tokens), 401, "device_revoked")
+
+
+def test_sign_out_requires_an_access_tokens_signature(client, tokens):
+    assert_error(sign_out(client, tokens["refreshToken"]), 401, "token_invalid")
