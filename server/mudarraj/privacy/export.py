@@ -32,6 +32,8 @@ WITHHELD_COLUMNS = {
     "passkeys": {"credential_id", "public_key", "sign_count"},
     "payments": {"idempotency_key"},
 }
+# The bookkeeping that every synced table has.
+SYNC_COLUMNS = {"revision", "change_ids"}
 
 
 def list_user_columns(table: Table) -> list[Column[Any]]:
@@ -50,7 +52,7 @@ def build_owner_condition(table: Table, user_id: IdExpression) -> ColumnElement[
 def build_record_query(table: Table) -> Select[*tuple[Any, ...]]:
     # A user id is either the caller's, which the profile has, or another person's.
     omitted_names = {column.name for column in list_user_columns(table)}
-    omitted_names |= WITHHELD_COLUMNS.get(table.name, set())
+    omitted_names |= WITHHELD_COLUMNS.get(table.name, set()) | SYNC_COLUMNS
     columns = [
         column.label(to_camel(column.name))
         for column in table.columns

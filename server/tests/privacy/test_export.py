@@ -37,6 +37,11 @@ def test_export_identifies_no_other_person(people, role):
     assert [value for value in identifiers if value in text] == []
 
 
+def test_export_omits_sync_bookkeeping(people):
+    [note] = get_export(people["student"].user).json()["records"]["notes"]
+    assert {"revision", "changeIds"}.isdisjoint(note)
+
+
 def test_export_has_no_credential(factory, people):
     add_sign_in_code(factory, people["student"])
     assert SECRET not in get_export(people["student"].user).text
