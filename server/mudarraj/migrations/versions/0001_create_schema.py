@@ -228,6 +228,7 @@ def upgrade() -> None:
         sa.Column("weekday", sa.Integer(), nullable=False),
         sa.Column("local_time", sa.String(), nullable=False),
         sa.Column("time_zone", sa.String(), nullable=False),
+        sa.Column("generated_until", sa.DateTime(), nullable=True),
         sa.ForeignKeyConstraint(
             ["therapist_id"],
             ["users.id"],
@@ -619,6 +620,7 @@ def upgrade() -> None:
             ["course_id", "order", "media_id"],
             unique=False,
         )
+        batch_op.create_index(batch_op.f("ix_lectures_media_id"), ["media_id"], unique=False)
 
     op.create_table(
         "payments",
@@ -846,24 +848,18 @@ def upgrade() -> None:
         )
 
     op.create_table(
-        "transcript_cues",
+        "transcripts",
         sa.Column("lecture_id", sa.String(), nullable=False),
         sa.Column("language", sa.String(), nullable=False),
-        sa.Column("cue_index", sa.Integer(), nullable=False),
+        sa.Column("vocabulary", sa.String(), nullable=False),
         sa.Column("search_text", sa.String(), nullable=False),
-        sa.Column("start_ms", sa.Integer(), nullable=False),
-        sa.Column("end_ms", sa.Integer(), nullable=False),
-        sa.Column("text", sa.String(), nullable=False),
         sa.ForeignKeyConstraint(
             ["lecture_id"],
             ["lectures.id"],
-            name=op.f("fk_transcript_cues_lecture_id"),
+            name=op.f("fk_transcripts_lecture_id"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint(
-            "lecture_id", "language", "cue_index", name=op.f("pk_transcript_cues")
-        ),
-        sqlite_with_rowid=False,
+        sa.PrimaryKeyConstraint("lecture_id", "language", name=op.f("pk_transcripts")),
     )
     op.create_table(
         "voucher_charges",
@@ -909,3 +905,23 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("replies", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_replies_author_id"), ["author_id"], unique=False)
+
+    op.create_table(
+        "transcript_cues",
+        sa.Column("lecture_id", sa.String(), nullable=False),
+        sa.Column("language", sa.String(), nullable=False),
+        sa.Column("cue_index", sa.Integer(), nullable=False),
+        sa.Column("start_ms", sa.Integer(), nullable=False),
+        sa.Column("end_ms", sa.Integer(), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lecture_id", "language"],
+            ["transcripts.lecture_id", "transcripts.language"],
+            name=op.f("fk_transcript_cues_lecture_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "lecture_id", "language", "cue_index", name=op.f("pk_transcript_cues")
+        ),
+        sqlite_with_rowid=False,
+    )
