@@ -1,5 +1,9 @@
 /** The keychain cannot list its entries, so a reinstall clears them by these names. */
-export const SECRET_NAMES = ["session", "storageKeys"] as const;
+export const SECRET_NAMES = [
+  "session",
+  "signedOutTokens",
+  "storageKeys",
+] as const;
 
 export type SecretName = (typeof SECRET_NAMES)[number];
 

@@ -3,11 +3,12 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { readData } from "@/lib/api/client";
 import type { Credentials } from "@/lib/api/types";
 import { type Account, openAccount } from "@/services/account/account";
-import { reportUnexpectedError } from "@/services/background-errors";
 import type { DeviceContext } from "@/services/device-context";
 import { selectPendingCount } from "@/store/outbox";
+import { createPersistedStore } from "@/store/persisted-store";
 import { selectLanguage } from "@/store/preferences";
 
+import { createRevocationQueue } from "./revocation-queue";
 import {
   readCredentials,
   removeCredentials,
@@ -41,12 +42,21 @@ export interface Session {
 
 export function createSession(context: DeviceContext): Session {
   const { adapters, api, preferences } = context;
-  const { deviceInfo, errorReporter, network, secureStorage } = adapters;
+  const { deviceInfo, errorReporter, secureStorage, storage } = adapters;
   const store = createStore<SessionState>(() => ({
     status: "restoring",
     account: null,
     hasExpired: false,
   }));
+  // The credentials outlive a wipe, so that the next launch can finish an interrupted one.
+  const wipeStore = createPersistedStore(storage.device, {
+    name: "accountWipe",
+    version: 1,
+    initialState: { isInProgress: false },
+  });
+  const revocations = createRevocationQueue(context);
+  let lastCleanup: Promise<void> = Promise.resolve();
+  let isStopped = false;
 
   async function loadAccount(credentials: Credentials): Promise<Account> {
     // A response can arrive after sign-out, when the credentials are someone else's.
@@ -61,7 +71,9 @@ export function createSession(context: DeviceContext): Session {
       },
       onExpired() {
         if (!isCurrent()) return;
-        endSession({ hasExpired: true }).catch(errorReporter.report);
+        void endSession(account, {
+          hasExpired: !account.privacy.isDeletionRequestSent(),
+        });
       },
     });
     const account = await openAccount(context, credentials.user, tokens);
@@ -69,27 +81,49 @@ export function createSession(context: DeviceContext): Session {
   }
 
   function activateAccount(account: Account): void {
+    // `stop` can be called while the account opens.
+    if (isStopped) return account.stop();
     store.setState({ status: "signedIn", account, hasExpired: false });
     account.start();
   }
 
-  async function endSession({
-    hasExpired,
-  }: Pick<SessionState, "hasExpired">): Promise<void> {
-    store.getState().account?.stop();
-    store.setState({ status: "signedOut", account: null, hasExpired });
+  async function removeAccountData(account: Account): Promise<void> {
+    wipeStore.setState({ isInProgress: true });
+    await account.wipe();
     await removeCredentials(secureStorage);
+    wipeStore.setState({ isInProgress: false });
+  }
+
+  /** Keeps the account's data only if the session has expired. Never rejects. */
+  function endSession(
+    account: Account,
+    { hasExpired }: Pick<SessionState, "hasExpired">,
+  ): Promise<void> {
+    account.stop();
+    store.setState({ status: "signedOut", account: null, hasExpired });
+    lastCleanup = (
+      hasExpired ? removeCredentials(secureStorage) : removeAccountData(account)
+    ).catch(errorReporter.report);
+    return lastCleanup;
   }
 
   async function wipeAccount(account: Account): Promise<void> {
-    await endSession({ hasExpired: false });
-    await account.wipe();
+    await lastCleanup;
+    const state = store.getState();
+    // A refused request can have wiped it already, and another account can have signed in since.
+    if (state.account !== account && !state.hasExpired) return;
+    await endSession(account, { hasExpired: false });
   }
 
   async function restoreSession(): Promise<void> {
     try {
       const credentials = await readCredentials(secureStorage);
-      if (credentials) return activateAccount(await loadAccount(credentials));
+      if (credentials) {
+        const account = await loadAccount(credentials);
+        return wipeStore.getState().isInProgress
+          ? endSession(account, { hasExpired: false })
+          : activateAccount(account);
+      }
     } catch (error) {
       errorReporter.report(error);
     }
@@ -98,7 +132,9 @@ export function createSession(context: DeviceContext): Session {
 
   async function signIn(credentials: Credentials): Promise<void> {
     await restored;
+    await lastCleanup;
     store.getState().account?.stop();
+    wipeStore.setState({ isInProgress: false });
     await writeCredentials(secureStorage, credentials);
     const account = await loadAccount(credentials);
     // Data kept from a forced sign-out holds an older copy of the user.
@@ -118,17 +154,13 @@ export function createSession(context: DeviceContext): Session {
         return "pendingChanges";
       }
     }
-    if (network.getStatus().isOnline) {
-      // Revoking the device is best effort: its tokens are deleted either way.
-      await account.api
-        .POST("/auth/sign-out")
-        .catch((error) => reportUnexpectedError(errorReporter, error));
-    }
-    await wipeAccount(account);
+    await revocations.add(account.tokens.getAccessToken());
+    await Promise.all([wipeAccount(account), revocations.flush()]);
     return "signedOut";
   }
 
   const restored = restoreSession();
+  void revocations.flush();
 
   return {
     store,
@@ -145,6 +177,10 @@ export function createSession(context: DeviceContext): Session {
       await signIn(await readData(api.POST("/auth/verify", { body })));
     },
     wipeAccount,
-    stop: () => store.getState().account?.stop(),
+    stop() {
+      isStopped = true;
+      revocations.stop();
+      store.getState().account?.stop();
+    },
   };
 }

@@ -1,34 +1,58 @@
 import { deleteAccount } from "@/services/privacy/delete-account";
 import { dropNextResponse } from "@/test/support/drop-response";
-import { launchServices } from "@/test/support/services/launch-services";
+import {
+  launchServices,
+  type TestDevice,
+} from "@/test/support/services/launch-services";
 
-async function launchWithStorageSpy() {
-  const device = await launchServices();
-  const deleteStorage = jest.spyOn(device.adapters.storage, "deleteEncrypted");
-  return { device, deleteStorage };
+async function failToDelete({ account, services }: TestDevice) {
+  await expect(deleteAccount(services.session, account)).rejects.toThrow();
 }
 
-it("removes the device's data when the response to a deletion request is lost", async () => {
-  const { device, deleteStorage } = await launchWithStorageSpy();
-  const { account, services } = device;
-  const deletedStorageId = new Promise((resolve) =>
-    deleteStorage.mockImplementation(resolve),
-  );
+async function hasAccountData({ adapters, requests, user }: TestDevice) {
+  await requests.waitUntilIdle();
+  const keys = await adapters.secureStorage.getItem("storageKeys");
+  return keys?.includes(user.user.id);
+}
+
+it("removes the device's data when the response is lost", async () => {
+  const device = await launchServices();
   dropNextResponse("DELETE /me");
 
-  await expect(deleteAccount(services.session, account)).rejects.toThrow();
-  await account.sync();
+  await failToDelete(device);
+  await device.account.sync();
 
-  expect(await deletedStorageId).toContain(account.userId);
+  expect(await hasAccountData(device)).toBe(false);
 });
 
-it("keeps the device's data when a deletion request does not reach the server", async () => {
-  const { device, deleteStorage } = await launchWithStorageSpy();
-  const { account, services } = device;
-  device.requests.abort("DELETE /me");
+it("removes the device's data after a lost response and a force-quit", async () => {
+  const device = await launchServices();
+  dropNextResponse("DELETE /me");
 
-  await expect(deleteAccount(services.session, account)).rejects.toThrow();
+  await failToDelete(device);
+  await device.relaunch();
+
+  expect(await hasAccountData(device)).toBe(false);
+});
+
+it("keeps the device's data when a revocation follows a request that never arrived", async () => {
+  const device = await launchServices();
+  const { account } = device;
+  device.requests.abort("DELETE /me");
+  await failToDelete(device);
   await account.sync();
 
-  expect(deleteStorage).not.toHaveBeenCalled();
+  await account.api.POST("/auth/sign-out");
+  await account.sync();
+
+  expect(await hasAccountData(device)).toBe(true);
+});
+
+it("shows an expired session when the device was revoked before the request", async () => {
+  const device = await launchServices();
+  await device.account.api.POST("/auth/sign-out");
+
+  await failToDelete(device);
+
+  expect(device.sessionState.hasExpired).toBe(true);
 });

@@ -71,6 +71,18 @@ describe("signing in", () => {
   });
 });
 
+it("starts no timer if the services stop while the session is restored", async () => {
+  const device = await launchServices();
+  device.goOffline();
+  const relaunching = device.relaunch();
+  const startTimer = jest.spyOn(device.adapters.clock, "startTimer");
+
+  device.services.stop();
+  await relaunching;
+
+  expect(startTimer).not.toHaveBeenCalled();
+});
+
 describe("an expired access token", () => {
   it("is refreshed once for five simultaneous requests", async () => {
     const device = await launchServices();
@@ -197,6 +209,47 @@ describe("signing out", () => {
     await device.services.session.signOut();
 
     await expect(api.GET("/me")).rejects.toMatchObject({ status: 401 });
+  });
+
+  it("revokes the device at a later launch if it was offline", async () => {
+    const device = await launchServices();
+    const { api } = device.account;
+    device.goOffline();
+    await device.services.session.signOut();
+    await server.advanceClock(PAST_TOKEN_LIFETIME_SEC);
+    await device.relaunch();
+
+    device.goOnline();
+    await device.requests.waitUntilIdle();
+
+    await expect(api.GET("/me")).rejects.toMatchObject({ status: 401 });
+  });
+
+  it("keeps no token once the device is revoked", async () => {
+    const device = await launchServices();
+
+    await device.services.session.signOut();
+
+    expect(await device.adapters.secureStorage.getItem("signedOutTokens")).toBe(
+      "[]",
+    );
+  });
+
+  it("is finished at the next launch after a force-quit", async () => {
+    const device = await launchServices();
+    const wipeStarted = Promise.withResolvers<void>();
+    jest.spyOn(device.account, "wipe").mockImplementation(() => {
+      wipeStarted.resolve();
+      return new Promise(() => {});
+    });
+    void device.services.session.signOut();
+    await wipeStarted.promise;
+
+    await device.relaunch();
+
+    expect(await device.adapters.secureStorage.getItem("storageKeys")).toBe(
+      "{}",
+    );
   });
 
   it("removes the tokens, the key and the stored data", async () => {
