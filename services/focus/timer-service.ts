@@ -25,6 +25,7 @@ export interface TimerService {
   remainingSecStore: StoreApi<number>;
   dispatch(action: TimerAction): void;
   startFocus(durationMin?: number): void;
+  /** Final: no later action starts the countdown again. */
   stopTicking(): void;
 }
 
@@ -36,13 +37,14 @@ export function createTimerService(
   const store = createTimerStore(storage);
   const remainingSecStore = createStore<number>(() => 0);
   let cancelTick: CancelTimer | undefined;
+  let isStopped = false;
 
   function updateCountdown({ run }: Timer, nowMs: number): void {
     cancelTick?.();
     if (!run) return;
     const remainingMs = run.durationMs - getElapsedMs(run, nowMs);
     remainingSecStore.setState(Math.ceil(remainingMs / 1000), true);
-    if (run.resumedAtMs === null || !appState.isActive()) return;
+    if (isStopped || run.resumedAtMs === null || !appState.isActive()) return;
     cancelTick = clock.startTimer(
       () => dispatch({ type: "tick" }),
       remainingMs % 1000 || 1000,
@@ -71,6 +73,9 @@ export function createTimerService(
     dispatch,
     startFocus: (durationMin = getSettings().focusMin) =>
       dispatch({ type: "start", id: random.createId(), durationMin }),
-    stopTicking: () => cancelTick?.(),
+    stopTicking() {
+      isStopped = true;
+      cancelTick?.();
+    },
   };
 }

@@ -51,6 +51,18 @@ async function launchOffline() {
 }
 
 describe("timer", () => {
+  it("does not tick again when it is refreshed after a stop", async () => {
+    const device = await launchOffline();
+    const { focus } = device.account;
+    focus.timer.startFocus();
+    device.services.stop();
+    const startTimer = jest.spyOn(device.adapters.clock, "startTimer");
+
+    await focus.refresh();
+
+    expect(startTimer).not.toHaveBeenCalled();
+  });
+
   it("alerts once at minute 30 and records 25 minutes after a 5-minute pause", async () => {
     const device = await launchOffline();
     const { timer } = device.account.focus;
