@@ -162,8 +162,6 @@ export function createFakeLocalNotifications(
     listScheduledIds: async () => readState().scheduled.map(({ id }) => id),
     cancel: async (id) =>
       updateState(({ scheduled }) => ({ scheduled: excludeId(scheduled, id) })),
-    dismiss: async (id) =>
-      updateState(({ presented }) => ({ presented: excludeId(presented, id) })),
     dismissAll: async () => updateState(() => ({ presented: [] })),
     subscribeToTaps(listener) {
       tapListeners.add(listener);

@@ -1,8 +1,6 @@
-import type { LectureProgress } from "@/lib/progress/lecture-progress";
+import type { ProgressByLectureId } from "@/lib/progress/lecture-progress";
 
 import type { Lecture } from "./course";
-
-export type ProgressByLectureId = Partial<Record<string, LectureProgress>>;
 
 /**
  * The first unfinished lecture from the most recently watched one onwards,

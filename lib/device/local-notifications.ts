@@ -45,7 +45,6 @@ export interface LocalNotifications {
   schedule(notification: ScheduledNotification): Promise<void>;
   listScheduledIds(): Promise<string[]>;
   cancel(id: string): Promise<void>;
-  dismiss(id: string): Promise<void>;
   dismissAll(): Promise<void>;
   /** Reports each tap once, including one that came before the subscription, as at launch. */
   subscribeToTaps(listener: (link: string) => void): Unsubscribe;

@@ -1,9 +1,9 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import type { Schemas } from "@/lib/api/types";
 import type { Lecture } from "@/lib/catalogue/course";
 import type { NetworkStatus } from "@/lib/device/network";
 import type { MediaQuality } from "@/lib/player/quality";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const DOWNLOAD_QUALITIES: MediaQuality[] = ["sd", "hd", "audio"];
 
@@ -63,7 +63,9 @@ export function getFractionDone({ bytesDone, sizeBytes }: Download): number {
 export function getDaysLeft({ licence }: Download, timeMs: number): number {
   if (!licence) return 0;
   const remainingMs = Date.parse(licence.expiresAt) - timeMs;
-  return remainingMs > 0 ? Math.max(Math.round(remainingMs / DAY_MS), 1) : 0;
+  return remainingMs > 0
+    ? Math.max(Math.round(remainingMs / millisecondsInDay), 1)
+    : 0;
 }
 
 export function getWaitReason(

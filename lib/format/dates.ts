@@ -1,3 +1,8 @@
+import {
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+} from "date-fns/constants";
 import { format } from "date-fns/format";
 import { ar } from "date-fns/locale/ar";
 import { enUS } from "date-fns/locale/en-US";
@@ -11,13 +16,12 @@ import { formatDigits } from "./numbers";
 export type DateInput = Date | string | number;
 
 const LOCALES = { ar, en: enUS };
-const DAY_MS = 86_400_000;
 const RELATIVE_UNITS = [
-  { name: "years", durationMs: 365 * DAY_MS },
-  { name: "months", durationMs: 30 * DAY_MS },
-  { name: "days", durationMs: DAY_MS },
-  { name: "hours", durationMs: 3_600_000 },
-  { name: "minutes", durationMs: 60_000 },
+  { name: "years", durationMs: 365 * millisecondsInDay },
+  { name: "months", durationMs: 30 * millisecondsInDay },
+  { name: "days", durationMs: millisecondsInDay },
+  { name: "hours", durationMs: millisecondsInHour },
+  { name: "minutes", durationMs: millisecondsInMinute },
 ] as const;
 
 // Explicit patterns keep the calendar Gregorian on devices whose locale defaults to Hijri.

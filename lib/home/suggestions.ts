@@ -4,11 +4,11 @@ import {
   isCourseLocked,
   type Lecture,
 } from "@/lib/catalogue/course";
-import {
-  findNextLecture,
-  type ProgressByLectureId,
-} from "@/lib/catalogue/next-lecture";
-import type { LectureProgress } from "@/lib/progress/lecture-progress";
+import { findNextLecture } from "@/lib/catalogue/next-lecture";
+import type {
+  LectureProgress,
+  ProgressByLectureId,
+} from "@/lib/progress/lecture-progress";
 import { selectCourseProgress } from "@/lib/progress/selectors";
 
 const CONTINUE_WATCHING_COUNT = 3;

@@ -24,15 +24,16 @@ export function groupNotesByLecture(
   { lectures }: Pick<Course, "lectures">,
   notes: Note[],
 ): NoteGroup[] {
-  const lecturesById = new Map(
-    lectures.map((lecture) => [lecture.id, lecture]),
-  );
-  return [...lectures, undefined]
-    .map((lecture) => ({
-      lecture,
-      notes: notes.filter(
-        (note) => lecturesById.get(note.lectureId) === lecture,
-      ),
-    }))
-    .filter((group) => group.notes.length > 0);
+  const lectureIds = new Set(lectures.map(({ id }) => id));
+  const notesByLectureId = new Map<string | undefined, Note[]>();
+  for (const note of notes) {
+    const key = lectureIds.has(note.lectureId) ? note.lectureId : undefined;
+    const groupNotes = notesByLectureId.get(key) ?? [];
+    groupNotes.push(note);
+    notesByLectureId.set(key, groupNotes);
+  }
+  return [...lectures, undefined].flatMap((lecture) => {
+    const groupNotes = notesByLectureId.get(lecture?.id);
+    return groupNotes ? { lecture, notes: groupNotes } : [];
+  });
 }

@@ -3,14 +3,15 @@ import {
   isCourseLocked,
   type Lecture,
 } from "@/lib/catalogue/course";
-import type { LectureProgress } from "@/lib/progress/lecture-progress";
+import type {
+  LectureProgress,
+  ProgressByLectureId,
+} from "@/lib/progress/lecture-progress";
 
 import type { PlanItem } from "./plan";
 
 /** `unavailable`: the server no longer offers it. `unloaded`: this device does not have it yet. */
 export type MissingStatus = "unavailable" | "unloaded";
-
-export type ProgressByLectureId = Record<string, LectureProgress | undefined>;
 
 export type ProgressBaseline = Pick<
   LectureProgress,

@@ -10,6 +10,8 @@ export interface LectureProgress {
   updatedAt: string;
 }
 
+export type ProgressByLectureId = Partial<Record<string, LectureProgress>>;
+
 export interface PlaybackReport {
   lectureId: string;
   courseId: string;

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import { readData } from "@/lib/api/client";
 import type { Course, CourseSummary } from "@/lib/catalogue/course";
 import type {
@@ -14,9 +16,8 @@ import {
   getEnrolledCoursesQuery,
 } from "./queries";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 // A new lecture, or opening the course, fetches it sooner.
-const COURSE_STALE_TIME_MS = 7 * DAY_MS;
+const COURSE_STALE_TIME_MS = 7 * millisecondsInDay;
 
 export interface CatalogueService extends AccountService {
   /** The cached course however old, or the server's when none is cached. */
@@ -56,7 +57,7 @@ export function createCatalogueService(
   }
 
   async function prefetchCatalogue(): Promise<void> {
-    const staleTime = DAY_MS;
+    const staleTime = millisecondsInDay;
     await queryClient.query({ ...getCatalogueQuery(api), staleTime });
     const { majorId } = profile.getUser();
     if (!majorId) return;

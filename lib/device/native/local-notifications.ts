@@ -85,7 +85,6 @@ export const nativeLocalNotifications: LocalNotifications = {
     return requests.map((request) => request.identifier);
   },
   cancel: Notifications.cancelScheduledNotificationAsync,
-  dismiss: Notifications.dismissNotificationAsync,
   dismissAll: Notifications.dismissAllNotificationsAsync,
   subscribeToTaps(listener) {
     function reportTap(response: Notifications.NotificationResponse): void {

@@ -34,7 +34,7 @@ def test_limit_is_per_user(factory, author, course):
 
 
 def test_repeated_request_succeeds_at_the_limit(author, course):
-    ask_question(author, course, id="request-1")
+    post_question(author, course, id="request-1")
 
     assert post_question(author, course, id="request-1").is_success
 
