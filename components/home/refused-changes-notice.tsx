@@ -4,12 +4,13 @@ import { useStore } from "zustand";
 
 import { Notice } from "@/components/ui/notice";
 import { useAccount } from "@/hooks/use-account";
-import { selectRefusedCount } from "@/store/outbox";
+import { selectIsOverRecordLimit, selectRefusedCount } from "@/store/outbox";
 
 export function RefusedChangesNotice(): ReactNode {
   const { t } = useTranslation("home");
   const { outbox } = useAccount();
   const refusedCount = useStore(outbox.store, selectRefusedCount);
+  const isOverLimit = useStore(outbox.store, selectIsOverRecordLimit);
   if (refusedCount === 0) return null;
 
   return (
@@ -17,7 +18,9 @@ export function RefusedChangesNotice(): ReactNode {
       tone="warning"
       icon="cloud-offline"
       title={t("refusedChanges.title")}
-      message={t("refusedChanges.message")}
+      message={t(
+        isOverLimit ? "refusedChanges.limitMessage" : "refusedChanges.message",
+      )}
       action={{
         label: t("refusedChanges.discard"),
         onPress: outbox.discardRefused,

@@ -10,10 +10,13 @@ import type { RecordDraft } from "@/services/sync/synced-collection";
 
 interface NoteEditorProps extends Omit<SheetProps, "title"> {
   draft: RecordDraft<Note>;
+  /** The version that is edited. If another device changes it meanwhile, both texts are kept. */
+  original?: Note;
 }
 
 export function NoteEditor({
   draft,
+  original,
   ...sheetProps
 }: Readonly<NoteEditorProps>): ReactNode {
   const { t } = useTranslation("notes");
@@ -29,7 +32,7 @@ export function NoteEditor({
       placeholder={t("editor.placeholder")}
       maxLength={MAX_NOTE_LENGTH}
       initialValue={draft.text}
-      onSubmit={(text) => notes.save({ ...draft, text })}
+      onSubmit={(text) => notes.save({ ...draft, text }, original)}
     />
   );
 }

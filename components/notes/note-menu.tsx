@@ -61,6 +61,7 @@ function NoteMenu({
       />
       <NoteEditor
         draft={note}
+        original={note}
         visible={activeAction === "edit"}
         onClose={() => setActiveAction(null)}
       />
@@ -83,7 +84,7 @@ export function useNoteMenu(course: Course): {
   openNoteMenu: (note: Note) => void;
 } {
   const shareNotes = useShareNotes(course);
-  // The note is kept after the menu closes, for the sheets that the menu opens.
+  // A snapshot, which a sync cannot change under the editor. It remains after the menu closes.
   const [menu, setMenu] = useState<{ note: Note; isOpen: boolean }>();
 
   return {

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Share } from "react-native";
 
+import { readData } from "@/lib/api/client";
 import { enterText, pressButton, pressControl } from "@/test/support/controls";
 import { saveLectures } from "@/test/support/downloads";
 import {
@@ -114,6 +115,29 @@ describe("notes", () => {
         { positionSec: 150, text: "Revised" },
       ]),
     );
+  });
+
+  it("keeps both texts when another device edits the open note", async () => {
+    const app = await launchPlayer({ as: await createAccountWithNote() });
+    await pressButton("Options for the note at 2:30");
+    await pressButton("Edit");
+    await enterText("Your note", "Typed here");
+    const [note] = await fetchNotes(app.account);
+    const items = [
+      { ...note, text: "Typed elsewhere", updatedAt: "2026-02-01T00:00:00Z" },
+    ];
+    await readData(app.account.api.PUT("/notes", { body: { items } }));
+    await act(() =>
+      app.services.session.store.getState().account?.notes.sync(),
+    );
+    await pressButton("Save");
+    await waitFor(async () => {
+      const text = (await fetchNotes(app.account))
+        .map((row) => row.text)
+        .join();
+      expect(text).toContain("Typed here");
+      expect(text).toContain("Typed elsewhere");
+    });
   });
 
   it("deletes a note after a confirmation", async () => {
