@@ -14,6 +14,7 @@ import { CourseQuestions } from "@/components/questions/course-questions";
 import { ContentTabs } from "@/components/ui/content-tabs";
 import { List } from "@/components/ui/list";
 import { Screen } from "@/components/ui/screen";
+import { useIsShortWindow } from "@/components/ui/use-is-short-window";
 import { useCourseNotes } from "@/hooks/notes/use-notes";
 import { useQuestionCount } from "@/hooks/questions/use-questions";
 import { type ContentTab, useContentTabs } from "@/hooks/use-content-tabs";
@@ -39,8 +40,9 @@ interface CourseContentProps {
 
 type ListRow = Lecture | GroupedNote;
 
-/** The scroll offset at which the cover has passed under the top bar. */
-const COLLAPSE_OFFSET = 104;
+const COVER_HEIGHTS = { regular: 176, short: 112 };
+/** The top bar turns solid when this much of the cover is left on screen. */
+const COLLAPSED_COVER_HEIGHT = 72;
 
 export function CourseContent({
   course,
@@ -52,6 +54,7 @@ export function CourseContent({
   const notes = useCourseNotes(course.id);
   const { noteMenu, openNoteMenu } = useNoteMenu(course);
   const hasAccess = hasCourseAccess(course);
+  const coverHeight = COVER_HEIGHTS[useIsShortWindow() ? "short" : "regular"];
   const [isCollapsed, setIsCollapsed] = useState(false);
   const questionCount = useQuestionCount({ courseId: course.id }, hasAccess);
   // A tab's content scrolls with the header, so it must not scroll itself.
@@ -120,12 +123,14 @@ export function CourseContent({
         getItemType={(row) => ("note" in row ? "note" : "lecture")}
         onRefresh={onRefresh}
         onScroll={({ nativeEvent }) =>
-          setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
+          setIsCollapsed(
+            nativeEvent.contentOffset.y > coverHeight - COLLAPSED_COVER_HEIGHT,
+          )
         }
         renderItem={({ item, index }) => renderRow(item, index)}
         ListHeaderComponent={
           <>
-            <CourseHeader course={course} />
+            <CourseHeader course={course} coverHeight={coverHeight} />
             <View className="gap-3 px-6 py-2">
               <ContentTabs tabs={tabs} />
             </View>

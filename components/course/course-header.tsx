@@ -17,7 +17,13 @@ import { CourseCover } from "./course-cover";
 import { CourseFact } from "./course-fact";
 import { CourseProgress } from "./course-progress";
 
-const COVER_HEIGHT = 176;
+interface CourseHeaderProps {
+  course: Course;
+  /** Excludes the status bar. */
+  coverHeight: number;
+}
+
+const COVER_ICON_FRACTION = 0.43;
 const MAX_UNCOLLAPSED_LENGTH = 220;
 const COLLAPSED_LINE_COUNT = 3;
 
@@ -49,7 +55,8 @@ function CourseDescription({ text }: Readonly<{ text: string }>): ReactNode {
 
 export function CourseHeader({
   course,
-}: Readonly<{ course: Course }>): ReactNode {
+  coverHeight,
+}: Readonly<CourseHeaderProps>): ReactNode {
   const { t } = useTranslation("common");
   const format = useFormat();
   const insets = useSafeAreaInsets();
@@ -59,8 +66,12 @@ export function CourseHeader({
 
   return (
     <View>
-      <View style={{ height: insets.top + COVER_HEIGHT }}>
-        <CourseCover course={course} iconSize={76} className="flex-1 pt-5" />
+      <View style={{ height: insets.top + coverHeight }}>
+        <CourseCover
+          course={course}
+          iconSize={Math.round(coverHeight * COVER_ICON_FRACTION)}
+          className="flex-1 pt-5"
+        />
       </View>
       <View className="-mt-6 gap-2.5 rounded-t-3xl bg-background px-6 pt-5">
         <View className="gap-1">

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
+import { preventLineBreaks } from "@/components/ui/prevent-line-breaks";
 import {
   useDownloadLectures,
   useDownloadSettings,
@@ -50,7 +51,7 @@ export function SaveLecturesButton({
           variant="tinted"
           size="small"
           icon="arrow-down-circle-outline"
-          label={format.details([label, size])}
+          label={format.details([label, preventLineBreaks(size)])}
           onPress={() => setIsSheetVisible(true)}
           className={className}
         />

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { NotificationBell } from "@/components/notifications/notification-bell";
+import { preventLineBreaks } from "@/components/ui/prevent-line-breaks";
 import { Text } from "@/components/ui/text";
 import { useDeviceTimeMs } from "@/hooks/use-device-time";
 import { useFormat } from "@/hooks/use-format";
@@ -14,7 +15,7 @@ export function HomeHeader(): ReactNode {
   const { t } = useTranslation("home");
   const format = useFormat();
   const now = new Date(useDeviceTimeMs());
-  const name = getGivenName(useMe().displayName ?? "");
+  const name = preventLineBreaks(getGivenName(useMe().displayName ?? ""));
 
   return (
     <View>

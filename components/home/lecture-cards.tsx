@@ -7,6 +7,7 @@ import { CourseCover } from "@/components/course/course-cover";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
+import { preventLineBreaks } from "@/components/ui/prevent-line-breaks";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/use-format";
@@ -40,7 +41,7 @@ function LectureDetails({
         >
           {format.details([
             format.localize(course, "title"),
-            showsNumber && t("lecture.number", { number }),
+            showsNumber && preventLineBreaks(t("lecture.number", { number })),
           ])}
         </Text>
         <Text variant="caption" tone="muted">

@@ -90,11 +90,16 @@ export function ExamDateScreen({ plan }: Readonly<PlanProps>): ReactNode {
     <PageScreen
       title={t("exam.title")}
       footer={
-        <Button
-          label={examDate ? t("common:actions.save") : t("exam.selectDate")}
-          disabled={!isValid}
-          onPress={saveExam}
-        />
+        <>
+          {schedule && !isValid && (
+            <ScheduleNotice status={schedule.status} entries={entries} />
+          )}
+          <Button
+            label={examDate ? t("common:actions.save") : t("exam.selectDate")}
+            disabled={!isValid}
+            onPress={saveExam}
+          />
+        </>
       }
     >
       <ExamDatePicker value={examDate} today={today} onChange={setExamDate} />
@@ -103,7 +108,7 @@ export function ExamDateScreen({ plan }: Readonly<PlanProps>): ReactNode {
         value={studyWeekdays}
         onChange={setStudyWeekdays}
       />
-      {examDate && schedule && (
+      {examDate && schedule && isValid && (
         <SchedulePreview
           examDate={examDate}
           entries={entries}

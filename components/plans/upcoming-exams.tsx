@@ -24,15 +24,55 @@ import { EntryRow } from "./entry-row";
 import { ExamCountdown } from "./exam-countdown";
 import { ScheduleActions } from "./schedule-actions";
 
+const MAX_VISIBLE_EXAM_COUNT = 2;
 const MAX_VISIBLE_TASK_COUNT = 4;
 
-function UpcomingExamCard({ plan }: Readonly<{ plan: ExamPlan }>): ReactNode {
+interface NextStudyDayProps {
+  plan: ExamPlan;
+  onSeeAll: () => void;
+}
+
+function NextStudyDay({
+  plan,
+  onSeeAll,
+}: Readonly<NextStudyDayProps>): ReactNode {
   const { t } = useTranslation(["plans", "common"]);
-  const router = useRouter();
   const today = useToday();
   const entries = usePlanEntries(plan.items);
   const schedule = buildSchedule(useStudyTasks(entries), plan, today);
   const day = schedule.days.at(0);
+
+  return (
+    <View className="gap-2 p-4">
+      {day && day.date !== today && (
+        <Text variant="caption" tone="muted">
+          {t("schedule.restDay")}
+        </Text>
+      )}
+      {day && (
+        <View className="-mt-3">
+          <DayHeader day={day} />
+          {selectVisibleTasks(day.tasks, MAX_VISIBLE_TASK_COUNT).map((task) => (
+            <EntryRow key={task.lectureId} planId={plan.id} entry={task} />
+          ))}
+          {day.tasks.length > MAX_VISIBLE_TASK_COUNT && (
+            <Button
+              variant="plain"
+              size="small"
+              label={t("common:actions.seeAll")}
+              onPress={onSeeAll}
+            />
+          )}
+        </View>
+      )}
+      <ScheduleActions planId={plan.id} entries={entries} schedule={schedule} />
+    </View>
+  );
+}
+
+function UpcomingExamCard({ plan }: Readonly<{ plan: ExamPlan }>): ReactNode {
+  const router = useRouter();
+  const today = useToday();
   const openSchedule = (): void =>
     router.push(getPlanRoute(plan.id, "schedule"));
 
@@ -44,50 +84,33 @@ function UpcomingExamCard({ plan }: Readonly<{ plan: ExamPlan }>): ReactNode {
         icon="chevron-forward"
         onPress={openSchedule}
       />
-      <View className="gap-2 p-4">
-        {day && day.date !== today && (
-          <Text variant="caption" tone="muted">
-            {t("schedule.restDay")}
-          </Text>
-        )}
-        {day && (
-          <View className="-mt-3">
-            <DayHeader day={day} />
-            {selectVisibleTasks(day.tasks, MAX_VISIBLE_TASK_COUNT).map(
-              (task) => (
-                <EntryRow key={task.lectureId} planId={plan.id} entry={task} />
-              ),
-            )}
-            {day.tasks.length > MAX_VISIBLE_TASK_COUNT && (
-              <Button
-                variant="plain"
-                size="small"
-                label={t("common:actions.seeAll")}
-                onPress={openSchedule}
-              />
-            )}
-          </View>
-        )}
-        <ScheduleActions
-          planId={plan.id}
-          entries={entries}
-          schedule={schedule}
-        />
-      </View>
+      {plan.examDate > today && (
+        <NextStudyDay plan={plan} onSeeAll={openSchedule} />
+      )}
     </Card>
   );
 }
 
-/** Renders nothing unless a plan has an exam today or later. */
+/** The nearest exams. Renders nothing unless a plan has an exam today or later. */
 export function UpcomingExams(): ReactNode {
-  const { t } = useTranslation("plans");
+  const { t } = useTranslation(["plans", "common"]);
+  const router = useRouter();
   const plans = selectUpcomingExams(usePlans(), useToday());
   if (plans.length === 0) return null;
+  const seeAllAction = {
+    label: t("common:actions.seeAll"),
+    onPress: () => router.navigate("/learning?tab=plans"),
+  };
 
   return (
     <View className="gap-3 pt-1">
-      <SectionHeader title={t("upcomingExams")} />
-      {plans.map((plan) => (
+      <SectionHeader
+        title={t("upcomingExams")}
+        action={
+          plans.length > MAX_VISIBLE_EXAM_COUNT ? seeAllAction : undefined
+        }
+      />
+      {plans.slice(0, MAX_VISIBLE_EXAM_COUNT).map((plan) => (
         <UpcomingExamCard key={plan.id} plan={plan} />
       ))}
     </View>

@@ -5,9 +5,11 @@ import { GRADIENTS, type Gradient } from "@/constants/theme";
 
 import { Button, type ButtonAction } from "./button";
 import { CenteredMessage } from "./centered-message";
+import { joinClasses } from "./class-names";
 import { DirectionView } from "./direction-view";
 import { GradientSurface } from "./gradient-surface";
 import { Icon, type IconName } from "./icon";
+import { useIsShortWindow } from "./use-is-short-window";
 
 interface IllustrationProps {
   icon: IconName;
@@ -26,6 +28,12 @@ interface SideCardProps {
   gradient: Gradient;
   rotationDeg: number;
 }
+
+// A transform does not affect layout, so the margin removes the height that the scale frees.
+const SMALL_ILLUSTRATION_STYLE = {
+  transform: [{ scale: 0.7 }],
+  marginVertical: -19,
+};
 
 function SideCard({
   icon,
@@ -87,9 +95,18 @@ export function EmptyState({
   action,
   ...illustration
 }: Readonly<EmptyStateProps>): ReactNode {
+  const isShortWindow = useIsShortWindow();
+
   return (
-    <View className="grow items-center justify-center gap-5 px-4 py-8">
-      <Illustration {...illustration} />
+    <View
+      className={joinClasses(
+        "grow items-center justify-center px-4",
+        isShortWindow ? "gap-3 py-3" : "gap-5 py-8",
+      )}
+    >
+      <View style={isShortWindow ? SMALL_ILLUSTRATION_STYLE : undefined}>
+        <Illustration {...illustration} />
+      </View>
       <CenteredMessage title={title} message={message} />
       {action && <Button {...action} className="min-w-56" />}
     </View>

@@ -20,8 +20,6 @@ import { PageTitle } from "./page-title";
 import { Text } from "./text";
 
 interface ScreenProps extends PropsWithChildren {
-  /** Fixed at the top across the full width, under the status bar. */
-  hero?: ReactNode;
   /** Fixed above the content. */
   header?: ReactNode;
   /** Fixed below the content and above the keyboard. */
@@ -50,7 +48,6 @@ interface PageScreenProps extends ScreenProps {
 export const CONTENT_COLUMN = "w-full max-w-content self-center";
 
 export function Screen({
-  hero,
   header,
   footer,
   scroll = true,
@@ -73,14 +70,13 @@ export function Screen({
         grouped ? "bg-grouped-background" : "bg-background",
       )}
       style={{
-        paddingTop: edgeToEdge || hero ? 0 : insets.top,
+        paddingTop: edgeToEdge ? 0 : insets.top,
         paddingBottom: hasTabBar ? 0 : insets.bottom,
         paddingHorizontal: Math.max(insets.left, insets.right),
       }}
     >
       {/* Android is edge-to-edge, so its window does not resize for the keyboard either. */}
       <KeyboardAvoidingView behavior="padding" className="flex-1">
-        {hero && <View className="mb-2">{hero}</View>}
         <View className={CONTENT_COLUMN}>
           {!edgeToEdge && <OfflineBanner />}
           {header}

@@ -247,6 +247,33 @@ describe("exam planner", () => {
     expect(await screen.findByText(/^3 lectures/)).toBeOnTheScreen();
   });
 
+  describe("on Home with three exams", () => {
+    async function launchWithExams() {
+      const account = await createAccount();
+      for (const dayCount of [4, 2, 3])
+        await createPlan(account, { examDate: getDateAfter(dayCount) });
+      await launchApp({ as: account });
+    }
+
+    it("shows the nearest two", async () => {
+      await launchWithExams();
+
+      const countdowns = await screen.findAllByText(/^Exam in/);
+
+      expect(countdowns).toHaveLength(2);
+      expect(countdowns[0]).toHaveTextContent(/2.* days/);
+      expect(countdowns[1]).toHaveTextContent(/3.* days/);
+    });
+
+    it("leads to the list of plans", async () => {
+      await launchWithExams();
+
+      await pressButton("See all");
+
+      expect(await screen.findByText("Exam in 4 days")).toBeOnTheScreen();
+    });
+  });
+
   it("says that the exam date has passed", async () => {
     await launchWithPlan(
       { examDate: getDateAfter(-1) },

@@ -23,7 +23,6 @@ test("new student", async ({ app, page, t, capture }) => {
   await expect(
     page.getByText(t("catalogue:course.enrolSuccess")),
   ).toBeVisible();
-  await capture("course-enrolment");
 
   await app.relaunch();
   await expect(page.getByText(t("home:upNext"))).toBeVisible();
@@ -154,14 +153,20 @@ test("course without lectures", async ({ app, page, t, capture }) => {
     if (key === "lectureCount") return 0;
     return key === "lectures" ? [] : value;
   });
-  await enrolInCourses(app.account, "physiology");
   await app.relaunch("/course/physiology");
   await expect(
     page.getByText(t("catalogue:course.noLecturesTitle")),
   ).toBeVisible();
   await capture("course-no-lectures");
 
-  await app.relaunch();
+  await page.getByRole("button", { name: t("catalogue:course.enrol") }).click();
+  await expect(
+    page.getByText(t("catalogue:course.enrolSuccess")),
+  ).toBeVisible();
+  await expect(
+    page.getByText(t("catalogue:course.enrolSuccess")),
+  ).not.toBeInViewport();
+  await page.getByRole("button", { name: t("common:actions.back") }).click();
   await expect(page.getByText(t("home:caughtUp.title"))).toBeVisible();
   await capture("home-caught-up");
 });

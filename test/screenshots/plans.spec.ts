@@ -17,6 +17,8 @@ const NAMES = {
     "Anatomy midterm",
     "Calculus refresher",
     "Old quiz",
+    "Lab test",
+    "Physiology final",
     "First semester",
     "Summer",
   ],
@@ -24,6 +26,8 @@ const NAMES = {
     "امتحان التشريح النصفي",
     "مراجعة التفاضل",
     "اختبار قصير",
+    "اختبار المختبر",
+    "نهائي وظائف الأعضاء",
     "الفصل الأول",
     "الصيفي",
   ],
@@ -77,7 +81,8 @@ test("exam season", async ({
   createAccount,
   capture,
 }) => {
-  const [examName, otherName, pastName, ...groupNames] = NAMES[format.language];
+  const [examName, otherName, pastName, todayName, finalName, ...groupNames] =
+    NAMES[format.language];
   const account = await createAccount();
   await enrolInCourses(account, "physiology");
   await watchLectures(account, {
@@ -106,14 +111,30 @@ test("exam season", async ({
     studyWeekdays: [7, 2, 4],
   });
 
+  await createPlan(account, {
+    name: finalName,
+    lectureIds: ["physiology-01"],
+    examDate: getLocalDateAfter(Date.now(), 30),
+  });
+  await createPlan(account, {
+    name: todayName,
+    lectureIds: ["physiology-01"],
+    examDate: getLocalDateAfter(Date.now(), 0),
+  });
+
   await app.launch({ as: account });
+  await expect(
+    page.getByRole("button", {
+      name: t("plans:schedule.save", { dayCount: 3 }),
+    }),
+  ).toBeVisible();
   await page
-    .getByRole("button", { name: t("plans:schedule.save", { dayCount: 3 }) })
-    .evaluate((button) => button.scrollIntoView({ block: "center" }));
+    .getByText(t("plans:upcomingExams"))
+    .evaluate((heading) => heading.scrollIntoView());
   await capture("home");
 
   await app.relaunch("/learning?tab=plans");
-  await expect(page.getByText(pastName)).toBeVisible();
+  await expect(page.getByText(otherName)).toBeVisible();
   await capture("list");
 
   await app.relaunch(`/plans/${plan.id}?tab=schedule`);
