@@ -1,9 +1,13 @@
+import re
+
 import pytest
 from fastapi import WebSocketDisconnect
 from fastapi.routing import iter_route_contexts
 from starlette.routing import Mount
 
 from mudarraj.auth.code_store import MINIMUM_INTERVAL, RATE_WINDOW
+from mudarraj.auth.models import SignInCode
+from mudarraj.auth.tokens import ACCESS_TOKEN_LIFETIME
 from mudarraj.notifications.hub import CloseCode
 from mudarraj.notifications.jobs import publish_notifications
 from mudarraj.notifications.messages import build_booking_change_message
@@ -52,14 +56,22 @@ def assert_access(scenario, other_users, create_revoked_device, context, client,
             for value in scenario.private_values
             if value in response.text and value not in str(route_input)
         ]
+        rows_after = read_all_rows(context)
+        # Anyone may request a code for an address.
+        added_rows = [
+            row
+            for row in rows_after - rows_before
+            if any(value in row for value in scenario.private_values)
+            and not row.startswith(SignInCode.__tablename__)
+        ]
         changed_rows = [
             row
-            for row in rows_before - read_all_rows(context)
+            for row in rows_before - rows_after
             if not any(user.id in row for user in other_users.values())
         ]
         assert {name: item.status_code for name, item in responses.items()} == access.status_codes
         assert disclosures == []
-        assert changed_rows == []
+        assert changed_rows + added_rows == []
         control = send_route_request(rightful_caller, route, route_input)
         assert control.is_success, control.text
 
@@ -87,6 +99,23 @@ def test_read_routes_disclose_nothing_to_other_callers(assert_access, subtests):
 @pytest.mark.parametrize("route", WRITE_ROUTES)
 def test_write_route_changes_nothing_for_other_callers(assert_access, route):
     assert_access(route)
+
+
+def test_only_sign_out_accepts_an_expired_access_token(client, student, clock):
+    headers = student.headers
+    clock.advance(ACCESS_TOKEN_LIFETIME)
+
+    def is_refused(route):
+        method, path = re.sub(r"{\w+}", "1", route).split()
+        return "token_expired" in client.request(method, path, headers=headers).text
+
+    accepting_routes = [
+        route
+        for route, access in matrix.API_ROUTES.items()
+        if access.status_codes["anonymous"] == 401 and not is_refused(route)
+    ]
+
+    assert accepting_routes == ["POST /auth/sign-out"]
 
 
 @pytest.mark.parametrize("route", matrix.CREDENTIAL_ROUTES)
