@@ -29,7 +29,9 @@ def notify_of_change(
 
 def create_reminders(session: Session, now: datetime) -> None:
     is_due = (Booking.start_at > now) & (Booking.start_at <= now + REMINDER_NOTICE)
-    for booking in session.scalars(select(Booking).where(Booking.status == "confirmed", is_due)):
+    # Every process runs this job, and a fixed order keeps their inserts from deadlocking.
+    bookings = select(Booking).where(Booking.status == "confirmed", is_due).order_by(Booking.id)
+    for booking in session.scalars(bookings):
         for user_id, link in get_links_by_user_id(booking).items():
             message = build_booking_reminder_message(link, booking.id)
             create_notifications(session, [user_id], message, now)
