@@ -1,4 +1,3 @@
-import os
 import shutil
 from datetime import UTC, datetime
 
@@ -15,10 +14,9 @@ from mudarraj.core.settings import Settings, StorageSettings
 from mudarraj.jobs import run_jobs
 from mudarraj.migrations.runner import migrate_database
 from tests.support.factory import Factory
-from tests.support.postgresql import create_temporary_database
+from tests.support.postgresql import POSTGRESQL_URL, create_temporary_database
 from tests.support.therapy import create_slot, create_therapist
 
-POSTGRESQL_URL = os.environ.get("MUDARRAJ_TEST_DATABASE_URL")
 START_TIME = datetime(2027, 3, 1, 9, tzinfo=UTC)
 
 hypothesis_settings.register_profile(

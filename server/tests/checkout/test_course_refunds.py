@@ -9,15 +9,8 @@ from mudarraj.core.errors import ConflictError
 from mudarraj.media.models import DownloadLicence
 from mudarraj.payments.models import Payment
 from mudarraj.progress.models import LectureProgress
-from tests.support.card_gateway import (
-    PENDING_SUCCESS_CARD,
-)
-from tests.support.payments import (
-    get_payment,
-    is_enrolled,
-    list_rows,
-    pay_for_course,
-)
+from tests.support.card_gateway import PENDING_SUCCESS_CARD
+from tests.support.payments import get_payment, is_enrolled, list_rows, pay_for_course
 
 
 @pytest.fixture

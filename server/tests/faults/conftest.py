@@ -8,10 +8,9 @@ import pytest
 from dev.clock import AdjustableClock
 from mudarraj.core.settings import StorageSettings
 from mudarraj.migrations.runner import migrate_database
-from tests.support.postgresql import create_temporary_database
+from tests.support.postgresql import POSTGRESQL_URL, create_temporary_database
 from tests.support.processes import find_free_port, run_server
 
-POSTGRESQL_URL = os.environ.get("MUDARRAJ_TEST_DATABASE_URL")
 REQUEST_TIMEOUT_SEC = 60
 
 

@@ -109,6 +109,13 @@ def test_muting_one_kind_keeps_other_alerts(student, send_notification):
     assert len(list_alerts(student)) == 1
 
 
+def test_muting_affects_no_other_recipient(factory, student, send_notification):
+    classmate = factory.create_user()
+    set_muted(student, "booking_change", True)
+    send_notification(student, classmate)
+    assert (len(list_alerts(student)), len(list_alerts(classmate))) == (0, 1)
+
+
 def test_kind_can_be_unmuted(student):
     for kind in ["reply", "new_lecture"]:
         set_muted(student, kind, True)

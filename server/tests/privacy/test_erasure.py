@@ -70,7 +70,9 @@ def test_course_remains_searchable_by_title_after_its_lecturers_erasure(people, 
     assert len(people["student"].user.get("/courses?query=anatomy").json()["items"]) == 1
 
 
-@pytest.mark.parametrize(("elapsed", "user_count"), [(timedelta(14, -1), 1), (timedelta(14), 0)])
+@pytest.mark.parametrize(
+    ("elapsed", "user_count"), [(timedelta(days=14, seconds=-1), 1), (timedelta(days=14), 0)]
+)
 def test_erasure_runs_after_14_days(context, student, clock, run_due_jobs, elapsed, user_count):
     student.delete("/me")
     clock.advance(elapsed)

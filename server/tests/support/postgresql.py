@@ -1,8 +1,11 @@
+import os
 from contextlib import contextmanager
 
 from sqlalchemy import NullPool, create_engine, make_url
 
 from mudarraj.core.models import generate_id
+
+POSTGRESQL_URL = os.environ.get("MUDARRAJ_TEST_DATABASE_URL")
 
 
 @contextmanager

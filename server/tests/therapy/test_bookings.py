@@ -66,9 +66,10 @@ def test_slot_cancelled_by_the_student_reopens(booking, student, therapist, slot
     assert slot in list_slots(student, therapist)
 
 
-def test_slot_cancelled_by_the_therapist_stays_closed(booking, therapist, slot, run_due_jobs):
+def test_slot_cancelled_by_the_therapist_stays_closed(booking, therapist, slot, clock):
     cancel_booking(therapist, booking)
-    run_due_jobs()
+    # A new rule generates all of the therapist's slots again.
+    create_slot(therapist, clock, timedelta(days=5))
     assert slot["startAt"] not in [item["startAt"] for item in list_slots(therapist, therapist)]
 
 
