@@ -1,5 +1,7 @@
 """Deletes a catalogue entry unless students or other entries depend on it."""
 
+from datetime import datetime
+
 from sqlalchemy import Exists, exists, select
 from sqlalchemy.orm import Session
 
@@ -9,6 +11,7 @@ from mudarraj.catalogue.models import College, Course, Lecture, Major, Universit
 from mudarraj.core.errors import ConflictError
 from mudarraj.enrolments.access import build_staff_condition
 from mudarraj.enrolments.models import Enrolment
+from mudarraj.media.assets import retire_assets
 from mudarraj.media.models import DownloadLicence
 from mudarraj.payments.models import Payment
 from mudarraj.progress.models import LectureProgress
@@ -48,10 +51,21 @@ def list_dependants(entry: Entry) -> list[tuple[str, Exists]]:
             ]
 
 
-def delete_entry(session: Session, entry: Entry) -> None:
+def lock_media_ids(session: Session, entry: Entry) -> list[str]:
+    """Return the videos of the lectures that go with `entry`, and block their replacement."""
+    if not isinstance(entry, Course | Lecture):
+        return []
+    column = Lecture.course_id if isinstance(entry, Course) else Lecture.id
+    query = select(Lecture.media_id).where(column == entry.id).with_for_update()
+    return [media_id for media_id in session.scalars(query) if media_id]
+
+
+def delete_entry(session: Session, entry: Entry, now: datetime) -> None:
     for code, condition in list_dependants(entry):
         if session.scalar(select(condition)):
             raise ConflictError(code, f"{entry.code} has dependants")
+    media_ids = lock_media_ids(session, entry)
     session.delete(entry)
+    retire_assets(session, media_ids, now)
     if isinstance(entry, Lecture):
         renumber_lectures(list_course_lectures(session, entry.course_id))

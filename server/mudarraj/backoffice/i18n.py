@@ -6,7 +6,6 @@ from importlib.resources import files
 
 from sqladmin.i18n import get_locale
 
-from mudarraj.backoffice.values import InvalidValueError
 from mudarraj.core.errors import DomainError
 from mudarraj.core.schemas import Locale
 
@@ -47,6 +46,6 @@ def select_text(arabic: str, english: str) -> str:
 
 def describe_error(error: DomainError) -> str:
     key = f"errors.{error.code}"
-    if isinstance(error, InvalidValueError):
+    if has_message(key):
         return translate(key, **error.parameters)
-    return translate(key if has_message(key) else "errors.refused", detail=error.detail)
+    return translate("errors.refused", detail=error.detail)

@@ -9,6 +9,7 @@ from mudarraj.backoffice.importing.table import MAX_FILE_SIZE as MAX_IMPORT_SIZE
 from mudarraj.backoffice.lookups import LOOKUPS
 from mudarraj.backoffice.site import Site
 from mudarraj.backoffice.urls import build_row_url, build_url
+from mudarraj.backoffice.video_uploads import MAX_VIDEO_SIZE
 from mudarraj.backoffice.views import catalogue, finance, imports, lectures, people, system
 from mudarraj.backoffice.web import run_read
 from mudarraj.core.context import Context
@@ -33,7 +34,7 @@ VIEWS = [
 ]
 UPLOAD_LIMITS = {
     "/course/cover/{pk}": MAX_COVER_SIZE,
-    "/lecture/video/{pk}": lectures.MAX_VIDEO_SIZE,
+    "/lecture/video/{pk}": MAX_VIDEO_SIZE,
     "/lecture/captions/{pk}": MAX_CAPTIONS_SIZE,
     "/import": MAX_IMPORT_SIZE,
 }

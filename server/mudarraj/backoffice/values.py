@@ -40,10 +40,8 @@ class InvalidValueError(InvalidInputError):
     """`code` names a message under [errors], and `parameters` fill it."""
 
     def __init__(self, code: str, **parameters: object) -> None:
-        self.parameters = {
-            name: str(value)[:MAX_EXCERPT_LENGTH] for name, value in parameters.items()
-        }
-        super().__init__(code, f"{code}: {self.parameters}")
+        excerpts = {name: str(value)[:MAX_EXCERPT_LENGTH] for name, value in parameters.items()}
+        super().__init__(code, f"{code}: {excerpts}", **excerpts)
 
 
 def normalize_token(text: str) -> str:

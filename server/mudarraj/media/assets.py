@@ -1,6 +1,6 @@
 """The life of an encoded video: attached to a lecture, retired, then deleted."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import datetime
 
 from sqlalchemy import delete, exists, select, update
@@ -54,8 +54,7 @@ def publish_media(
     if previous_media_id is None:
         _notify_students(session, lecture, now)
     else:
-        session.flush()
-        retire_asset(session, previous_media_id, now)
+        retire_assets(session, [previous_media_id], now)
 
 
 def _notify_students(session: Session, lecture: Lecture, now: datetime) -> None:
@@ -70,20 +69,15 @@ def _notify_students(session: Session, lecture: Lecture, now: datetime) -> None:
     create_notifications(session, student_ids.all(), message, now)
 
 
-def list_unused_asset_ids(session: Session) -> Sequence[str]:
-    """Return the assets that no lecture uses and that are not retired yet."""
-    return session.scalars(
-        select(MediaAsset.id)
-        .where(MediaAsset.retired_at.is_(None))
-        .except_(select(Lecture.media_id))
-    ).all()
+def retire_assets(session: Session, media_ids: Collection[str], now: datetime) -> None:
+    """Start the wait before deletion, except for an asset that a lecture still uses.
 
-
-def retire_asset(session: Session, media_id: str, now: datetime) -> None:
-    """Start the wait before deletion, unless another lecture still uses the asset."""
-    is_used = exists().where(Lecture.media_id == media_id)
+    Call after deleting a lecture or replacing its video: no job searches for unused assets.
+    """
+    session.flush()
+    is_used = exists().where(Lecture.media_id == MediaAsset.id)
     session.execute(
-        update(MediaAsset).where(MediaAsset.id == media_id, ~is_used).values(retired_at=now)
+        update(MediaAsset).where(MediaAsset.id.in_(media_ids), ~is_used).values(retired_at=now)
     )
 
 

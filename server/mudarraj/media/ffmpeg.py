@@ -1,10 +1,13 @@
 """Runs ffmpeg and ffprobe on untrusted files."""
 
+import errno
 import json
+import os
 import re
 import subprocess
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import timedelta
 from pathlib import Path
 from typing import Any
 
@@ -19,10 +22,7 @@ QUIET_ARGUMENTS = ("-hide_banner", "-loglevel", "error")
 
 
 class EncodingError(InvalidInputError):
-    """A video cannot be encoded. `detail` is shown to administrators."""
-
-    def __init__(self, detail: str) -> None:
-        super().__init__("encoding_failed", detail)
+    """A video cannot be encoded. The back office has a message for each `code`."""
 
 
 class EncodingInterruptedError(EncodingError):
@@ -56,7 +56,7 @@ def probe_video(path: Path) -> SourceVideo:
     report = json.loads(_run_program("ffprobe", arguments))
     videos = [stream for stream in report["streams"] if _is_video_stream(stream)]
     if not videos:
-        raise EncodingError("The file has no video stream.")
+        raise EncodingError("video_stream_missing", "The file has no video stream.")
 
     duration_sec = _measure_duration(path)
     _check_duration(duration_sec, declared_sec=float(report["format"].get("duration", 0)))
@@ -79,26 +79,33 @@ def _run_program(
             check=False,
         )
     except FileNotFoundError as error:
-        raise EncodingError(f"{program} is not installed or not on PATH.") from error
+        detail = f"{program} is not installed or not on PATH."
+        raise EncodingError("ffmpeg_missing", detail) from error
     except subprocess.TimeoutExpired as error:
-        raise EncodingError(f"{program} exceeded the timeout of {TIMEOUT_SEC} s.") from error
+        detail = f"{program} exceeded the timeout of {TIMEOUT_SEC} s."
+        raise EncodingError("encoding_timeout", detail, hours=TIMEOUT_SEC // 3600) from error
     if result.returncode < 0 or result.returncode == SIGNAL_EXIT_STATUS:
-        raise EncodingInterruptedError(f"{program} was stopped by a signal.")
+        raise EncodingInterruptedError(
+            "encoding_interrupted", f"{program} was stopped by a signal."
+        )
     if result.returncode != 0:
-        raise EncodingError(_describe_failure(program, result))
+        raise _build_program_error(program, result)
     return result.stdout
 
 
-def _describe_failure(program: str, result: subprocess.CompletedProcess[str]) -> str:
+def _build_program_error(program: str, result: subprocess.CompletedProcess[str]) -> EncodingError:
     lines = result.stderr.strip().splitlines() or [f"exit status {result.returncode}"]
     # ffmpeg prefixes a cause with its component or a server path.
     cause = re.sub(r"^(\[.*?\] |file:.*: )", "", lines[-1])
     if program == "ffprobe":
-        return (
+        return EncodingError(
+            "video_unreadable",
             "The file is damaged or is not a video in a supported container, such as MP4, MOV, "
-            f"MKV, WebM, AVI or WMV (ffprobe: {cause})."
+            f"MKV, WebM, AVI or WMV (ffprobe: {cause}).",
         )
-    return f"The video could not be encoded (ffmpeg: {cause})."
+    if os.strerror(errno.ENOSPC) in result.stderr:
+        return EncodingError("media_not_stored", f"The disk is full (ffmpeg: {cause}).")
+    return EncodingError("video_undecodable", f"The video could not be encoded (ffmpeg: {cause}).")
 
 
 def _is_video_stream(stream: dict[str, Any]) -> bool:
@@ -131,10 +138,15 @@ def _measure_duration(path: Path) -> float:
 def _check_duration(duration_sec: float, declared_sec: float) -> None:
     if declared_sec - duration_sec > max(2, declared_sec * 0.02):
         raise EncodingError(
+            "video_truncated",
             f"The file is truncated: it declares {declared_sec:.0f} s "
-            f"but its data ends at {duration_sec:.0f} s."
+            f"but its data ends at {duration_sec:.0f} s.",
+            declared=str(timedelta(seconds=round(declared_sec))),
+            actual=str(timedelta(seconds=round(duration_sec))),
         )
     if not 1 <= duration_sec <= MAX_DURATION_SEC:
         raise EncodingError(
-            f"The duration must be 1 to {MAX_DURATION_SEC} s, but is {duration_sec:.1f} s."
+            "video_duration_invalid",
+            f"The duration must be 1 to {MAX_DURATION_SEC} s, but is {duration_sec:.1f} s.",
+            hours=MAX_DURATION_SEC // 3600,
         )

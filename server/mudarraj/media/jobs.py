@@ -15,9 +15,6 @@ async def expire_licences(context: Context) -> None:
 
 async def delete_unused_media(context: Context) -> None:
     database, settings, now = context.database, context.settings, context.clock.now()
-    # Finds the videos of deleted lectures. A replaced video is retired at once.
-    for media_id in await database.run_slow_read(assets.list_unused_asset_ids):
-        await database.run_write(assets.retire_asset, media_id, now)
     for media_id in await database.run_read(assets.list_deletable_asset_ids, now):
         await to_thread.run_sync(storage.delete_media_files, settings, media_id)
         await database.run_write(assets.delete_asset, media_id)

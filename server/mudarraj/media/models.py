@@ -1,7 +1,7 @@
 from datetime import datetime
 from typing import Literal
 
-from sqlalchemy import BigInteger, ForeignKey, String
+from sqlalchemy import JSON, BigInteger, ForeignKey, String
 from sqlalchemy.orm import Mapped, mapped_column
 
 from mudarraj.core.models import Base, PrimaryKey
@@ -55,7 +55,9 @@ class EncodingJob(Base):
     file_name: Mapped[str]
     """The name on the administrator's computer, for display only."""
     status: Mapped[EncodingStatus] = mapped_column(String, index=True)
-    error: Mapped[str | None]
+    error_code: Mapped[str | None]
+    error_parameters: Mapped[dict[str, object]] = mapped_column(JSON)
+    """The values in the back office's message for `error_code`."""
     attempt_count: Mapped[int]
     claim_id: Mapped[str | None]
     """Identifies the running attempt, and becomes the media id when that attempt succeeds."""

@@ -3,18 +3,16 @@
 from collections.abc import Set
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from pathlib import Path
 
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from mudarraj.core.database import build_insert
 from mudarraj.core.models import generate_id
-from mudarraj.core.settings import StorageSettings
 from mudarraj.media.assets import publish_media
+from mudarraj.media.ffmpeg import EncodingError
 from mudarraj.media.models import EncodingJob
 from mudarraj.media.packaging import MediaPackage
-from mudarraj.media.storage import get_incoming_directory
 
 LEASE_DURATION = timedelta(minutes=2)
 
@@ -28,21 +26,16 @@ class Claim:
     previous_claim_id: str | None
 
 
-def create_upload_path(settings: StorageSettings) -> Path:
-    """Return a new path to write an uploaded video to, before `enqueue_video`."""
-    directory = get_incoming_directory(settings)
-    directory.mkdir(parents=True, exist_ok=True)
-    return directory / generate_id()
-
-
 def enqueue_video(
-    session: Session, lecture_id: str, upload_path: Path, file_name: str, now: datetime
+    session: Session, lecture_id: str, upload_id: str, file_name: str, now: datetime
 ) -> None:
+    """`upload_id` is the name of the video's file in the incoming directory."""
     values = {
-        "upload_id": upload_path.name,
+        "upload_id": upload_id,
         "file_name": file_name,
         "status": "queued",
-        "error": None,
+        "error_code": None,
+        "error_parameters": {},
         "attempt_count": 0,
         "claim_id": None,
         "lease_expires_at": None,
@@ -86,8 +79,10 @@ def complete_job(session: Session, claim: Claim, package: MediaPackage, now: dat
     return is_held
 
 
-def fail_job(session: Session, claim: Claim, error: str) -> bool:
-    return _update_claimed_job(session, claim, status="failed", error=error)
+def fail_job(session: Session, claim: Claim, error: EncodingError) -> bool:
+    return _update_claimed_job(
+        session, claim, status="failed", error_code=error.code, error_parameters=error.parameters
+    )
 
 
 def list_pending_upload_ids(session: Session) -> Set[str]:

@@ -44,19 +44,24 @@ def _run_job(context: Context, claim: queue.Claim) -> None:
         logger.warning("encoding of lecture %s was interrupted", claim.lecture_id)
         return
     except EncodingError as error:
-        is_finished = context.database.write(queue.fail_job, claim, error.detail)
+        is_finished = _record_failure(context, claim, error)
     except OSError as error:
         detail = f"The encoded files could not be written: {error.strerror}."
-        is_finished = context.database.write(queue.fail_job, claim, detail)
+        is_finished = _record_failure(context, claim, EncodingError("media_not_stored", detail))
     if is_finished:
         storage.delete_incoming_files(context.settings, claim.upload_id)
+
+
+def _record_failure(context: Context, claim: queue.Claim, error: EncodingError) -> bool:
+    logger.warning("encoding of lecture %s failed: %s", claim.lecture_id, error.detail)
+    return context.database.write(queue.fail_job, claim, error)
 
 
 def _encode_upload(context: Context, claim: queue.Claim) -> bool:
     if claim.attempt_count > MAX_ATTEMPT_COUNT:
         raise EncodingError(
-            f"Encoding was interrupted {MAX_ATTEMPT_COUNT} times. "
-            "Check the server's memory, then upload the video again."
+            "encoding_attempts_exceeded",
+            f"Encoding was interrupted {MAX_ATTEMPT_COUNT} times.",
         )
     upload_path = storage.get_incoming_directory(context.settings) / claim.upload_id
     package = storage.store_video(context.settings, upload_path, claim.id)

@@ -1,3 +1,4 @@
+import inspect
 import re
 from string import Formatter
 
@@ -7,6 +8,8 @@ from sqlalchemy.exc import DBAPIError, OperationalError
 
 from mudarraj.backoffice.i18n import load_messages
 from mudarraj.backoffice.views.catalogue import CourseView
+from mudarraj.media import ffmpeg, worker
+from mudarraj.transcripts import subtitles
 from tests.support.backoffice import read_text
 from tests.support.payments import issue_voucher, pay_for_course
 from tests.support.therapy import create_therapist
@@ -80,6 +83,15 @@ def test_both_languages_have_the_same_messages_and_placeholders():
         }
 
     assert list_placeholders("ar") == list_placeholders("en")
+
+
+def test_every_encoding_and_caption_error_has_a_message():
+    source = "".join(map(inspect.getsource, [ffmpeg, worker, subtitles]))
+
+    codes = re.findall(r'(?:Encoding|Subtitle)Error\(\s*"(\w+)"', source)
+
+    assert codes
+    assert [code for code in codes if f"errors.{code}" not in load_messages("en")] == []
 
 
 @pytest.mark.parametrize("identity", ["course", "lecture", "user", "enrolment", "course-staff"])

@@ -6,7 +6,8 @@ from dev.demo.catalogue_media import copy_deck_media
 from dev.demo.decks import read_decks
 from mudarraj.core.models import generate_id
 from mudarraj.media.assets import publish_media
-from mudarraj.media.queue import create_upload_path, enqueue_video
+from mudarraj.media.queue import enqueue_video
+from mudarraj.media.storage import get_incoming_directory
 from tests.support.videos import create_video
 
 
@@ -52,9 +53,17 @@ def lecture(factory, course, publish_demo_video):
 
 
 @pytest.fixture
-def upload_video(context):
+def incoming_directory(settings):
+    directory = get_incoming_directory(settings)
+    directory.mkdir()
+    return directory
+
+
+@pytest.fixture
+def upload_video(context, incoming_directory):
     def upload_video(lecture, source_path):
-        path = shutil.copy(source_path, create_upload_path(context.settings))
-        context.database.write(enqueue_video, lecture.id, path, "week 1.mp4", context.clock.now())
+        upload_id, now = generate_id(), context.clock.now()
+        shutil.copy(source_path, incoming_directory / upload_id)
+        context.database.write(enqueue_video, lecture.id, upload_id, "week 1.mp4", now)
 
     return upload_video

@@ -4,9 +4,10 @@ from contextlib import closing
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
-from mudarraj.catalogue.models import Lecture
+from mudarraj.backoffice.deletion import delete_entry
+from mudarraj.catalogue.models import Course, Lecture
 from mudarraj.core.database import Database
 from mudarraj.media import queue
 from mudarraj.media.models import EncodingJob
@@ -66,7 +67,7 @@ def test_successful_job_deletes_the_upload(
     assert list_incoming_paths(settings) == []
 
 
-def test_corrupt_upload_fails_with_a_readable_error(
+def test_corrupt_upload_fails_with_its_cause(
     context, hidden_lecture, upload_video, corrupt_path, run_due_jobs
 ):
     upload_video(hidden_lecture, corrupt_path)
@@ -74,8 +75,7 @@ def test_corrupt_upload_fails_with_a_readable_error(
     run_due_jobs()
 
     job = get_row(context, EncodingJob, hidden_lecture)
-    assert job.status == "failed"
-    assert job.error.startswith("The file is damaged or is not a video")
+    assert (job.status, job.error_code) == ("failed", "video_unreadable")
 
 
 def test_failed_replacement_keeps_the_video_and_leaves_no_files(
@@ -155,7 +155,7 @@ def test_job_fails_after_repeated_interruptions(
 
     run_due_jobs()
 
-    assert "interrupted 5 times" in get_row(context, EncodingJob, hidden_lecture).error
+    assert get_row(context, EncodingJob, hidden_lecture).error_code == "encoding_attempts_exceeded"
 
 
 def test_superseded_job_is_not_published(context, hidden_lecture, upload_video, video_path):
@@ -219,9 +219,12 @@ def test_replaced_video_is_kept_while_another_lecture_uses_it(
     assert lecture.media_id in list_media_ids(context.settings)
 
 
-def test_video_of_a_deleted_lecture_is_deleted(context, lecture, run_due_jobs):
-    context.database.write(lambda session: session.execute(delete(Lecture)))
-    run_due_jobs()
+@pytest.mark.parametrize("model", [Lecture, Course])
+def test_video_is_deleted_with_its_lecture_or_course(context, lecture, run_due_jobs, model):
+    def delete_only_entry(session):
+        delete_entry(session, session.scalars(select(model)).one(), context.clock.now())
+
+    context.database.write(delete_only_entry)
     context.clock.advance(timedelta(hours=1))
 
     run_due_jobs()
@@ -230,8 +233,10 @@ def test_video_of_a_deleted_lecture_is_deleted(context, lecture, run_due_jobs):
 
 
 @pytest.mark.parametrize(("age_days", "is_kept"), [(1, True), (3, False)])
-def test_abandoned_upload_is_kept_for_two_days(settings, clock, run_due_jobs, age_days, is_kept):
-    path = queue.create_upload_path(settings)
+def test_abandoned_upload_is_kept_for_two_days(
+    incoming_directory, clock, run_due_jobs, age_days, is_kept
+):
+    path = incoming_directory / "upload.partial"
     path.touch()
     modified_at = (clock.now() - timedelta(days=age_days)).timestamp()
     os.utime(path, (modified_at, modified_at))

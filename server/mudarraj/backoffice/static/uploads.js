@@ -3,21 +3,21 @@ const videoStatus = document.querySelector("#video-status");
 let statusTimer;
 
 /** Resolves with the finished request. `fetch` does not report upload progress. */
-function sendWithProgress(form, method, url, body) {
+function sendWithProgress(form, method, url, body, offset = 0) {
   const progress = form.querySelector("progress");
-  const keepPage = (event) => event.preventDefault();
+  const preventUnload = (event) => event.preventDefault();
   const request = new XMLHttpRequest();
   request.upload.onprogress = ({ loaded, total }) =>
-    (progress.value = loaded / total);
+    (progress.value = (offset + loaded) / (offset + total));
   // Without a value the bar is indeterminate, while the server works.
   request.upload.onload = () => progress.removeAttribute("value");
-  addEventListener("beforeunload", keepPage);
+  addEventListener("beforeunload", preventUnload);
   showError(form, "");
   form.ariaBusy = "true";
   progress.hidden = false;
   return new Promise((resolve) => {
     request.onloadend = () => {
-      removeEventListener("beforeunload", keepPage);
+      removeEventListener("beforeunload", preventUnload);
       form.ariaBusy = null;
       progress.hidden = true;
       resolve(request);
@@ -48,11 +48,23 @@ function scheduleStatusRefresh() {
   }
 }
 
+/** The number of bytes that the server has from an interrupted upload, or null on failure. */
+async function fetchUploadOffset(url) {
+  const response = await fetch(url, { redirect: "error" }).catch(() => null);
+  return response?.ok ? (await response.json()).offset : null;
+}
+
 async function uploadVideo(form) {
   const [file] = form.elements.file.files;
-  const url = `${form.action}?${new URLSearchParams({ name: file.name })}`;
-  const request = await sendWithProgress(form, "PUT", url, file);
+  // Without the reset, choosing the same file again fires no change event.
   form.reset();
+  const { name, size, lastModified } = file;
+  const query = new URLSearchParams({ name, size, modified: lastModified });
+  const offset = await fetchUploadOffset(`${form.dataset.offsetUrl}?${query}`);
+  if (offset === null) return showError(form, form.dataset.failure);
+  const url = `${form.action}?${query}&offset=${offset}`;
+  const body = file.slice(offset);
+  const request = await sendWithProgress(form, "PUT", url, body, offset);
   if (request.status === 204) return refreshVideoStatus();
   const hasMessage =
     [404, 422, 503].includes(request.status) &&

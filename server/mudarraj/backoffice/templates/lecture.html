@@ -10,7 +10,7 @@
     {% include "video-status.html" %}
   </div>
   <form class="vstack gap-3" action="{{ build_row_url(model, 'video') }}" data-video-upload data-submit-on-change
-    data-failure="{{ t('errors.upload_failed') }}">
+    data-offset-url="{{ build_row_url(model, 'video-offset') }}" data-failure="{{ t('lecture.upload_interrupted') }}">
     <progress hidden aria-label="{{ t('common.uploading') }}"></progress>
     <p class="notice notice-danger" role="alert" hidden></p>
     <label class="btn btn-primary file-button align-self-start">

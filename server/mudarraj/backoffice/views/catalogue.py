@@ -52,7 +52,7 @@ class EntryView(DeletableView):
         save_entry(session, entry, data)
 
     def delete_row(self, session: Session, editor: Editor, row: Entry) -> None:
-        delete_entry(session, row)
+        delete_entry(session, row, editor.now)
         record_change(session, editor, "deleted", self.identity, row.code)
 
 

@@ -1,27 +1,24 @@
 from collections.abc import Mapping
-from pathlib import Path
 from typing import Any, ClassVar, cast, get_args
 
-import anyio
 from anyio import to_thread
 from sqladmin import expose
 from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect, Request
-from starlette.responses import PlainTextResponse, Response
+from starlette.responses import JSONResponse, PlainTextResponse, Response
 
 from mudarraj.backoffice import forms
 from mudarraj.backoffice.audit import Editor, record_change
 from mudarraj.backoffice.i18n import describe_error
 from mudarraj.backoffice.records import Lecture
 from mudarraj.backoffice.urls import build_row_url
-from mudarraj.backoffice.values import MAX_NAME_LENGTH, InvalidValueError
+from mudarraj.backoffice.video_uploads import get_received_size, parse_upload, receive_video
 from mudarraj.backoffice.views.catalogue import EntryView
 from mudarraj.backoffice.web import (
     convert_failures,
     flash_outcome,
-    get_context,
     get_uploaded_file,
     redirect_to,
     run_change,
@@ -33,7 +30,6 @@ from mudarraj.catalogue.queries import IS_LECTURE_READY
 from mudarraj.core.errors import DomainError
 from mudarraj.core.schemas import Locale
 from mudarraj.media.models import EncodingJob
-from mudarraj.media.queue import create_upload_path, enqueue_video
 from mudarraj.transcripts.schemas import Cue
 from mudarraj.transcripts.service import (
     delete_transcript,
@@ -41,8 +37,6 @@ from mudarraj.transcripts.service import (
     save_transcript,
 )
 from mudarraj.transcripts.subtitles import parse_subtitles
-
-MAX_VIDEO_SIZE = 20 * 1024**3
 
 
 def select_job_lecture_ids(*statuses: str) -> Select[str]:
@@ -96,13 +90,17 @@ class LectureView(EntryView, model=Lecture):
         context = {"model": await self.require_row(request)}
         return await self.templates.TemplateResponse(request, "video-status.html", context)
 
+    @expose("/video-offset/{pk}")
+    async def get_video_offset(self, request: Request) -> Response:
+        upload = parse_upload(request, await self.require_row(request))
+        return JSONResponse({"offset": await get_received_size(upload)})
+
     @expose("/video/{pk}", methods=["PUT"])
     async def upload_video(self, request: Request) -> Response:
-        lecture = await self.require_row(request)
-        file_name = request.query_params.get("name", "")[:MAX_NAME_LENGTH]
+        upload = parse_upload(request, await self.require_row(request))
         try:
             with convert_failures():
-                await receive_video(request, lecture, file_name)
+                await receive_video(request, upload)
         except DomainError as error:
             return PlainTextResponse(describe_error(error), error.status_code)
         except ClientDisconnect:
@@ -152,25 +150,3 @@ def replace_captions(
         delete_transcript(session, lecture.id, language)
     fields = [f"captions_{language}"]
     record_change(session, editor, "updated", "lecture", lecture.code, changed_fields=fields)
-
-
-async def receive_video(request: Request, lecture: Lecture, file_name: str) -> None:
-    """Stream the request's body to disk and queue it. An incomplete upload leaves no file."""
-    path = create_upload_path(get_context(request).settings)
-    try:
-        async with await anyio.open_file(path, "wb") as file:
-            async for chunk in request.stream():
-                await file.write(chunk)
-            if await file.tell() == 0:
-                raise InvalidValueError("file_empty")
-        await run_change(request, queue_video, lecture, path, file_name)
-    except BaseException:
-        path.unlink(missing_ok=True)
-        raise
-
-
-def queue_video(
-    session: Session, editor: Editor, lecture: Lecture, path: Path, file_name: str
-) -> None:
-    enqueue_video(session, lecture.id, path, file_name, editor.now)
-    record_change(session, editor, "updated", "lecture", lecture.code, changed_fields=["video"])
