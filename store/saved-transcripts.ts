@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from "@/lib/device/key-value-storage";
-import type { IndexedTranscript } from "@/lib/transcripts/search";
+import { buildSearchText } from "@/lib/transcripts/search";
+import type { Transcript } from "@/lib/transcripts/transcript";
 
 import { createPersistedStore } from "./persisted-store";
 
@@ -8,17 +9,19 @@ export interface SavedTranscripts {
   listPendingLectureIds(): string[];
   add(lectureId: string): void;
   has(lectureId: string): boolean;
-  read(lectureId: string): IndexedTranscript[] | undefined;
-  write(lectureId: string, transcripts: IndexedTranscript[]): void;
+  read(lectureId: string): Transcript[] | undefined;
+  /** The search text of each transcript, in the order of `read`. */
+  readSearchTexts(lectureId: string): string[];
+  write(lectureId: string, transcripts: Transcript[]): void;
   remove(lectureId: string): void;
 }
 
 const STORE_NAME = "savedTranscripts";
 const VERSION = 1;
 
-/** Each lecture has a key of its own, so that no launch or write parses them all. */
-function getStorageKey(lectureId: string): string {
-  return `${STORE_NAME}.v${VERSION}.${lectureId}`;
+/** Each lecture has keys of its own, so that no launch or write parses them all. */
+function getStorageKey(lectureId: string, part: "cues" | "search"): string {
+  return `${STORE_NAME}.v${VERSION}.${part}.${lectureId}`;
 }
 
 export function createSavedTranscripts(
@@ -45,16 +48,28 @@ export function createSavedTranscripts(
       });
     },
     read(lectureId) {
-      const json = storage.getItem(getStorageKey(lectureId));
+      const json = storage.getItem(getStorageKey(lectureId, "cues"));
       return json === null ? undefined : JSON.parse(json);
     },
+    readSearchTexts: (lectureId) =>
+      JSON.parse(storage.getItem(getStorageKey(lectureId, "search")) ?? "[]"),
     write(lectureId, transcripts) {
-      storage.setItem(getStorageKey(lectureId), JSON.stringify(transcripts));
+      // The cues and their search text must match, also if the app is killed between the writes.
+      storage.removeItem(getStorageKey(lectureId, "search"));
+      storage.setItem(
+        getStorageKey(lectureId, "cues"),
+        JSON.stringify(transcripts),
+      );
+      storage.setItem(
+        getStorageKey(lectureId, "search"),
+        JSON.stringify(transcripts.map(buildSearchText)),
+      );
       index.setState({ statuses: { ...getStatuses(), [lectureId]: "stored" } });
     },
     remove(lectureId) {
       const { [lectureId]: _removed, ...statuses } = getStatuses();
-      storage.removeItem(getStorageKey(lectureId));
+      storage.removeItem(getStorageKey(lectureId, "search"));
+      storage.removeItem(getStorageKey(lectureId, "cues"));
       index.setState({ statuses });
     },
   };

@@ -18,7 +18,7 @@ export function useTranscriptSearch(course: Course, query: string) {
   ): Promise<Page<TranscriptMatch>> {
     if (isOffline) {
       const lectureIds = course.lectures.map(({ id }) => id);
-      return { items: transcripts.searchSaved(lectureIds, query) };
+      return transcripts.searchSaved({ lectureIds, query, cursor });
     }
     return readData(
       api.GET("/courses/{id}/transcripts/search", {

@@ -1,11 +1,7 @@
 import { readData } from "@/lib/api/client";
 import { isPermanentRefusal } from "@/lib/api/errors";
-import { splitSearchTerms } from "@/lib/i18n/search-text";
-import {
-  findMatches,
-  indexTranscript,
-  type TranscriptMatch,
-} from "@/lib/transcripts/search";
+import type { Page } from "@/lib/api/pagination";
+import type { TranscriptMatch } from "@/lib/transcripts/search";
 import type { Transcript } from "@/lib/transcripts/transcript";
 import type {
   AccountContext,
@@ -15,6 +11,11 @@ import { reportUnexpectedError } from "@/services/background-errors";
 import { coalesceCalls } from "@/services/sync/coalesce-calls";
 import { createSavedTranscripts } from "@/store/saved-transcripts";
 
+import {
+  type SavedSearchRequest,
+  searchSavedTranscripts,
+} from "./saved-search";
+
 export interface TranscriptService extends AccountService {
   /** Requests a lecture's transcripts, and updates the saved ones if they are kept. */
   fetch(lectureId: string): Promise<Transcript[]>;
@@ -22,8 +23,7 @@ export interface TranscriptService extends AccountService {
   /** Saves them on the device. A failed request is repeated at each sync. */
   keep(lectureId: string): Promise<void>;
   remove(lectureId: string): void;
-  /** Searches the saved transcripts of `lectureIds`, in that order. */
-  searchSaved(lectureIds: string[], query: string): TranscriptMatch[];
+  searchSaved(request: SavedSearchRequest): Page<TranscriptMatch>;
   sync(): Promise<void>;
 }
 
@@ -40,8 +40,7 @@ export function createTranscriptService({
         params: { path: { id: lectureId } },
       }),
     );
-    if (saved.has(lectureId))
-      saved.write(lectureId, items.map(indexTranscript));
+    if (saved.has(lectureId)) saved.write(lectureId, items);
     return items;
   }
 
@@ -55,12 +54,7 @@ export function createTranscriptService({
       );
     },
     remove: saved.remove,
-    searchSaved(lectureIds, query) {
-      const terms = splitSearchTerms(query);
-      return lectureIds.flatMap((lectureId) =>
-        findMatches(lectureId, saved.read(lectureId) ?? [], terms),
-      );
-    },
+    searchSaved: (request) => searchSavedTranscripts(saved, request),
     sync: coalesceCalls(async () => {
       for (const lectureId of saved.listPendingLectureIds()) {
         await fetchTranscripts(lectureId).catch((error: unknown) => {
