@@ -16,8 +16,8 @@ NO_CURRENCY = "XXX"
 AMBIGUOUS_PATTERN = re.compile(r"[1-9][0-9]{0,2}[.,][0-9]{3}")
 SCIENTIFIC_PATTERN = re.compile(r"[0-9](\.[0-9]+)?[eE][+-][0-9]{2}")
 NUMBER_PATTERNS: dict[DecimalSeparator, re.Pattern[str]] = {
-    "point": re.compile(r"(\d+|[1-9]\d{0,2}(?:[, ٬]\d{3})+)(?:[.٫](\d+))?"),
-    "comma": re.compile(r"(\d+|[1-9]\d{0,2}(?:[. ٬]\d{3})+)(?:[,٫](\d+))?"),
+    "point": re.compile(r"(\d+|[1-9]\d{0,2}(?:[, ٬]\d{3})+)(?:[.٫](\d+))?", re.ASCII),
+    "comma": re.compile(r"(\d+|[1-9]\d{0,2}(?:[. ٬]\d{3})+)(?:[,٫](\d+))?", re.ASCII),
 }
 
 

@@ -158,3 +158,15 @@ def test_database_error_is_shown_without_sql(admin, context):
 
     assert "The change could not be stored" in page_text
     assert "SELECT" not in page_text
+
+
+def test_invalid_form_says_at_the_top_that_nothing_was_saved(admin):
+    response = admin.post("/university/create", data={"code": "a/b", "name_en": "U"})
+
+    assert "Nothing was saved" in read_text(response)
+
+
+def test_sorting_returns_to_the_first_page(admin, student):
+    page = admin.get("/user/list", params={"page": 1}).text
+
+    assert 'href="?sortBy=email&amp;sort=asc"' in page

@@ -38,7 +38,14 @@ def test_price_with_two_readings_is_refused(text, currency):
 
 @pytest.mark.parametrize(
     ("text", "separator"),
-    [("12,5", "point"), ("-5", None), ("1e3", None), ("0.125", None), ("99999999999", None)],
+    [
+        ("12,5", "point"),
+        ("-5", None),
+        ("1e3", None),
+        ("0.125", None),
+        ("99999999999", None),
+        ("1२", None),
+    ],
 )
 def test_invalid_price_is_refused(text, separator):
     with pytest.raises(InvalidValueError, match="price_invalid"):

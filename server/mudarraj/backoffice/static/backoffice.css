@@ -451,6 +451,9 @@ h1 .pill {
 .form-select {
   font-family: inherit;
 }
+.form-control::placeholder {
+  color: var(--muted);
+}
 .form-control[readonly] {
   background: var(--fill);
 }
@@ -508,6 +511,10 @@ h1 .pill {
 }
 .select2-container--default .select2-results__option--highlighted {
   background: var(--accent) !important;
+}
+.select2-search__field {
+  border-radius: 6px;
+  outline-color: var(--accent);
 }
 .select2-dropdown {
   overflow: hidden;

@@ -57,7 +57,9 @@ function guardChanges(form) {
   const serialize = () => String(new URLSearchParams(new FormData(form)));
   const initialValues = serialize();
   addEventListener("beforeunload", (event) => {
-    if (!form.ariaBusy && serialize() !== initialValues) event.preventDefault();
+    // A refused form comes back with the typed values as its initial ones.
+    const isUnsaved = "unsaved" in form.dataset || serialize() !== initialValues;
+    if (isUnsaved && !form.ariaBusy) event.preventDefault();
   });
 }
 

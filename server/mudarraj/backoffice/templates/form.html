@@ -13,8 +13,9 @@
 {% if secret %}
 {% include "voucher-codes.html" %}
 {% else %}
-{% if error %}{{ ui.notice("danger", t("errors.form_invalid") if form.errors.keys() | select | list else error) }}{% endif %}
-<form class="card form-card" method="post" data-guard-changes>
+{% set message = t("errors.form_invalid") if form.errors.keys() | select | list else error %}
+{% if message %}{{ ui.notice("danger", message) }}{% endif %}
+<form class="card form-card" method="post" data-guard-changes {{ "data-unsaved" if message }}>
   <div class="card-body fields">
     {% for field in form %}{% include "form-field.html" %}{% endfor %}
   </div>

@@ -18,7 +18,7 @@
   {% if model_view.column_searchable_list %}
   <div class="toolbar">
     <div class="tabs">
-      {% for name in [""] + model_view.filters | list %}
+      {% for name in [""] + model_view.filters | list if model_view.filters %}
       <a href="?{{ request.url.remove_query_params('page').include_query_params(filter=name).query }}"
         {% if query.get("filter", "") == name %}aria-current="true"{% endif %}>{{ t("filters." ~ (name or "all")) }}</a>
       {% endfor %}

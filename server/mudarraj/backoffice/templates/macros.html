@@ -66,7 +66,7 @@ data-max-size="{{ max_size }}" data-size-error="{{ t('errors.file_too_large', li
 
 {% macro sort_link(request, column) %}
 {% set order = request.query_params.get("sort") if request.query_params.get("sortBy") == column %}
-<a href="?{{ request.url.include_query_params(sortBy=column, sort='desc' if order == 'asc' else 'asc').query }}">
+<a href="?{{ request.url.remove_query_params('page').include_query_params(sortBy=column, sort='desc' if order == 'asc' else 'asc').query }}">
   {{ t("fields." ~ column) }}
   {{ icon({"asc": "arrow-up", "desc": "arrow-down"}.get(order or "", "arrows-sort")) }}
 </a>
