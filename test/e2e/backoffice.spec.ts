@@ -1,5 +1,6 @@
 import { test as base, expect, type Page } from "@playwright/test";
 import { once } from "node:events";
+import { readFileSync } from "node:fs";
 import { createServer, request as sendRequest } from "node:http";
 import type { AddressInfo } from "node:net";
 import path from "node:path";
@@ -77,6 +78,33 @@ async function signIn(page: Page, server: ProductionServer, email: string) {
   await page.keyboard.type(await server.readSignInCode(email));
 }
 
+/** Makes the next video upload lose its connection after half of the file. */
+async function interruptNextUpload(page: Page) {
+  const video = readFileSync(VIDEO_PATH);
+  await page.route(
+    "**/lecture/video/*",
+    async (route) => {
+      const url = route.request().url();
+      const [cookie] = (await page.context().cookies()).filter(
+        ({ name }) => name === "mudarraj_admin",
+      );
+      const headers = {
+        cookie: `${cookie.name}=${cookie.value}`,
+        origin: new URL(url).origin,
+      };
+      const upload = sendRequest(url, { method: "PUT", headers });
+      upload.write(video.subarray(0, video.length / 2));
+      const offsetUrl = url.replace("/video/", "/video-offset/");
+      await expect
+        .poll(async () => (await fetch(offsetUrl, { headers })).json())
+        .not.toEqual({ offset: 0 });
+      await once(upload.destroy(), "error");
+      await route.abort();
+    },
+    { times: 1 },
+  );
+}
+
 test("from an empty database, an administrator publishes a course that a student buys and plays", async ({
   server,
   adminPage: admin,
@@ -102,17 +130,25 @@ test("from an empty database, an administrator publishes a course that a student
     await expect(admin.getByText("The catalogue was imported")).toBeVisible();
   });
 
-  await test.step("upload a video and publish the course", async () => {
+  await test.step("upload a video, continuing after an interruption", async () => {
     await admin
       .getByRole("table")
       .getByRole("link", { name: "Lectures" })
       .click();
     await admin.getByRole("link", { name: "Water and buffers" }).click();
     await admin.waitForURL("**/lecture/details/*");
+    await interruptNextUpload(admin);
     await admin.getByLabel("Upload video").setInputFiles(VIDEO_PATH);
+    await expect(admin.getByText("The upload stopped")).toBeVisible();
+    const continuation = admin.waitForRequest(/offset=[1-9]/);
+    await admin.getByLabel("Upload video").setInputFiles(VIDEO_PATH);
+    await continuation;
     await expect(admin.getByText("Ready", { exact: true })).toBeVisible({
       timeout: ENCODING_TIMEOUT_MS,
     });
+  });
+
+  await test.step("publish the course", async () => {
     await admin.getByRole("link", { name: "Biochemistry" }).first().click();
     await admin.getByRole("button", { name: "Publish" }).click();
     await expect(admin.getByText("The course is published")).toBeVisible();

@@ -9,10 +9,6 @@ import {
 
 export const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
-export async function pressControl(name: string | RegExp, role = "button") {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 export async function createEnrolledAccount() {
   const account = await createAccount();
   await enrolInDemoCourse(account);
