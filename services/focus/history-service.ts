@@ -14,7 +14,7 @@ export interface HistoryService {
   sync(): Promise<void>;
 }
 
-/** Not a synced collection, which would rewrite years of sessions at each save. */
+/** Not a synced collection, which would load years of sessions at each launch. */
 export function createHistoryService({
   api,
   clock,

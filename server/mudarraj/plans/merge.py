@@ -1,9 +1,6 @@
 from difflib import SequenceMatcher
 from typing import Any
 
-from mudarraj.plans.schemas import MAX_LECTURE_COUNT
-from mudarraj.sync.merge import MergeConflictError
-
 Lectures = list[dict[str, Any]]
 
 
@@ -35,8 +32,6 @@ def merge_lectures(base: Lectures, stored: Lectures, incoming: Lectures) -> Lect
             if id not in skipped_ids:
                 sort_keys[id] = (anchor_count, id in anchor_ids, side_index, index)
             anchor_count += id in anchor_ids
-    if len(sort_keys) > MAX_LECTURE_COUNT:
-        raise MergeConflictError
 
     lectures_by_id = {lecture["lectureId"]: lecture for lecture in stored + incoming}
     merged_ids = sorted(sort_keys, key=sort_keys.__getitem__)

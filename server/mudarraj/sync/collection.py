@@ -4,7 +4,7 @@ from datetime import datetime
 from functools import cached_property
 from typing import Annotated, Any, Generic
 
-from pydantic import StringConstraints
+from pydantic import StringConstraints, ValidationError
 from sqlalchemy import ColumnElement, Select, bindparam, func, select
 from sqlalchemy.orm import Session
 
@@ -102,7 +102,9 @@ class SyncedCollection(Generic[Item]):
             merged = merge_content(
                 base, stored, incoming, self.field_mergers, is_incoming_later=is_later
             )
-        except MergeConflictError:
+            # Two valid edits can exceed a limit together.
+            self.schema.model_validate({**merged, **metadata})
+        except (MergeConflictError, ValidationError):
             # `incoming` keeps the id, because the device's next change is based on it.
             copy_metadata = {"id": generate_id(), "updated_at": record.updated_at, "change_ids": []}
             return [incoming | metadata, stored | copy_metadata]
