@@ -23,7 +23,7 @@ MAX_ROW_COUNT = 100_000
 """Per user and collection, with tombstones."""
 MAX_CHANGE_ID_COUNT = 100
 
-RevisionCursor = Annotated[str, StringConstraints(pattern=r"^[0-9]{0,9}$")]
+RevisionCursor = Annotated[str, StringConstraints(pattern=r"^[0-9]{0,18}$")]
 
 
 def dump_content(item: SyncedItem) -> dict[str, Any]:
@@ -53,7 +53,9 @@ class SyncedCollection(Generic[Item]):
         model = self.model
         lock_key(session, f"{model.__tablename__}:{actor.user_id}")
         is_own = model.user_id == actor.user_id
-        revision = session.scalar(select(func.max(model.revision)).where(is_own)) or 0
+        last_revision = session.scalar(select(func.max(model.revision)).where(is_own)) or 0
+        # Following the clock keeps revisions above the devices' cursors after a backup is restored.
+        revision = max(last_revision, int(now.timestamp() * 1000))
         query = select(model).where(is_own, model.id.in_(change.id for change in changes))
         records = {record.id: record for record in session.scalars(query)}
         stored_row_count, stored_record_count = len(records), count_undeleted(records.values())
@@ -68,11 +70,9 @@ class SyncedCollection(Generic[Item]):
                 for name, value in {**values, **erased_values, "revision": revision}.items():
                     setattr(records[values["id"]], name, value)
 
-        # Each row has a revision of its own, so a low revision needs no count.
-        if len(records) > stored_row_count and revision > MAX_ROW_COUNT:
+        if len(records) > stored_row_count:
             self._check_count(session, MAX_ROW_COUNT, is_own)
-        has_grown = count_undeleted(records.values()) > stored_record_count
-        if has_grown and revision > self.max_record_count:
+        if count_undeleted(records.values()) > stored_record_count:
             self._check_count(session, self.max_record_count, is_own & ~model.deleted)
         return Page(items=[self.schema.model_validate(record) for record in records.values()])
 

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from mudarraj.notes.models import Note
 from mudarraj.notes.schemas import MAX_TEXT_LENGTH
@@ -79,6 +79,17 @@ def test_sync_cursor_returns_only_later_changes(student, build_note):
     cursor = student.get("/notes").json()["syncCursor"]
     save_notes(student, build_note(id="note-2", text="second"))
     assert list_texts(student, cursor=cursor) == ["second"]
+
+
+def test_cursor_from_before_a_restore_returns_later_changes(context, clock, student, build_note):
+    save_notes(student, build_note(id="not-in-the-backup"))
+    cursor = student.get("/notes").json()["syncCursor"]
+    context.database.write(lambda session: session.execute(delete(Note)))
+    clock.advance(timedelta(minutes=5))
+
+    save_notes(student, build_note(text="after the restore"))
+
+    assert list_texts(student, cursor=cursor) == ["after the restore"]
 
 
 def test_next_cursor_leads_to_the_notes_beyond_a_page(student, build_note):
