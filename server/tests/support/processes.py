@@ -5,7 +5,7 @@ import socket
 import subprocess
 import sys
 import time
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
 from urllib.parse import urlsplit
@@ -26,7 +26,9 @@ class ServerProcess:
         """Send SIGKILL to the supervisor and its workers, and wait until the port is free."""
         children = psutil.Process(self.process.pid).children()
         for process in [self.process, *children]:
-            process.kill()
+            # The resource tracker of multiprocessing exits by itself after the others.
+            with suppress(psutil.NoSuchProcess):
+                process.kill()
         wait_until(lambda: not is_listening(urlsplit(self.url).port))
 
 
