@@ -154,6 +154,7 @@ ADMINISTRATOR_ROUTES = [
     "POST /admin/course/unpublish/{pk}",
     "PUT /admin/lecture/video/{pk}",
     "GET /admin/lecture/video-status/{pk}",
+    "GET /admin/lecture/video-offset/{pk}",
     "POST /admin/lecture/captions/{pk}",
     "POST /admin/lecture/remove-captions/{pk}",
     "POST /admin/lecture/move/{pk}",

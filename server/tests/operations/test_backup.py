@@ -13,7 +13,7 @@ from mudarraj.core.settings import ConfigurationError, StorageSettings
 from mudarraj.operations.backup import create_backup, delete_expired_backups, restore_backup
 from tests.support.processes import wait_until
 
-VIDEO_PATH = "media/lecture/sd.mp4"
+VIDEO_PATH = "media/lecture/sd-0.m4s"
 
 
 @pytest.fixture

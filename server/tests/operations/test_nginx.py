@@ -88,20 +88,22 @@ def proxy(settings, upstream, tls_context, tmp_path):
 
 def test_nginx_serves_a_range_of_a_signed_video(proxy, factory, settings, student):
     lecture = factory.create_lecture(factory.create_course())
-    video_path = settings.media_directory / lecture.media_id / "sd.mp4"
+    video_path = settings.media_directory / lecture.media_id / "sd-0.m4s"
     video_path.parent.mkdir(parents=True)
     video_path.write_bytes(b"0123456789")
     media = proxy.get(f"/lectures/{lecture.id}/media?quality=sd", headers=student.headers).json()
 
-    response = proxy.get(media["url"].replace("sd.m3u8", "sd.mp4"), headers={"Range": "bytes=2-4"})
+    response = proxy.get(
+        media["url"].replace("sd.m3u8", "sd-0.m4s"), headers={"Range": "bytes=2-4"}
+    )
 
     assert (response.status_code, response.content) == (206, b"234")
 
 
 def test_media_location_is_not_public(proxy, settings):
     settings.media_directory.mkdir()
-    (settings.media_directory / "sd.mp4").write_bytes(b"video")
-    assert proxy.get("/protected-media/sd.mp4").status_code == 404
+    (settings.media_directory / "sd-0.m4s").write_bytes(b"video")
+    assert proxy.get("/protected-media/sd-0.m4s").status_code == 404
 
 
 def test_nginx_refuses_an_oversized_body_in_the_error_format(proxy):
