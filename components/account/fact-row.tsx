@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import type { IconName } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
-import { Text } from "@/components/ui/text";
+import { RowText } from "@/components/ui/row-text";
 import type { TileColor } from "@/constants/theme";
 
 interface FactRowProps {
@@ -25,12 +25,7 @@ export function FactRow({
       <View className="pt-1">
         <IconTile icon={icon} color={color} />
       </View>
-      <View className="flex-1">
-        <Text weight="semibold">{title}</Text>
-        <Text variant="caption" tone="muted">
-          {text}
-        </Text>
-      </View>
+      <RowText weight="semibold" label={title} description={text} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Avatar } from "@/components/ui/avatar";
-import { Text } from "@/components/ui/text";
+import { RowText } from "@/components/ui/row-text";
 import { useBookingParty } from "@/hooks/therapy/use-booking-party";
 import { useFormat } from "@/hooks/use-format";
 import type { Booking } from "@/lib/therapy/types";
@@ -25,12 +25,11 @@ export function BookingHeading({
   return (
     <View className="flex-row items-center gap-3">
       <Avatar name={name} id={avatarId} size={44} />
-      <View className="flex-1">
-        <Text variant="label">{name}</Text>
-        <Text variant="caption" tone="muted">
-          {subtitle ?? format.dateTime(booking.startAt)}
-        </Text>
-      </View>
+      <RowText
+        variant="label"
+        label={name}
+        description={subtitle ?? format.dateTime(booking.startAt)}
+      />
       {trailing}
     </View>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
-import { Text } from "@/components/ui/text";
+import { Text, UserText } from "@/components/ui/text";
 
 export function JoinLinkCard({
   url,
@@ -17,9 +17,9 @@ export function JoinLinkCard({
   return (
     <Card className="gap-1">
       <Text weight="semibold">{t("booking.link")}</Text>
-      <Text selectable variant="caption" tone="therapy" direction="ltr">
+      <UserText selectable variant="caption" tone="therapy">
         {url}
-      </Text>
+      </UserText>
       <Text variant="caption" tone="muted">
         {t("booking.linkPrivate")}
       </Text>

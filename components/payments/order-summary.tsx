@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
 import { Divider } from "@/components/ui/divider";
+import { RowText } from "@/components/ui/row-text";
 import { Text } from "@/components/ui/text";
 
 export interface Order {
@@ -26,12 +27,7 @@ export function OrderSummary({
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
         {image}
-        <View className="flex-1">
-          <Text variant="label">{title}</Text>
-          <Text variant="caption" tone="muted">
-            {subtitle}
-          </Text>
-        </View>
+        <RowText variant="label" label={title} description={subtitle} />
       </View>
       <Divider />
       <View className="flex-row flex-wrap items-center justify-between">

@@ -14,7 +14,7 @@ import { useAccount } from "@/hooks/use-account";
 import { useErrorMessage } from "@/hooks/use-error-message";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
-import type { PaymentItem } from "@/lib/payments/payment";
+import { isPaymentUnresolved, type PaymentItem } from "@/lib/payments/payment";
 
 import { type Order, OrderSummary } from "./order-summary";
 import { PaymentFields } from "./payment-fields";
@@ -55,6 +55,11 @@ export function PaymentSheet({
   const { status } = state;
   const showsForm =
     status === "idle" || status === "submitting" || status === "failed";
+  // On a small phone, the summary would push the field or an explanation out of view.
+  const showsSummary =
+    !isKeyboardOpen &&
+    (status === "idle" || status === "submitting" || status === "succeeded");
+
   useOutcomeFeedback(state, sheetProps.visible);
 
   const footer = showsForm ? (
@@ -78,7 +83,7 @@ export function PaymentSheet({
       tone={tone}
       variant={status === "succeeded" ? "filled" : "tinted"}
       label={t(
-        PANELS[status].tone === "accent" ? "checkLater" : "common:actions.done",
+        isPaymentUnresolved(state) ? "checkLater" : "common:actions.done",
       )}
       onPress={sheetProps.onClose}
     />
@@ -101,8 +106,7 @@ export function PaymentSheet({
           message={t(`states.${status}.${item.kind}`)}
         />
       )}
-      {/* Above the keyboard, a small phone has room for the field only. */}
-      {!isKeyboardOpen && <OrderSummary {...order} />}
+      {showsSummary && <OrderSummary {...order} />}
       {state.status === "failed" && (
         <Notice
           tone="danger"

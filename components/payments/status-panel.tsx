@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
 
+import { CenteredMessage } from "@/components/ui/centered-message";
 import { joinClasses } from "@/components/ui/class-names";
 import { Icon, type IconName } from "@/components/ui/icon";
-import { Text } from "@/components/ui/text";
 import { SOFT_BACKGROUNDS } from "@/components/ui/tone-classes";
 import type { Tone } from "@/constants/theme";
 import { useThemeColors } from "@/hooks/use-theme-colors";
@@ -39,14 +39,7 @@ export function StatusPanel({
           <ActivityIndicator size="large" color={colors[tone]} />
         )}
       </View>
-      <Text role="heading" variant="heading" align="center">
-        {title}
-      </Text>
-      {message ? (
-        <Text tone="muted" align="center">
-          {message}
-        </Text>
-      ) : null}
+      <CenteredMessage title={title} message={message} titleVariant="heading" />
     </View>
   );
 }

@@ -69,11 +69,12 @@ function ThreadHeader({ thread }: Readonly<{ thread: Thread }>): ReactNode {
         <LectureLink question={thread} />
       </View>
       <Divider />
-      {replies.length > 0 ? (
+      {replies.length > 0 && (
         <Text role="heading" variant="caption" weight="semibold" tone="muted">
           {t("replyCount", { count: replies.length })}
         </Text>
-      ) : (
+      )}
+      {replies.length === 0 && thread.status !== "closed" && (
         <Text tone="muted" align="center" className="py-4">
           {t("thread.noReplies")}
         </Text>

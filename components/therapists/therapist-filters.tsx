@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Chip } from "@/components/ui/chips";
+import { Chip, FilterChips } from "@/components/ui/chips";
 import { HorizontalScroll } from "@/components/ui/horizontal-scroll";
 import { OptionSheet } from "@/components/ui/option-sheet";
 import { SESSION_LANGUAGES, SPECIALTIES } from "@/lib/therapy/options";
@@ -32,19 +32,14 @@ export function TherapistFilters({
           selected={value.specialty !== undefined}
           onPress={() => setIsChoosingSpecialty(true)}
         />
-        {SESSION_LANGUAGES.map((language) => (
-          <Chip
-            key={language}
-            label={t(`languages.${language}`)}
-            selected={value.language === language}
-            onPress={() =>
-              onChange({
-                ...value,
-                language: value.language === language ? undefined : language,
-              })
-            }
-          />
-        ))}
+        <FilterChips
+          options={SESSION_LANGUAGES.map((language) => ({
+            value: language,
+            label: t(`languages.${language}`),
+          }))}
+          value={value.language}
+          onChange={(language) => onChange({ ...value, language })}
+        />
       </HorizontalScroll>
       <OptionSheet
         visible={isChoosingSpecialty}

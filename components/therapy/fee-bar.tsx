@@ -29,7 +29,7 @@ export function FeeBar({
             {format.duration(session.durationMin * 60)}
           </Text>
         </View>
-        <View className="grow">{children}</View>
+        <View className="min-w-36 flex-1">{children}</View>
       </View>
       <OfflineReason message={t("offline.booking")} />
     </>

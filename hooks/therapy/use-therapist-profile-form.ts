@@ -6,6 +6,7 @@ import type { Schemas } from "@/lib/api/types";
 import { formatAmountInput, parseAmount } from "@/lib/payments/amount";
 import type { Schedule } from "@/lib/therapy/types";
 
+import type { Fee } from "./use-fee-label";
 import { useScheduleActions } from "./use-schedule";
 
 export interface TherapistProfileValues extends Omit<
@@ -29,6 +30,14 @@ export function useTherapistProfileForm(
   const { t } = useTranslation("therapy");
   const format = useFormat();
   const { saveProfile } = useScheduleActions();
+
+  function formatFee({ feeMinor, currency }: Fee): string {
+    // A point beside Arabic-Indic digits reads as a zero.
+    return format
+      .digits(formatAmountInput(feeMinor, currency))
+      .replace(/([٠-٩])\./, "$1٫");
+  }
+
   const { control, formState, handleSubmit, reset, setError } =
     useForm<TherapistProfileValues>({
       values: {
@@ -36,9 +45,7 @@ export function useTherapistProfileForm(
         bioEn: profile?.bioEn ?? "",
         languages: profile?.languages ?? [format.language],
         specialties: profile?.specialties ?? [],
-        fee: profile
-          ? format.digits(formatAmountInput(profile.feeMinor, profile.currency))
-          : "",
+        fee: profile ? formatFee(profile) : "",
         currency: profile?.currency ?? "",
       },
       // A background refresh must not replace what the therapist typed.

@@ -104,6 +104,16 @@ describe("availability", () => {
 });
 
 describe("profile", () => {
+  it("shows the fee in Arabic with the Arabic decimal separator", async () => {
+    await launchApp({ as: "therapist", path: "/schedule", language: "ar" });
+
+    await pressControl("tab", "ملفي");
+
+    expect(
+      await screen.findByDisplayValue(/^[٠-٩]+٫[٠-٩]{3}$/),
+    ).toBeOnTheScreen();
+  });
+
   it("saves a fee typed in Arabic-Indic digits", async () => {
     const app = await openSection("About");
     await fireEvent.changeText(

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
+import { RowText } from "@/components/ui/row-text";
 import { SectionHeader } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
 import { useCourseLabel } from "@/hooks/focus/use-course-label";
@@ -22,12 +23,11 @@ function SessionCard({
   return (
     <Card padded={false} edgeColor={color} className="px-4 py-2.5">
       <View accessible className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text weight="semibold">{title}</Text>
-          <Text variant="caption" tone="muted">
-            {format.dateTime(endedAt)}
-          </Text>
-        </View>
+        <RowText
+          weight="semibold"
+          label={title}
+          description={format.dateTime(endedAt)}
+        />
         <View>
           <Text weight="semibold" align="end">
             {format.duration(durationSec)}

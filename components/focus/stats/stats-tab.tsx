@@ -69,15 +69,17 @@ export function StatsTab(): ReactNode {
             value={t("dayCount", { count: computeStreak(history, today) })}
             label={t("stats.streak")}
           />
-          <SummaryCard
-            icon="timer"
-            tone="focus"
-            value={format.duration(todayTotal.durationSec)}
-            label={format.details([
-              t("stats.today"),
-              t("sessionCount", { count: todayTotal.sessions.length }),
-            ])}
-          />
+          <View className="min-w-36 flex-1 flex-row">
+            <SummaryCard
+              icon="timer"
+              tone="focus"
+              value={format.duration(todayTotal.durationSec)}
+              label={format.details([
+                t("stats.today"),
+                t("sessionCount", { count: todayTotal.sessions.length }),
+              ])}
+            />
+          </View>
         </View>
         <ChartCard
           bars={bars}
