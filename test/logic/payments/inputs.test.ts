@@ -47,6 +47,7 @@ describe("amounts", () => {
           ).toBe(amountMinor);
         },
       ),
+      { seed: 2027 },
     );
   });
 });

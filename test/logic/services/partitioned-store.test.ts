@@ -29,6 +29,7 @@ it("restores the last state after any sequence of changes and restarts", () => {
       }
       expect(openStore(storage).getState()).toEqual(store.getState());
     }),
+    { seed: 2027 },
   );
 });
 
