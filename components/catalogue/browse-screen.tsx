@@ -81,6 +81,7 @@ export function BrowseScreen(): ReactNode {
           filter={{ majorId, query, ...refinement }}
           header={query && <MatchingNodes query={query} onOpen={openPath} />}
           onClearFilters={() => browse.setRefinement({})}
+          onClearSearch={() => browse.setSearchText("")}
         />
       ) : (
         <NodeList

@@ -15,6 +15,7 @@ import { CourseCard } from "./course-card";
 interface NoCoursesProps {
   filter: CourseFilter;
   onClearFilters: () => void;
+  onClearSearch: () => void;
 }
 
 interface CourseListProps extends NoCoursesProps {
@@ -24,8 +25,9 @@ interface CourseListProps extends NoCoursesProps {
 function NoCourses({
   filter: { query, free, language },
   onClearFilters,
+  onClearSearch,
 }: Readonly<NoCoursesProps>): ReactNode {
-  const { t } = useTranslation("catalogue");
+  const { t } = useTranslation(["catalogue", "common"]);
 
   if (free || language) {
     return (
@@ -44,6 +46,11 @@ function NoCourses({
       gradient={GRADIENTS.purple}
       title={query ? t("search.emptyTitle", { query }) : t("empty.title")}
       message={t(query ? "search.emptyMessage" : "empty.courses")}
+      action={
+        query
+          ? { label: t("common:actions.clearSearch"), onPress: onClearSearch }
+          : undefined
+      }
     />
   );
 }
@@ -51,7 +58,7 @@ function NoCourses({
 export function CourseList({
   filter,
   header,
-  onClearFilters,
+  ...handlers
 }: Readonly<CourseListProps>): ReactNode {
   const { query, refresh } = useCourseList(filter);
   const enrolledIds = new Set(useEnrolledCourses().data?.map(({ id }) => id));
@@ -76,7 +83,7 @@ export function CourseList({
         query.isPlaceholderData ? (
           skeleton
         ) : (
-          <NoCourses filter={filter} onClearFilters={onClearFilters} />
+          <NoCourses filter={filter} {...handlers} />
         )
       }
     />

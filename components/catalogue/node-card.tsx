@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ActionCard } from "@/components/ui/action-card";
 import { Cover } from "@/components/ui/cover";
 import type { IconName } from "@/components/ui/icon";
+import { preventLineBreaks } from "@/components/ui/prevent-line-breaks";
 import { useFormat } from "@/hooks/use-format";
 import type { CatalogueLevel, CatalogueNode } from "@/lib/catalogue/tree";
 
@@ -36,7 +37,7 @@ export function NodeCard({
         !university &&
           node.level !== "major" &&
           t(`childCount.${node.level}`, { count: node.children.length }),
-        t("courseCount", { count: node.courseCount }),
+        preventLineBreaks(t("courseCount", { count: node.courseCount })),
       ])}
       leading={
         <Cover

@@ -14,7 +14,7 @@ import { CourseQuestions } from "@/components/questions/course-questions";
 import { ContentTabs } from "@/components/ui/content-tabs";
 import { List } from "@/components/ui/list";
 import { Screen } from "@/components/ui/screen";
-import { useIsShortWindow } from "@/components/ui/use-is-short-window";
+import { useWindowSizeClass } from "@/components/ui/use-window-size-class";
 import { useCourseNotes } from "@/hooks/notes/use-notes";
 import { useQuestionCount } from "@/hooks/questions/use-questions";
 import { type ContentTab, useContentTabs } from "@/hooks/use-content-tabs";
@@ -54,7 +54,8 @@ export function CourseContent({
   const notes = useCourseNotes(course.id);
   const { noteMenu, openNoteMenu } = useNoteMenu(course);
   const hasAccess = hasCourseAccess(course);
-  const coverHeight = COVER_HEIGHTS[useIsShortWindow() ? "short" : "regular"];
+  const coverHeight =
+    COVER_HEIGHTS[useWindowSizeClass().isShort ? "short" : "regular"];
   const [isCollapsed, setIsCollapsed] = useState(false);
   const questionCount = useQuestionCount({ courseId: course.id }, hasAccess);
   // A tab's content scrolls with the header, so it must not scroll itself.

@@ -70,7 +70,7 @@ export function CourseHeader({
         <CourseCover
           course={course}
           iconSize={Math.round(coverHeight * COVER_ICON_FRACTION)}
-          className="flex-1 pt-5"
+          className="flex-1"
         />
       </View>
       <View className="-mt-6 gap-2.5 rounded-t-3xl bg-background px-6 pt-5">

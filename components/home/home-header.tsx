@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { NotificationBell } from "@/components/notifications/notification-bell";
 import { preventLineBreaks } from "@/components/ui/prevent-line-breaks";
 import { Text } from "@/components/ui/text";
+import { useWindowSizeClass } from "@/components/ui/use-window-size-class";
 import { useDeviceTimeMs } from "@/hooks/use-device-time";
 import { useFormat } from "@/hooks/use-format";
 import { useMe } from "@/hooks/use-me";
@@ -14,6 +15,7 @@ import { getDayPeriod, getGivenName } from "@/lib/home/greeting";
 export function HomeHeader(): ReactNode {
   const { t } = useTranslation("home");
   const format = useFormat();
+  const { isNarrow } = useWindowSizeClass();
   const now = new Date(useDeviceTimeMs());
   const name = preventLineBreaks(getGivenName(useMe().displayName ?? ""));
 
@@ -25,7 +27,11 @@ export function HomeHeader(): ReactNode {
         </Text>
         <NotificationBell />
       </View>
-      <Text role="heading" variant="title" numberOfLines={2}>
+      <Text
+        role="heading"
+        variant={isNarrow ? "heading" : "title"}
+        numberOfLines={2}
+      >
         {t(`greeting.${getDayPeriod(now.getHours())}`, { name })}
       </Text>
     </View>

@@ -63,8 +63,9 @@ function MatchCard({
 export function MatchList({
   course,
   query,
-}: Readonly<MatchListProps>): ReactNode {
-  const { t } = useTranslation("transcripts");
+  onClearSearch,
+}: Readonly<MatchListProps & { onClearSearch: () => void }>): ReactNode {
+  const { t } = useTranslation(["transcripts", "common"]);
   const search = useTranscriptSearch(course, query);
   const { error, hasNextPage, isFetching } = search;
 
@@ -76,6 +77,10 @@ export function MatchList({
           gradient={GRADIENTS.purple}
           title={t("search.noResults.title")}
           message={t("search.noResults.message")}
+          action={{
+            label: t("common:actions.clearSearch"),
+            onPress: onClearSearch,
+          }}
         />
       );
     }

@@ -48,7 +48,13 @@ export function TranscriptSearchScreen({
     >
       {query ? (
         <QueryState query={courseQuery} skeleton={<MatchSkeletons />}>
-          {(course) => <MatchList course={course} query={query} />}
+          {(course) => (
+            <MatchList
+              course={course}
+              query={query}
+              onClearSearch={() => setInput("")}
+            />
+          )}
         </QueryState>
       ) : (
         <EmptyState

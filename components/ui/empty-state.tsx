@@ -9,7 +9,7 @@ import { joinClasses } from "./class-names";
 import { DirectionView } from "./direction-view";
 import { GradientSurface } from "./gradient-surface";
 import { Icon, type IconName } from "./icon";
-import { useIsShortWindow } from "./use-is-short-window";
+import { useWindowSizeClass } from "./use-window-size-class";
 
 interface IllustrationProps {
   icon: IconName;
@@ -95,16 +95,16 @@ export function EmptyState({
   action,
   ...illustration
 }: Readonly<EmptyStateProps>): ReactNode {
-  const isShortWindow = useIsShortWindow();
+  const { isShort } = useWindowSizeClass();
 
   return (
     <View
       className={joinClasses(
         "grow items-center justify-center px-4",
-        isShortWindow ? "gap-3 py-3" : "gap-5 py-8",
+        isShort ? "gap-3 py-3" : "gap-5 py-8",
       )}
     >
-      <View style={isShortWindow ? SMALL_ILLUSTRATION_STYLE : undefined}>
+      <View style={isShort ? SMALL_ILLUSTRATION_STYLE : undefined}>
         <Illustration {...illustration} />
       </View>
       <CenteredMessage title={title} message={message} />

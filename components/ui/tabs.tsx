@@ -9,14 +9,16 @@ import { OptionButtons } from "./option-buttons";
 import { Pill } from "./pill";
 import type { SelectionProps } from "./selection";
 import { Text } from "./text";
+import { useWindowSizeClass } from "./use-window-size-class";
 
 export function Tabs<Value>(
   props: Readonly<SelectionProps<Value, { count?: number }>>,
 ): ReactNode {
   const format = useFormat();
+  const { isNarrow } = useWindowSizeClass();
 
   return (
-    <HorizontalScroll role="tablist" className="gap-5">
+    <HorizontalScroll role="tablist" className={isNarrow ? "gap-3" : "gap-5"}>
       <OptionButtons
         {...props}
         role="tab"
@@ -25,7 +27,7 @@ export function Tabs<Value>(
           <>
             <View className="grow flex-row items-center justify-center gap-1.5">
               <Text
-                variant="label"
+                variant={isNarrow ? "body" : "label"}
                 weight={isSelected ? "bold" : "medium"}
                 tone={isSelected ? "foreground" : "muted"}
               >

@@ -75,6 +75,13 @@ it("finds الإِحْصَاء from احصاء", async () => {
   expect(await screen.findByText("مبادئ الإِحْصَاء")).toBeOnTheScreen();
 });
 
+it("returns to the universities from a search without results", async () => {
+  await launchApp({ path: "/browse" });
+  await searchFor("astrology");
+  await pressButton("Clear search");
+  expect(await screen.findByText("Universities")).toBeOnTheScreen();
+});
+
 it("sends no search for one character", async () => {
   const app = await launchApp({ path: "/browse" });
   await searchFor("a");

@@ -122,7 +122,14 @@ test("browse", async ({ app, page, t, format, createAccount, capture }) => {
   await expect(page.getByText(t("catalogue:levels.majors"))).toBeVisible();
   await capture("browse-majors");
 
+  const release = app.requests.hold("GET /courses?");
   await page.getByRole("searchbox").fill("computer");
+  await expect(
+    page.getByRole("progressbar", { name: t("loading") }),
+  ).toBeVisible();
+  await capture("browse-search-loading");
+
+  release();
   await expect(page.getByText("C++")).toBeVisible();
   await capture("browse-search");
 
@@ -160,13 +167,11 @@ test("course without lectures", async ({ app, page, t, capture }) => {
   await capture("course-no-lectures");
 
   await page.getByRole("button", { name: t("catalogue:course.enrol") }).click();
-  await expect(
-    page.getByText(t("catalogue:course.enrolSuccess")),
-  ).toBeVisible();
-  await expect(
-    page.getByText(t("catalogue:course.enrolSuccess")),
-  ).not.toBeInViewport();
-  await page.getByRole("button", { name: t("common:actions.back") }).click();
+  await page.getByRole("tab", { name: t("notes:title") }).click();
+  await page.getByText(t("notes:empty.course")).scrollIntoViewIfNeeded();
+  await capture("course-no-notes");
+
+  await app.relaunch();
   await expect(page.getByText(t("home:caughtUp.title"))).toBeVisible();
   await capture("home-caught-up");
 });

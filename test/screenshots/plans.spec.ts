@@ -220,4 +220,9 @@ test("unavailable plans", async ({ app, page, t, capture }) => {
   await app.relaunch(`/plans/${plan.id}/add`);
   await expect(page.getByText(t("plans:add.noCoursesMessage"))).toBeVisible();
   await capture("add-lectures-no-courses");
+
+  app.requests.abort("GET /courses/physiology");
+  await app.relaunch("/plans/from-course/physiology");
+  await expect(page.getByText(t("common:loadFailed"))).toBeVisible();
+  await capture("select-lectures-error");
 });
