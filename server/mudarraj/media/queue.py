@@ -30,7 +30,7 @@ def enqueue_video(
     session: Session, lecture_id: str, upload_id: str, file_name: str, now: datetime
 ) -> None:
     """`upload_id` is the name of the video's file in the incoming directory."""
-    values = {
+    values: dict[str, object] = {
         "upload_id": upload_id,
         "file_name": file_name,
         "status": "queued",

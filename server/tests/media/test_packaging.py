@@ -218,3 +218,15 @@ def test_missing_ffmpeg_is_named(video_path, output_directory, monkeypatch):
 
     with pytest.raises(EncodingError, match="ffprobe is not installed"):
         package_video(video_path, output_directory)
+
+
+def test_full_disk_is_not_reported_as_a_damaged_video(tmp_path, monkeypatch):
+    program = tmp_path / "ffmpeg"
+    program.write_text("#!/bin/sh\necho 'sd.mp4: No space left on device' >&2\nexit 1\n")
+    program.chmod(0o755)
+    monkeypatch.setenv("PATH", str(tmp_path))
+
+    with pytest.raises(EncodingError) as error:
+        run_ffmpeg([])
+
+    assert error.value.code == "media_not_stored"
