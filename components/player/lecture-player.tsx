@@ -15,6 +15,7 @@ import { isCourseLocked } from "@/lib/catalogue/course";
 import type { LectureActionProps } from "./lecture-action-props";
 import { LectureDetails } from "./lecture-details";
 import { LockedDetails } from "./locked-details";
+import { SlowConnectionNotice } from "./slow-connection-notice";
 import { VideoFrame } from "./video-frame";
 
 interface LecturePlayerProps extends LectureActionProps {
@@ -58,6 +59,7 @@ export function LecturePlayer({
           )}
           style={{ paddingBottom: insets.bottom }}
         >
+          <SlowConnectionNotice />
           {isCourseLocked(course) ? (
             <LockedDetails
               course={course}

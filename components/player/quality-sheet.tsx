@@ -20,6 +20,7 @@ const ICONS: Record<QualityChoice, IconName> = {
   auto: "sparkles-outline",
   hd: "tv-outline",
   sd: "phone-portrait-outline",
+  low: "speedometer-outline",
   audio: "headset-outline",
 };
 
@@ -58,6 +59,8 @@ export function QualitySheet({
   function describeCost(choice: QualityChoice): string {
     if (choice === "saved" || usesSavedCopy(choice)) return t("quality.noData");
     if (isOffline) return t("quality.needsConnection");
+    if (choice === "low")
+      return t("quality.sizeBelow", { size: formatSize("sd") });
     return choice === "auto"
       ? t("quality.sizeRange", { min: formatSize("sd"), max: formatSize("hd") })
       : formatSize(choice);

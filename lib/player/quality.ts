@@ -1,11 +1,11 @@
 import type { Schemas } from "@/lib/api/types";
 
-export const STREAM_QUALITIES = ["auto", "hd", "sd", "audio"] as const;
+export const STREAM_QUALITIES = ["auto", "hd", "sd", "low", "audio"] as const;
 
 export type StreamQuality = (typeof STREAM_QUALITIES)[number];
 
-/** A quality that has a file of its own. */
-export type MediaQuality = Exclude<StreamQuality, "auto">;
+/** A quality that can be saved, and whose size is known. */
+export type MediaQuality = Exclude<StreamQuality, "auto" | "low">;
 
 /** A row of the quality sheet: a stream, or the copy on the device. */
 export type QualityChoice = StreamQuality | "saved";
@@ -15,6 +15,10 @@ const SIZE_FIELDS = {
   hd: "sizeHdBytes",
   audio: "sizeAudioBytes",
 } as const;
+
+export function isAboveLowQuality(choice: QualityChoice): boolean {
+  return choice === "auto" || choice === "hd" || choice === "sd";
+}
 
 export function getLectureSizeBytes(
   lecture: Schemas["LectureSummary"],

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { Platform } from "react-native";
 
+import { SLOW_CONNECTION_DELAY_MS } from "@/components/player/slow-connection-notice";
 import * as TextModule from "@/components/ui/text";
 import { PORTRAIT_LOCK_MS } from "@/hooks/player/use-fullscreen";
 import { readData } from "@/lib/api/client";
@@ -256,4 +257,26 @@ it("re-renders only the elements that show time as the position moves", async ()
   const texts = renderText.mock.calls.map(([props]) => props.children);
   renderText.mockRestore();
   expect(texts).toEqual(["0:07", "10:00"]);
+});
+
+it("switches to the 240p stream from the notice of a long wait", async () => {
+  const app = await launchApp({ path: getLecturePath() });
+  await waitFor(() => expect(app.video.getPlayer().status).toBe("loading"));
+  await app.advanceClock(SLOW_CONNECTION_DELAY_MS / 1000);
+
+  await pressButton("Use Data saver");
+
+  await waitFor(() =>
+    expect(app.video.getPlayer().source).toMatchObject({
+      uri: expect.stringMatching(/\/low\.m3u8$/),
+    }),
+  );
+});
+
+it("shows no slow-connection notice while the video plays", async () => {
+  const app = await launchPlayer();
+
+  await app.video.playFor(SLOW_CONNECTION_DELAY_MS / 1000);
+
+  expect(screen.queryByRole("button", { name: "Use Data saver" })).toBeNull();
 });

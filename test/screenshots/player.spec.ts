@@ -190,3 +190,12 @@ testWithNotes(
     await capture("search-offline");
   },
 );
+
+test("slow connection", async ({ app, page, t, capture }) => {
+  app.requests.hold("GET /media");
+  await app.launch({ path: getLecturePath() });
+  await expect(
+    page.getByRole("button", { name: t("player:slowConnection.action") }),
+  ).toBeVisible();
+  await capture("slow-connection");
+});

@@ -12,6 +12,7 @@ class DownloadQuality(StrEnum):
 
 class StreamQuality(StrEnum):
     AUTO = "auto"
+    LOW = "low"
     SD = "sd"
     HD = "hd"
     AUDIO = "audio"

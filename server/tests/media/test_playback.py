@@ -14,7 +14,13 @@ def master_url(enrolled_student, lecture):
 
 @pytest.mark.parametrize(
     ("quality", "expected_uri"),
-    [("auto", "low.m3u8"), ("sd", "sd-0.m4s"), ("hd", "hd-0.m4s"), ("audio", "audio-0.m4s")],
+    [
+        ("auto", "low.m3u8"),
+        ("low", "low-0.m4s"),
+        ("sd", "sd-0.m4s"),
+        ("hd", "hd-0.m4s"),
+        ("audio", "audio-0.m4s"),
+    ],
 )
 def test_url_serves_the_playlist_of_the_quality(
     client, enrolled_student, lecture, quality, expected_uri
