@@ -108,7 +108,10 @@ test("every status", async ({ app, page, t, createAccount, capture }) => {
   await watchLectures(account, { "human-anatomy-1-02": 1 });
   await app.launch({ as: account, path: "/learning" });
   await expect(page.getByRole("progressbar").first()).toBeVisible();
-  await app.requests.waitUntilIdle();
+  // The sync caches the enrolled courses, which seedDownloads reads.
+  await page.evaluate(() =>
+    window.appServices.session.store.getState().account!.sync(),
+  );
   await app.goOffline();
   await seedDownloads(page, {
     "human-anatomy-1-02": { quality: "hd", sizeBytes: 840 * MIB },
