@@ -30,6 +30,8 @@ const VARIANTS = {
 
 // The dots of a final yeh reach 0.45 em below the baseline, and a ratio of 1.5 clips them.
 const LINE_HEIGHT_RATIOS = { ltr: 1.5, rtl: 1.62 };
+// After ص or س they reach lower still, and truncated text clips whatever leaves its box.
+const RTL_OVERHANG_EM = 0.2;
 const OPPOSITE_ALIGNMENTS = {
   start: "end",
   center: "center",
@@ -70,6 +72,8 @@ export function Text({
   const textDirection =
     direction ?? detectContentDirection(props.children) ?? layoutDirection;
   const { fontSize, weight: defaultWeight, maxScale } = VARIANTS[variant];
+  const overhang = Math.round(fontSize * RTL_OVERHANG_EM);
+  const clipsOverhang = textDirection === "rtl" && Boolean(props.numberOfLines);
 
   return (
     <NativeText
@@ -89,6 +93,7 @@ export function Text({
               ? align
               : OPPOSITE_ALIGNMENTS[align],
         },
+        clipsOverhang && { paddingBottom: overhang, marginBottom: -overhang },
         style,
       ]}
     />

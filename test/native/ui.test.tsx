@@ -64,6 +64,14 @@ describe("Text", () => {
     });
   });
 
+  it("pads truncated Arabic text below without changing its layout height", async () => {
+    await render(wrapInProviders(<Text numberOfLines={1}>الشخصي</Text>));
+    expect(screen.getByText("الشخصي")).toHaveStyle({
+      paddingBottom: 3,
+      marginBottom: -3,
+    });
+  });
+
   it("aligns a user's paragraph with its own script", async () => {
     await render(wrapInProviders(<UserText>{MIXED_TITLE}</UserText>));
     expect(screen.getByText(MIXED_TITLE)).toHaveStyle({
