@@ -4,6 +4,8 @@ import { pressButton } from "@/test/support/controls";
 import { enrolInCourses, watchLectures } from "@/test/support/courses";
 import { createAccount, launchApp } from "@/test/support/screens";
 
+const MAX_PLAN_GROUP_COUNT = 200;
+
 it("leads a new student to Browse", async () => {
   await launchApp();
   await pressButton("Browse courses");
@@ -52,6 +54,30 @@ it("shows a refused change until the user discards it", async () => {
   await screen.findByText(app.t("home:refusedChanges.title"));
   await pressButton("Stop trying");
   expect(screen.queryByText(app.t("home:refusedChanges.title"))).toBeNull();
+});
+
+it("names the limit when an account has too many folders", async () => {
+  const account = await createAccount();
+  const updatedAt = new Date().toISOString();
+  const items = Array.from({ length: MAX_PLAN_GROUP_COUNT }, (_, index) => ({
+    id: `group-${index}`,
+    name: "Term",
+    updatedAt,
+    deleted: false,
+  }));
+  await account.api.PUT("/plan-groups", { body: { items } });
+  const app = await launchApp({ as: account });
+  jest.spyOn(app.adapters.errorReporter, "report").mockImplementation();
+
+  await act(() =>
+    app.services.session.store
+      .getState()
+      .account?.plans.groups.save({ name: "One more" }),
+  );
+
+  expect(
+    await screen.findByText(app.t("home:refusedChanges.limitMessage")),
+  ).toBeOnTheScreen();
 });
 
 it("renders from the cache while every request is pending", async () => {
