@@ -16,6 +16,8 @@ test("passkeys and devices", async ({
   });
   await app.launch();
   await app.account.createSession();
+  // Until the first tap, the browser draws a focus ring in a sheet.
+  await page.getByRole("tab", { name: t("tabs.home") }).click();
   await page.evaluate(() =>
     window.appServices.session.store
       .getState()

@@ -1,3 +1,4 @@
+import { readData } from "@/lib/api/client";
 import { createEmail } from "@/test/support/browser/fixtures";
 import { expect, test } from "@/test/support/browser/screenshot-fixtures";
 
@@ -59,4 +60,17 @@ test("profile set-up without the catalogue", async ({
   await app.launch({ as: await createAccount({ displayName: null }) });
   await expect(page.getByText(t("profile:study.unavailable"))).toBeVisible();
   await capture("profile-setup-error");
+});
+
+test("a revoked session", async ({ app, page, t, capture }) => {
+  await app.launch();
+  const { api } = app.account;
+  const { items } = await readData(api.GET("/me/devices"));
+  for (const { id } of items.filter(({ isCurrent }) => !isCurrent)) {
+    await api.DELETE("/me/devices/{id}", { params: { path: { id } } });
+  }
+
+  await app.relaunch();
+  await expect(page.getByText(t("auth:signIn.sessionExpired"))).toBeVisible();
+  await capture("sign-in-expired");
 });

@@ -178,3 +178,14 @@ test("notification permission", async ({
     params: { path: { id } },
   });
 });
+
+test("camera permission", async ({ app, page, t, capture }) => {
+  await app.launch({ as: "student", path: ASK_PATH });
+  await page.evaluate(() => {
+    window.fakeAdapters.imagePicker.pick = async () => "denied";
+  });
+
+  await page.getByRole("button", { name: t("questions:image.camera") }).click();
+  await expect(page.getByText(t("questions:image.deniedTitle"))).toBeVisible();
+  await capture("camera-denied");
+});

@@ -97,10 +97,16 @@ test("managing bookings", async ({ app, page, t, createAccount, capture }) => {
   await capture("cancel-refund");
   await getButton(t("therapy:cancel.confirm")).click();
   await expect(page.getByText(t("therapy:cancelledBy.viewer"))).toBeVisible();
-  await expect(
-    page.getByText(t("therapy:cancel.done.refunded")),
-  ).toBeInViewport({ ratio: 1 });
+  await app.relaunch(`/bookings/${booking.id}`);
+  await expect(getButton(t("therapy:booking.bookAgain"))).toBeVisible();
   await capture("booking-cancelled");
+
+  await app.relaunch("/bookings");
+  await page
+    .getByRole("tab", { name: t("therapy:bookings.past.label") })
+    .click();
+  await expect(page.getByText(t("therapy:status.cancelled"))).toBeVisible();
+  await capture("bookings-past");
 
   await app.relaunch(`/therapists/${THERAPIST_ID}`);
   await expect(page.getByText(t("therapy:slots.chooseDay"))).toBeVisible();
