@@ -63,12 +63,15 @@ export function StatsTab(): ReactNode {
     <>
       <View className="gap-3">
         <View className="flex-row gap-3">
-          <SummaryCard
-            icon="flame"
-            tone="warning"
-            value={t("dayCount", { count: computeStreak(history, today) })}
-            label={t("stats.streak")}
-          />
+          <View className="flex-1 flex-row">
+            <SummaryCard
+              icon="flame"
+              tone="warning"
+              value={t("dayCount", { count: computeStreak(history, today) })}
+              label={t("stats.streak")}
+            />
+          </View>
+          {/* On a narrow phone, an equal share would wrap the duration. */}
           <View className="min-w-36 flex-1 flex-row">
             <SummaryCard
               icon="timer"
