@@ -54,8 +54,9 @@ export class ProductionServer {
 
   async stop(): Promise<void> {
     const running = this.children.filter((child) => child.exitCode === null);
+    // SIGKILL would leave the server's worker processes running.
     await Promise.all(
-      running.map((child) => child.kill("SIGKILL") && once(child, "exit")),
+      running.map((child) => child.kill("SIGTERM") && once(child, "exit")),
     );
   }
 
