@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from typing import Annotated
 
 from pydantic import StringConstraints
@@ -5,7 +6,9 @@ from pydantic import StringConstraints
 from mudarraj.core.schemas import Locale, Schema, limit_text
 
 
-class Cue(Schema):
+# Not a Schema, whose construction would be most of the cost of reading a transcript.
+@dataclass(slots=True)
+class Cue:
     start_ms: int
     end_ms: int
     text: str

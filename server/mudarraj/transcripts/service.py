@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from dataclasses import asdict
 from itertools import groupby
 from operator import itemgetter
 
@@ -8,7 +9,6 @@ from sqlalchemy.orm import Session
 from mudarraj.accounts.actor import Actor
 from mudarraj.catalogue.service import get_ready_lecture
 from mudarraj.core.database import lock_key
-from mudarraj.core.rows import fetch_dicts
 from mudarraj.core.schemas import Locale
 from mudarraj.core.text import normalize_search_text
 from mudarraj.enrolments.access import require_course_access
@@ -39,7 +39,7 @@ def build_rows(
     key = {"lecture_id": lecture_id, "language": language}
     search_text = "\n".join(normalize_search_text(cue.text) for cue in cues)
     vocabulary = " ".join(dict.fromkeys(search_text.split()))
-    cue_rows = [{**key, **cue.model_dump(), "cue_index": index} for index, cue in enumerate(cues)]
+    cue_rows = [{**key, **asdict(cue), "cue_index": index} for index, cue in enumerate(cues)]
     return {**key, "vocabulary": vocabulary, "search_text": search_text}, cue_rows
 
 
@@ -58,8 +58,11 @@ def list_transcript_languages(session: Session, lecture_id: str) -> Sequence[Loc
 
 def list_transcripts(session: Session, actor: Actor, lecture_id: str) -> list[Transcript]:
     require_course_access(session, actor.user_id, get_ready_lecture(session, lecture_id).course_id)
-    rows = fetch_dicts(session.connection().execute(SELECT_CUES, {"lecture_id": lecture_id}))
+    rows = session.connection().execute(SELECT_CUES, {"lecture_id": lecture_id}).all()
     return [
-        Transcript.model_validate({"language": language, "cues": list(cues)})
-        for language, cues in groupby(rows, key=itemgetter("language"))
+        Transcript(
+            language=language,
+            cues=[Cue(start_ms, end_ms, text) for _, start_ms, end_ms, text in language_rows],
+        )
+        for language, language_rows in groupby(rows, key=itemgetter(0))
     ]
