@@ -1,4 +1,4 @@
-import type { Course, Lecture } from "@/lib/catalogue/course";
+import type { Lecture } from "@/lib/catalogue/course";
 import { findNextLecture } from "@/lib/catalogue/next-lecture";
 import {
   buildCatalogueTree,
