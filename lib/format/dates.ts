@@ -30,8 +30,8 @@ const PATTERNS = {
   shortDate: { en: "d MMM", ar: "d MMMM" },
   weekdayDate: { en: "EEEE, d MMMM", ar: "EEEE، d MMMM" },
   month: { en: "MMMM", ar: "MMMM" },
-  time: { en: "h:mm a", ar: "h:mm a" },
-  dateTime: { en: "EEE d MMM, h:mm a", ar: "EEEE d MMMM، h:mm a" },
+  time: { en: "h:mm a", ar: "h:mm\u00a0a" },
+  dateTime: { en: "EEE d MMM, h:mm a", ar: "EEEE d MMMM، h:mm\u00a0a" },
   longWeekday: { en: "EEEE", ar: "EEEE" },
   shortWeekday: { en: "EEE", ar: "EEE" },
 };
