@@ -1,3 +1,4 @@
+import { rewriteResponses } from "@/test/support/browser/rewrite-responses";
 import { expect, test } from "@/test/support/browser/screenshot-fixtures";
 import {
   bookSession,
@@ -7,6 +8,9 @@ import {
 } from "@/test/support/therapy";
 
 const THERAPIST_NAME = { nameAr: "رنا خليل", nameEn: "Rana Khalil" };
+
+// The zone of the demo therapists.
+test.use({ timezoneId: "Asia/Amman" });
 
 test("booking a session", async ({ app, page, t, format, capture }) => {
   const getButton = (name: string) =>
@@ -123,6 +127,7 @@ test("a therapist's schedule", async ({
   app,
   page,
   t,
+  format,
   createAccount,
   capture,
 }) => {
@@ -142,6 +147,14 @@ test("a therapist's schedule", async ({
   await openSection(t("therapy:schedule.sections.slots"));
   await expect(page.getByText(t("therapy:rules.title"))).toBeVisible();
   await capture("schedule-slots");
+
+  await page
+    .getByRole("button", { name: format.weekday(1) })
+    .first()
+    .click();
+  await expect(page.getByText(t("therapy:rules.removeTitle"))).toBeVisible();
+  await capture("schedule-remove-slot");
+  await getButton(t("common:actions.close")).click();
 
   await getButton(t("therapy:rules.add")).click();
   await page.getByRole("checkbox").first().click();
@@ -164,4 +177,39 @@ test("a therapist's schedule", async ({
   await app.goOffline();
   await expect(page.getByText(t("therapy:offline.schedule"))).toBeVisible();
   await capture("schedule-slots-offline");
+});
+
+test("a therapist without slots", async ({ app, page, t, capture }) => {
+  await app.launch();
+  await rewriteResponses(page, /\/slots$/, (key, value) =>
+    key === "items" ? [] : value,
+  );
+  await app.relaunch(`/therapists/${THERAPIST_ID}`);
+  await expect(
+    page.getByText(t("therapy:therapists.noSlots"), { exact: true }),
+  ).toBeVisible();
+  await capture("therapist-no-slots");
+});
+
+test("an unverified therapist", async ({ app, page, t, capture }) => {
+  await app.launch({ as: "therapist" });
+  await rewriteResponses(page, /\/schedule$/, (key, value) =>
+    key === "verified" ? false : value,
+  );
+  await app.relaunch("/schedule");
+  await expect(
+    page.getByText(t("therapy:schedule.unverified.title")),
+  ).toBeVisible();
+  await capture("schedule-unverified");
+});
+
+test("a missed session", async ({ app, page, t, createAccount, capture }) => {
+  const booking = await bookSession(await createAccount(), { hoursAhead: 1 });
+  await app.launch({ as: "therapist" });
+  const startsInSec = (Date.parse(booking.startAt) - Date.now()) / 1000;
+  await app.advanceClock(startsInSec + 20 * 60);
+  await app.relaunch(`/bookings/${booking.id}`);
+  await page.getByRole("button", { name: t("therapy:noShow.open") }).click();
+  await expect(page.getByText(t("therapy:noShow.title"))).toBeVisible();
+  await capture("no-show");
 });
