@@ -9,6 +9,7 @@ import { Button } from "@/components/ui/button";
 import { FieldError } from "@/components/ui/field-error";
 import { WeekdayPicker } from "@/components/ui/weekday-picker";
 import { useScheduleActions } from "@/hooks/therapy/use-schedule";
+import { useTimeZoneLabel } from "@/hooks/therapy/use-time-zone-label";
 import { useErrorMessage } from "@/hooks/use-error-message";
 import { useFormat } from "@/hooks/use-format";
 import type { IsoWeekday } from "@/lib/calendar/weekday";
@@ -30,6 +31,7 @@ export function AddRuleSheet({
 }: Readonly<AddRuleSheetProps>): ReactNode {
   const { t } = useTranslation("therapy");
   const format = useFormat();
+  const timeZoneLabel = useTimeZoneLabel(timeZone);
   const getErrorMessage = useErrorMessage();
   const { addRules } = useScheduleActions();
   const { control, handleSubmit, setError } = useForm({
@@ -83,7 +85,7 @@ export function AddRuleSheet({
         icon="globe-outline"
         text={t("rules.sheetNote", {
           duration: format.duration(durationMin * 60),
-          timeZone,
+          timeZoneLabel,
         })}
       />
     </BottomSheet>

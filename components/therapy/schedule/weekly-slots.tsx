@@ -11,10 +11,12 @@ import { Pressable } from "@/components/ui/pressable";
 import { SectionHeader } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
 import { useScheduleActions } from "@/hooks/therapy/use-schedule";
+import { useTimeZoneLabel } from "@/hooks/therapy/use-time-zone-label";
 import { useFormat } from "@/hooks/use-format";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useSheetSubject } from "@/hooks/use-sheet-subject";
 import { convertTimeOfDayToDate } from "@/lib/calendar/time-of-day";
+import { getDeviceTimeZone } from "@/lib/calendar/time-zone";
 import { toDateWeekday, toIsoWeekday } from "@/lib/calendar/weekday";
 import type { Rule, Schedule } from "@/lib/therapy/types";
 
@@ -87,16 +89,18 @@ export function WeeklySlots({
   const [isAdding, setIsAdding] = useState(false);
   const removal = useSheetSubject<Rule>();
   const removedRule = removal.subject;
-  const deviceTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
   // A therapist who travels keeps adding slots in the zone of the existing ones.
-  const timeZone = rules.at(0)?.timeZone ?? deviceTimeZone;
+  const timeZone = rules.at(0)?.timeZone ?? getDeviceTimeZone();
+  const timeZoneLabel = useTimeZoneLabel(timeZone);
 
   return (
     <View className="gap-2">
       <View>
         <SectionHeader title={t("rules.title")} />
         <Text variant="caption" tone="muted">
-          {t(rules.length > 0 ? "rules.timeZone" : "rules.empty", { timeZone })}
+          {t(rules.length > 0 ? "rules.timeZone" : "rules.empty", {
+            timeZoneLabel,
+          })}
         </Text>
       </View>
       <Button
