@@ -10,6 +10,9 @@ import { View } from "react-native";
 import { GUTTER } from "@/constants/theme";
 import { usePendingAction } from "@/hooks/use-pending-action";
 
+// Without a limit, the extra rows that a fast scroll mounts stay mounted.
+const MAX_IDLE_ROW_COUNT = 10;
+
 interface ListProps<Item> extends Omit<
   FlashListProps<Item>,
   "onRefresh" | "refreshing"
@@ -40,6 +43,7 @@ export function List<Item>({
       keyboardShouldPersistTaps="handled"
       // By default FlashList anchors the first visible item, which hides items inserted above it.
       maintainVisibleContentPosition={{ disabled: true }}
+      maxItemsInRecyclePool={MAX_IDLE_ROW_COUNT}
       ItemSeparatorComponent={
         gap > 0 ? () => <View style={{ height: gap }} /> : undefined
       }
