@@ -5,6 +5,7 @@ import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { MenuSheet } from "@/components/ui/menu-sheet";
 import { useAccount } from "@/hooks/use-account";
 import { useFormat } from "@/hooks/use-format";
+import { useSheetSubject } from "@/hooks/use-sheet-subject";
 import type { Course } from "@/lib/catalogue/course";
 import type { Note } from "@/lib/notes/note";
 
@@ -84,19 +85,19 @@ export function useNoteMenu(course: Course): {
   openNoteMenu: (note: Note) => void;
 } {
   const shareNotes = useShareNotes(course);
-  // A snapshot, which a sync cannot change under the editor. It remains after the menu closes.
-  const [menu, setMenu] = useState<{ note: Note; isOpen: boolean }>();
+  // The subject is a snapshot, which a sync cannot change under the editor.
+  const { subject: note, visible, open, onClose } = useSheetSubject<Note>();
 
   return {
-    noteMenu: menu && (
+    noteMenu: note && (
       <NoteMenu
-        key={menu.note.id}
-        note={menu.note}
-        visible={menu.isOpen}
-        onClose={() => setMenu({ note: menu.note, isOpen: false })}
-        onShare={() => shareNotes([menu.note])}
+        key={note.id}
+        note={note}
+        visible={visible}
+        onClose={onClose}
+        onShare={() => shareNotes([note])}
       />
     ),
-    openNoteMenu: (note) => setMenu({ note, isOpen: true }),
+    openNoteMenu: open,
   };
 }
