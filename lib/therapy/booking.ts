@@ -1,11 +1,11 @@
+import { millisecondsInMinute } from "date-fns/constants";
+
 import type { Booking } from "./types";
 
 export type RefundTerms = "free" | "refundable" | "nonRefundable";
 
-const MINUTE_MS = 60_000;
-
 export function getEndMs({ startAt, durationMin }: Booking): number {
-  return Date.parse(startAt) + durationMin * MINUTE_MS;
+  return Date.parse(startAt) + durationMin * millisecondsInMinute;
 }
 
 /** Whether the viewer is the therapist and has yet to accept the booking. */
@@ -45,7 +45,7 @@ export function getNextChangeMs(
     .filter(({ status }) => status === "confirmed")
     .flatMap(({ startAt, noShowDelayMin, durationMin }) =>
       [0, noShowDelayMin, durationMin].map(
-        (offsetMin) => Date.parse(startAt) + offsetMin * MINUTE_MS,
+        (offsetMin) => Date.parse(startAt) + offsetMin * millisecondsInMinute,
       ),
     )
     .filter((timeMs) => timeMs > nowMs);
