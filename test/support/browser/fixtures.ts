@@ -1,8 +1,4 @@
 import { test as base } from "@playwright/test";
-import { once } from "node:events";
-import { createServer } from "node:http";
-import type { AddressInfo } from "node:net";
-import sirv from "sirv";
 
 import type { Language } from "@/constants/preferences";
 import { getLocalization, type Localization } from "@/lib/i18n/localization";
@@ -15,7 +11,7 @@ import {
 } from "../server/account";
 import { WorkerServer } from "../server/worker-server";
 import { BrowserApp } from "./browser-app";
-import { WEB_DIRECTORY } from "./web-export";
+import { startPreviewServer } from "./preview-server";
 
 export interface AppOptions {
   /** The language of the device, of the app and of `t` and `format`. */
@@ -54,11 +50,9 @@ export const test = base.extend<AppOptions & TestFixtures, WorkerFixtures>({
 
   previewUrl: [
     async ({}, use) => {
-      const listener = createServer(sirv(WEB_DIRECTORY, { single: true }));
-      await once(listener.listen(0, "127.0.0.1"), "listening");
-      // WebAuthn does not accept an IP address as the relying party.
-      await use(`http://localhost:${(listener.address() as AddressInfo).port}`);
-      listener.close();
+      const preview = await startPreviewServer();
+      await use(preview.url);
+      preview.stop();
     },
     { scope: "worker" },
   ],
